@@ -1,0 +1,30 @@
+const [expoPackages, ...otherIgnored] = require('jest-expo/jest-preset').transformIgnorePatterns;
+
+const ES_MODULE_PACKAGES =
+  'immer|react-redux|@reduxjs|htmlparser2|entities|dom(?:handler|utils|elementtype|-serializer)';
+
+const nodeProject = {
+  displayName: 'Node',
+  testMatch: ['<rootDir>/tests/{api,scripts}/**/*.test.js'],
+  transform: {
+    '\\.js$': ['babel-jest', { configFile: false, presets: [['@babel/preset-env', { targets: { node: 'current' } }]] }],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
+};
+
+const phoneProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/app/**/*.test.js'],
+  setupFiles: ['<rootDir>/tests/support/native-modules.js'],
+  transformIgnorePatterns: [expoPackages.replace('.pnpm|', `.pnpm|${ES_MODULE_PACKAGES}|`), ...otherIgnored],
+  moduleNameMapper: {
+    // The compiled copy raises a false "some callbacks are worklets" error.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+});
+
+module.exports = {
+  testTimeout: 120000, // The first render compiles the whole app when the cache is cold.
+  projects: [nodeProject, phoneProject('ios'), phoneProject('android')],
+};
