@@ -1,0 +1,8 @@
+import { lexiconAsset } from './lexicon-assets';
+
+/** The bytes of the bundled 'words' or 'definitions' file. */
+export async function readLexiconFile(name) {
+  const response = await fetch(lexiconAsset(name).uri);
+  if (!response.ok) throw new Error(`The lexicon's ${name} file answered with status ${response.status}`);
+  return new Uint8Array(await response.arrayBuffer());
+}

@@ -1,0 +1,131 @@
+import { stressPatternOf } from '../words/phones.js';
+
+/** Bits of `flags[id]`. */
+export const WORD_FLAGS = { explicit: 1, defined: 2, proper: 4, guessed: 8, british: 16, american: 32 };
+
+/** "Common" means this many words from the top of the ranking. */
+export const COMMON_COUNT = 20000;
+
+// [rank, uses per million words of speech]; ranks in between lie on a straight line in log-log space.
+const FREQUENCY_CURVE = [
+  [1, 40000],
+  [10, 13000],
+  [100, 1500],
+  [1000, 70],
+  [10000, 2.4],
+  [20000, 0.61],
+  [65536, 0.03],
+];
+
+function frequencyAt(rank) {
+  let step = 1;
+  while (FREQUENCY_CURVE[step][0] < rank) step++;
+  const from = FREQUENCY_CURVE[step - 1];
+  const to = FREQUENCY_CURVE[step];
+  const frequency = from[1] * (to[1] / from[1]) ** (Math.log(rank / from[0]) / Math.log(to[0] / from[0]));
+  return Math.round(frequency * 1e5) / 1e5;
+}
+
+/** Where the search for a word starts in a table of `slotCount` slots, a power of two (FNV-1a). */
+export function firstSlotOf(text, slotCount) {
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  return (hash ^ (hash >>> 15)) & (slotCount - 1);
+}
+
+/**
+ * Reads words in place. Ids below `offeredCount` may be shown as results and run from commonest to rarest; the
+ * rest (names, abbreviations, slurs) serve only as queries and run from A to Z.
+ *
+ * A word's record is `records[starts[id]]` up to `starts[id + 1]`: each pronunciation as a length and that many
+ * phone codes, then a zero, then the spelling in lower-case Latin-1.
+ */
+export function openWordTable(sections) {
+  const { wordRecords: records, wordStarts: starts, wordSlots: slots, wordFlags: flags } = sections;
+  const { wordSyllables: syllables } = sections;
+  const count = starts.length - 1;
+  const offeredCount = syllables.length;
+  const rankedCount = sections.wordRankedCount[0];
+
+  function textStartOf(id) {
+    let at = starts[id];
+    while (records[at] !== 0) at += records[at] + 1;
+    return at + 1;
+  }
+
+  function compareTo(text, id) {
+    const start = textStartOf(id);
+    const length = starts[id + 1] - start;
+    for (let at = 0; at < length && at < text.length; at++) {
+      const difference = text.charCodeAt(at) - records[start + at];
+      if (difference !== 0) return difference;
+    }
+    return text.length - length;
+  }
+
+  /** Like idOf, but quicker, since it looks only among the words that may be offered. */
+  function offeredIdOf(text) {
+    for (let slot = firstSlotOf(text, slots.length); slots[slot] !== 0; slot = (slot + 1) & (slots.length - 1)) {
+      if (compareTo(text, slots[slot] - 1) === 0) return slots[slot] - 1;
+    }
+    return -1;
+  }
+
+  function idOf(text) {
+    const offeredId = offeredIdOf(text);
+    if (offeredId >= 0) return offeredId;
+    for (let low = offeredCount, high = count - 1; low <= high;) {
+      const middle = (low + high) >> 1;
+      const order = compareTo(text, middle);
+      if (order === 0) return middle;
+      if (order < 0) high = middle - 1;
+      else low = middle + 1;
+    }
+    return -1;
+  }
+
+  const textOf = (id) => String.fromCharCode.apply(null, records.subarray(textStartOf(id), starts[id + 1]));
+
+  /** Views into the file, the usual pronunciation first. Each has exactly one primary stress. */
+  function pronunciationsOf(id) {
+    const pronunciations = [];
+    for (let at = starts[id]; records[at] !== 0; at += records[at] + 1) {
+      pronunciations.push(records.subarray(at + 1, at + 1 + records[at]));
+    }
+    return pronunciations;
+  }
+
+  const has = (flag) => (id) => (flags[id] & flag) !== 0;
+
+  function rowOf(id) {
+    const stress = stressPatternOf(records.subarray(starts[id] + 1, starts[id] + 1 + records[starts[id]]));
+    return {
+      word: textOf(id),
+      syllables: stress.length,
+      stress,
+      frequency: id < rankedCount ? frequencyAt(id + 1) : undefined,
+      isCommon: id < COMMON_COUNT,
+      isExplicit: (flags[id] & WORD_FLAGS.explicit) !== 0,
+      hasDefinition: flags[id] & WORD_FLAGS.defined ? true : undefined,
+    };
+  }
+
+  return {
+    count,
+    offeredCount,
+    rankedCount,
+    idOf,
+    offeredIdOf,
+    textOf,
+    pronunciationsOf,
+    rowOf,
+    isOffered: (id) => id >= 0 && id < offeredCount,
+    isExplicit: has(WORD_FLAGS.explicit),
+    isProper: has(WORD_FLAGS.proper),
+    isGuessed: has(WORD_FLAGS.guessed),
+    records,
+    starts,
+    flags,
+    syllables,
+  };
+}

@@ -1,0 +1,32 @@
+// Packs the on-device lexicon from npm packages into assets/lexicon/. The same packages give the same bytes.
+import { mkdirSync, writeFileSync } from 'node:fs';
+
+import { packSections } from '../api/lexicon/sections.js';
+import { LEXICON_FOLDER } from './lexicon-files.js';
+import { buildVocabulary } from './lexicon/vocabulary/index.js';
+import { buildWordSections } from './lexicon/vocabulary/word-sections.js';
+
+// Progress goes to standard error: `npm pack` runs this script, and its own output is read by other tools.
+function step(name, build) {
+  const start = performance.now();
+  const result = build();
+  console.error(`lexicon: ${name} (${((performance.now() - start) / 1000).toFixed(1)} s)`);
+  return result;
+}
+
+function write(name, contents) {
+  writeFileSync(new URL(name, LEXICON_FOLDER), contents);
+  console.error(`lexicon: wrote ${name} (${(contents.length / 1e6).toFixed(2)} MB)`);
+}
+
+const vocabulary = step('vocabulary', buildVocabulary);
+const wordSections = {
+  ...vocabulary.sections,
+  ...step('word table', () => buildWordSections(vocabulary)),
+};
+const definitionSections = {};
+
+mkdirSync(LEXICON_FOLDER, { recursive: true });
+write('words.bin', packSections(wordSections));
+write('definitions.bin', packSections(definitionSections));
+write('notices.json', JSON.stringify([]));

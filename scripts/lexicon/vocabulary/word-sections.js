@@ -1,0 +1,41 @@
+import { firstSlotOf, WORD_FLAGS } from '../../../api/lexicon/word-table.js';
+import { countSyllables } from '../../../api/words/phones.js';
+
+const SLOT_COUNT = 2 ** 17;
+
+const flagsOf = (entry, definedWords) =>
+  (entry.isExplicit ? WORD_FLAGS.explicit : 0) |
+  (definedWords.has(entry.word) ? WORD_FLAGS.defined : 0) |
+  (entry.isProper ? WORD_FLAGS.proper : 0) |
+  (entry.isGuess ? WORD_FLAGS.guessed : 0) |
+  (WORD_FLAGS[entry.variety] ?? 0);
+
+/** The arrays that openWordTable reads. */
+export function buildWordSections({ entries, offeredCount }, definedWords = new Set()) {
+  const records = [];
+  const starts = [];
+  for (const { word, pronunciations } of entries) {
+    starts.push(records.length);
+    for (const phones of pronunciations) records.push(phones.length, ...phones);
+    records.push(0);
+    for (const letter of word) records.push(letter.charCodeAt(0));
+  }
+  starts.push(records.length);
+
+  const offered = entries.slice(0, offeredCount);
+  const slots = new Uint16Array(SLOT_COUNT);
+  offered.forEach(({ word }, id) => {
+    let slot = firstSlotOf(word, SLOT_COUNT);
+    while (slots[slot] !== 0) slot = (slot + 1) % SLOT_COUNT;
+    slots[slot] = id + 1;
+  });
+
+  return {
+    wordRecords: Uint8Array.from(records),
+    wordStarts: Uint32Array.from(starts),
+    wordSlots: slots,
+    wordFlags: Uint8Array.from(entries, (entry) => flagsOf(entry, definedWords)),
+    wordSyllables: Uint8Array.from(offered, ({ pronunciations }) => countSyllables(pronunciations[0])),
+    wordRankedCount: Uint32Array.of(offered.filter(({ rank }) => rank !== undefined).length),
+  };
+}
