@@ -1,7 +1,16 @@
 import { stressPatternOf } from '../words/phones.js';
 
 /** Bits of `flags[id]`. */
-export const WORD_FLAGS = { explicit: 1, defined: 2, proper: 4, guessed: 8, british: 16, american: 32 };
+export const WORD_FLAGS = {
+  explicit: 1,
+  defined: 2,
+  proper: 4,
+  guessed: 8,
+  british: 16,
+  american: 32,
+  respelt: 64,
+  real: 128,
+};
 
 /** "Common" means this many words from the top of the ranking. */
 export const COMMON_COUNT = 20000;
@@ -123,6 +132,7 @@ export function openWordTable(sections) {
     isExplicit: has(WORD_FLAGS.explicit),
     isProper: has(WORD_FLAGS.proper),
     isGuessed: has(WORD_FLAGS.guessed),
+    isReal: has(WORD_FLAGS.real),
     records,
     starts,
     flags,
