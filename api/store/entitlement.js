@@ -21,6 +21,8 @@ export const savedEntitlementSchema = z.object({
   graceUsedMs: z.number().nonnegative(),
 });
 
+const isInGrace = (saved) => saved?.tier === 'pro' && saved.graceUsedMs <= GRACE_MS;
+
 const slice = createSlice({
   name: 'entitlement',
   // `saved` grants nothing by itself: `isPro` is set only by a store's answer or by that same store's grace.
@@ -47,20 +49,20 @@ const slice = createSlice({
       prepare: (storeId) => ({ payload: { storeId, now: new Date().toISOString() } }),
       reducer(state, { payload: { storeId, now } }) {
         const { saved } = state;
-        state.isPro = false;
         if (!saved || saved.storeId !== storeId) return;
         if (saved.tier === 'pro') {
           // Movement counts in both directions, so setting the clock back spends the grace too.
           saved.graceUsedMs += Math.abs(Date.parse(now) - Date.parse(saved.seenAt));
           saved.seenAt = now;
-          state.isPro = saved.graceUsedMs <= GRACE_MS;
         }
+        state.isPro ||= isInGrace(saved);
         state.isKnown ||= state.isPro || saved.tier === 'free';
       },
     },
 
     /** The store failed, is slow, or does not exist in this build. */
     storeWentUnanswered(state) {
+      state.isPro &&= isInGrace(state.saved);
       state.isKnown = true;
     },
 
