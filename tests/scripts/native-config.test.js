@@ -1,0 +1,123 @@
+import { readFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+
+import { copyProject } from '../support/project-copy.js';
+
+const { build: profiles } = JSON.parse(readFileSync('eas.json', 'utf8'));
+const envOf = (name) => (name ? { ...envOf(profiles[name].extends), ...profiles[name].env } : {});
+
+let project;
+beforeAll(() => (project = copyProject()));
+afterAll(() => project.remove());
+
+const read = (path) => readFileSync(join(project.root, path), 'utf8');
+const json = async (program, args, env) => JSON.parse(await project.run(program, [...args, '--json'], env));
+const introspect = (env) => json('expo', ['config', '--type', 'introspect'], env);
+
+// The template inside the expo package keeps this off the network.
+const prebuild = (env) =>
+  project.run('expo', ['prebuild', '--no-install', '--template', resolve('node_modules/expo/template.tgz')], env);
+
+describe('the introspected config', () => {
+  let infoPlist, manifest, gradleProperties;
+  beforeAll(async () => {
+    const { ios, android } = (await introspect(envOf('production')))._internal.modResults;
+    ({ infoPlist } = ios);
+    ({ gradleProperties } = android);
+    ({ manifest } = android.manifest);
+  });
+
+  test('asks Android for the network, haptics and audio playback only', () => {
+    const kept = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
+    expect(kept.map(({ $ }) => $['android:name'].replace('android.permission.', '')).sort()).toEqual([
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'VIBRATE',
+    ]);
+    expect(manifest.application[0].service).toBeUndefined();
+  });
+
+  test('asks iOS for a photo only', () => {
+    // The local network is the development client's, whose build step removes it from a release.
+    expect(
+      Object.keys(infoPlist)
+        .filter((key) => key.endsWith('UsageDescription'))
+        .sort(),
+    ).toEqual(['NSLocalNetworkUsageDescription', 'NSPhotoLibraryUsageDescription']);
+    expect(infoPlist.UIBackgroundModes).toBeUndefined();
+  });
+
+  test('turns backup off', () => {
+    expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
+    expect(manifest.application[0].$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/no_backup',
+    });
+  });
+
+  test('declares four languages and raises the storage ceiling', () => {
+    expect(infoPlist.CFBundleLocalizations).toEqual(['en', 'de', 'fr', 'nl']);
+    expect(manifest.application[0].$['android:localeConfig']).toBe('@xml/locales_config');
+    expect(gradleProperties).toContainEqual({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '512' });
+  });
+});
+
+describe('the billing module', () => {
+  /** Whether autolinking finds the module when it is given the search path, if any, in each generated project. */
+  async function findLinks() {
+    const searches = [
+      ['apple', 'ios', /use_expo_modules!\(searchPaths: \[File.expand_path\('(.+?)'/.exec(read('ios/Podfile'))],
+      ['android', 'android', /searchPaths = \[new File\(rootDir, '(.+?)'/.exec(read('android/settings.gradle'))],
+    ];
+    return Promise.all(
+      searches.map(async ([platform, folder, match]) => {
+        const paths = match ? [join(project.root, folder, match[1])] : [];
+        const { modules } = await json('expo-modules-autolinking', ['resolve', '--platform', platform, ...paths]);
+        return JSON.stringify(modules).includes('StoreBillingModule');
+      }),
+    );
+  }
+
+  test('is asked for by the two store profiles alone', () => {
+    const selling = Object.keys(profiles).filter((name) => envOf(name).EXPO_PUBLIC_STORE === 'native');
+    expect(selling).toEqual(['sandbox', 'production']);
+  });
+
+  test('is linked by a production prebuild, and unlinked again by a development one', async () => {
+    await prebuild(envOf('production'));
+    expect(await findLinks()).toEqual([true, true]);
+    expect(read('android/app/src/main/res/xml/no_backup.xml')).toMatch(/<device-transfer>[^]*domain="database"/);
+
+    await prebuild(envOf('development'));
+    expect(await findLinks()).toEqual([false, false]);
+  });
+});
+
+describe('Firebase', () => {
+  async function findFirebase(env) {
+    const [config, { dependencies }] = await Promise.all([
+      json('expo', ['config'], env),
+      json('expo-modules-autolinking', ['react-native-config', '--platform', 'android'], env),
+    ]);
+    return {
+      hasPlugin: config.plugins.includes('@react-native-firebase/crashlytics'),
+      isLinked: '@react-native-firebase/crashlytics' in dependencies,
+    };
+  }
+
+  test('is left out until both of its files are there, in the project or where EAS put them', async () => {
+    project.write('google-services.json', '{}');
+    expect(await findFirebase()).toEqual({ hasPlugin: false, isLinked: false });
+
+    project.write('from-eas.plist', '');
+    const env = { GOOGLE_SERVICE_INFO_PLIST: join(project.root, 'from-eas.plist') };
+    expect(await findFirebase(env)).toEqual({ hasPlugin: true, isLinked: true });
+  });
+
+  test('collects nothing by itself', () => {
+    expect(JSON.parse(read('firebase.json'))['react-native']).toMatchObject({
+      app_data_collection_default_enabled: false,
+      crashlytics_auto_collection_enabled: false,
+    });
+  });
+});
