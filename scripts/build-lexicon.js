@@ -3,6 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 
 import { packSections } from '../api/lexicon/sections.js';
 import { LEXICON_FOLDER } from './lexicon-files.js';
+import { buildRhymeSections } from './lexicon/rhymes/index.js';
 import { buildVocabulary } from './lexicon/vocabulary/index.js';
 import { buildWordSections } from './lexicon/vocabulary/word-sections.js';
 
@@ -23,6 +24,7 @@ const vocabulary = step('vocabulary', buildVocabulary);
 const wordSections = {
   ...vocabulary.sections,
   ...step('word table', () => buildWordSections(vocabulary)),
+  ...step('rhymes', () => buildRhymeSections(vocabulary)),
 };
 const definitionSections = {};
 

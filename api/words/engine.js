@@ -1,0 +1,83 @@
+// The on-device word engine. Every query is already cleaned: lower case, with single spaces.
+import { readSections } from '../lexicon/sections.js';
+import { openWordTable } from '../lexicon/word-table.js';
+import { createDescriber } from './describe.js';
+import { isNameOrJunk, isSlur } from './offensive.js';
+import { createPronouncer } from './pronounce.js';
+import { GROUP_LIMIT } from './result-types.js';
+import { createSoundSearch } from './sound/index.js';
+import { createListener } from './sound/query.js';
+import { createSpellings } from './spellings.js';
+
+const acceptsAll = () => true;
+
+/** Opens the bytes of words.bin. Nothing is built or copied, so this is instant. */
+export function createEngine(bytes) {
+  const sections = readSections(bytes);
+  const words = openWordTable(sections);
+  const spellings = createSpellings(sections, words);
+  const listener = createListener(words, createPronouncer(sections, words));
+  const { rowOf, describe } = createDescriber(words, listener.pronounceAll);
+  const sounds = createSoundSearch(sections, words, listener);
+  const thesaurus = { synonymsOf: () => [], relatedTo: () => () => 0 };
+
+  // One search asks about the same query for each type and for each online row.
+  let current;
+  function searchFor(text, reading) {
+    if (current?.text !== text || current.reading !== reading) {
+      const sound = sounds.hear(text, reading);
+      const ownForms = new Set([text, sound.lastWord].flatMap(spellings.formsOf));
+      current = { text, reading, sound, ownForms, variety: spellings.varietyOf(text) };
+    }
+    return current;
+  }
+
+  /** The first `limit` acceptable rows for a list of word ids and texts. */
+  function rowsFor(candidates, { ownForms, variety }, accepts, limit) {
+    const rows = [];
+    const seen = new Set(ownForms);
+    for (let at = 0; at < candidates.length && rows.length < limit; at++) {
+      const candidate = candidates[at];
+      const row =
+        typeof candidate === 'number'
+          ? words.rowOf(spellings.listedIdOf(candidate, variety))
+          : rowOf(variety ? spellings.listedSpellingOf(candidate, variety) : candidate);
+      if (seen.has(row.word)) continue;
+      seen.add(row.word);
+      if (accepts(row)) rows.push(row);
+    }
+    return rows;
+  }
+
+  return {
+    /** `{ readings, isGuess }`, with a reading for each really different sound of the query and a word that rhymes with it. */
+    analyse(query) {
+      const { sound } = searchFor(query, current?.text === query ? current.reading : undefined);
+      return { readings: sounds.readingsOf(sound), isGuess: sound.isGuess };
+    },
+
+    /** The best rows of one type that pass `accepts`, for one reading of the query or for all. */
+    find(query, type, { reading, accepts = acceptsAll, limit = GROUP_LIMIT } = {}) {
+      const search = searchFor(query, reading);
+      if (type === 'synonym') return rowsFor(thesaurus.synonymsOf(query), search, accepts, limit);
+      // A few candidates are always dropped. A strict filter drops most, and then the search is widened.
+      for (let size = Math.ceil(limit * 1.2) + 40; ; size *= 10) {
+        const { candidates, hasMore } = sounds.rank(search.sound, type, size);
+        const rows = rowsFor(candidates, search, accepts, limit);
+        if (rows.length === limit || !hasMore) return rows;
+      }
+    },
+
+    /** Where a word that another source lists under `type` belongs: `{ type, row }`, or null if nowhere. */
+    vet(query, type, text, { reading } = {}) {
+      const { sound, ownForms, variety } = searchFor(query, reading);
+      const listed = spellings.listedSpellingOf(text, variety);
+      if (ownForms.has(text) || ownForms.has(listed) || isSlur(text) || isNameOrJunk(listed, words)) return null;
+      const group = type === 'synonym' ? type : sounds.groupOf(sound, listed, type);
+      return group ? { type: group, row: rowOf(listed) } : null;
+    },
+
+    describe,
+    relatedTo: thesaurus.relatedTo,
+  };
+}

@@ -1,0 +1,99 @@
+// Works out once how a word or phrase sounds, for every kind of search.
+import { PHONE, countSyllables, isPrimary, isVowel, phoneIndexOf } from '../phones.js';
+import { asHeard } from './as-heard.js';
+import { beatWordOf, phraseTailsOf, withoutMainStress } from './phrases.js';
+import { tailsOf } from './tails.js';
+import { PAIR_COSTS } from './weights.js';
+
+const VOICING_PAIRS = { [PHONE.Z]: 'z', [PHONE.DH]: 'dh' };
+
+/**
+ * Equal for pronunciations that a writer would call the same: it ignores weak syllables and the cot–caught merger,
+ * and keeps the stressed vowel (tear), its place (record) and a voiced ending (use).
+ */
+function readingKeyOf(phones) {
+  const vowels = phones.filter(isVowel);
+  const main = vowels.findIndex(isPrimary);
+  const vowel = phoneIndexOf(vowels[main]);
+  const isLast = main === vowels.length - 1;
+  const ending = isLast ? (VOICING_PAIRS[phones[phones.length - 1]] ?? '') : 'more';
+  return `${vowel === phoneIndexOf(PHONE.AO) ? phoneIndexOf(PHONE.AA) : vowel} ${ending}`;
+}
+
+export function createListener(words, pronounce) {
+  const isWord = (text) => words.offeredIdOf(text) >= 0;
+
+  /** A text's words with their pronunciations, leaving out any that cannot be said. */
+  const pronounceAll = (text) =>
+    text
+      .split(' ')
+      .map((word) => ({ word, ...pronounce(word) }))
+      .filter(({ pronunciations }) => pronunciations.length > 0);
+
+  function waysOfWord(heard) {
+    return heard.map(({ phones, isUsual }) => ({
+      phones,
+      isUsual,
+      beatPhones: phones,
+      short: tailsOf(phones),
+      long: [],
+    }));
+  }
+
+  /** One way for each pronunciation of the word on the beat; the other words keep their usual one. */
+  function waysOfPhrase(texts, heard, beatWord) {
+    return heard[beatWord].map(({ phones: beatPhones, isUsual }) => {
+      const sounds = heard.map((ways, at) => (at === beatWord ? beatPhones : ways[0].phones));
+      const phones = sounds.flatMap((sound, at) => (at === beatWord ? sound : withoutMainStress(sound)));
+      return { phones, isUsual, beatPhones, ...phraseTailsOf(texts, sounds) };
+    });
+  }
+
+  /**
+   * `{ text, lastWord, beatWord, isPhrase, isGuess, ways, readingCount }`. Each way of saying the text has its `phones`,
+   * its `short` and `long` tails and the number of its `reading`.
+   */
+  function listenTo(text) {
+    const parts = pronounceAll(text);
+    const texts = parts.map(({ word }) => word);
+    const heard = parts.map(({ word, pronunciations }) => asHeard(word, pronunciations, isWord));
+    const beatWord = beatWordOf(texts);
+    const ways = parts.length > 1 ? waysOfPhrase(texts, heard, beatWord) : waysOfWord(heard[0] ?? []);
+    const keys = ways.map(({ beatPhones }) => readingKeyOf(beatPhones));
+    const readingKeys = [...new Set(keys)];
+    ways.forEach((way, at) => (way.reading = readingKeys.indexOf(keys[at])));
+    return {
+      text,
+      lastWord: texts[texts.length - 1] ?? text,
+      beatWord: texts[beatWord] ?? text,
+      isPhrase: parts.length > 1,
+      isGuess: parts.length === 0 || parts.slice(beatWord).some(({ isGuess }) => isGuess),
+      ways,
+      readingCount: readingKeys.length,
+    };
+  }
+
+  return { listenTo, pronounceAll };
+}
+
+/**
+ * What is searched for: the text as heard in one reading, or in all of them if `reading` names none. `spoken` lists its
+ * pronunciations, and `tails` its distinct tails, each with the `cost` of rhyming on it.
+ */
+export function queryFor(sound, reading) {
+  const chosen = sound.ways.filter((way) => way.reading === reading);
+  const ways = chosen.length > 0 ? chosen : sound.ways;
+  const tails = [];
+  for (const way of ways) {
+    const opensReading = way === ways.find((other) => other.reading === way.reading);
+    const wayCost = way.isUsual || opensReading ? 0 : PAIR_COSTS.rarerPronunciation;
+    const add = (tail, cost) => {
+      if (tails.some(({ key, beat }) => key === tail.key && beat <= tail.beat)) return;
+      tails.push({ ...tail, cost, reading: way.reading, syllableCount: countSyllables(way.beatPhones) });
+    };
+    for (const tail of way.long) add(tail, wayCost + PAIR_COSTS.longerMatch);
+    for (const tail of way.short) add(tail, wayCost);
+  }
+  const spoken = ways.map(({ phones }) => phones);
+  return { ...sound, spoken, syllableCounts: spoken.map(countSyllables), tails, homophones: undefined };
+}
