@@ -1,0 +1,129 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+import { RESULT_TYPES } from '../words/result-types.js';
+import { defineCollection } from './define-collection.js';
+import { selectIsEntitlementKnown, selectPlan } from './entitlement.js';
+import { listTimeOf, stampAbove, stampFields } from './stamp.js';
+import { selectLoadStatus } from './status.js';
+
+const RECENT_QUERY_COUNT = 5;
+
+const byType = (valueOf) => Object.fromEntries(RESULT_TYPES.map((type) => [type, valueOf(type)]));
+const everyCount = (counts) => byType((type) => counts?.[type] ?? 0);
+
+const kept = (entry) => (entry.isKept ? entry : { ...entry, isKept: true });
+
+/** Two entries for one query: the later search, which stays safe from trimming if either was. */
+function mergeEntries(a, b) {
+  const later = listTimeOf(b) > listTimeOf(a) ? b : a;
+  return a.isKept || b.isKept ? kept(later) : later;
+}
+
+/** An entry's id is its query. `isKept` marks one that Free never trims: it was held on Pro, or imported. */
+export const history = defineCollection({
+  name: 'history',
+  schema: z.object({
+    id: z.string(),
+    query: z.string().min(1),
+    counts: z.object(byType(() => z.int().nonnegative())),
+    isKept: z.boolean(),
+    ...stampFields,
+  }),
+  timeOf: listTimeOf,
+  pageCount: 256,
+  pack: ({ createdAt, counts: { perfect, near, synonym, soundAlike, homophone }, isKept, sortsAt }) => [
+    createdAt,
+    [perfect, near, synonym, soundAlike, homophone],
+    isKept,
+    ...(sortsAt ? [sortsAt] : []),
+  ],
+  unpack: (query, [createdAt, [perfect, near, synonym, soundAlike, homophone], isKept, sortsAt]) => ({
+    id: query,
+    query,
+    counts: { perfect, near, synonym, soundAlike, homophone },
+    isKept,
+    createdAt,
+    ...(sortsAt && { sortsAt }),
+  }),
+  resolveConflict: ({ ours, theirs }) => [mergeEntries(ours, theirs)],
+  backup: {
+    merge: (imported, existing) => [existing ? mergeEntries(existing, imported) : kept(imported)],
+  },
+});
+
+const selectLimit = (state) => selectPlan(state).historyEntries;
+
+/** The entries that the plan shows, newest first. */
+export const selectVisibleHistory = createSelector([history.selectAll, selectLimit], (entries, limit) =>
+  entries.length > limit ? entries.slice(0, limit) : entries,
+);
+
+export const selectHiddenHistoryCount = (state) => Math.max(0, history.selectAll(state).length - selectLimit(state));
+
+/** The latest queries that start with `prefix`, newest first. */
+export const selectRecentQueries = createSelector(
+  [selectVisibleHistory, (state, prefix = '') => prefix.trimStart().toLowerCase().replaceAll('’', "'")],
+  (entries, prefix) => {
+    const queries = [];
+    for (let index = 0; index < entries.length && queries.length < RECENT_QUERY_COUNT; index++) {
+      if (entries[index].query.startsWith(prefix)) queries.push(entries[index].query);
+    }
+    return queries;
+  },
+);
+
+/** The plan's limit, once the plan is known and every entry is here. Until then nothing may be trimmed. */
+export const selectSettledHistoryLimit = (state) =>
+  selectIsEntitlementKnown(state) && selectLoadStatus(state, history.name) === 'loaded' ? selectLimit(state) : null;
+
+/** Applies the plan to the entries that Free may trim: with no limit they become kept, else the oldest go. */
+export const settleHistory = () => (dispatch, getState) => {
+  const limit = selectSettledHistoryLimit(getState());
+  if (limit === null) return;
+  const trimmable = history.selectAll(getState()).filter((entry) => !entry.isKept);
+  const changes =
+    limit === Infinity ? { put: trimmable.map(kept) } : { remove: trimmable.slice(limit).map(({ id }) => id) };
+  dispatch(history.changed(changes));
+};
+
+const putEntry = (entry) => (dispatch, getState) => {
+  const isUnlimited = selectLimit(getState()) === Infinity;
+  dispatch(history.changed({ put: [isUnlimited ? kept(entry) : entry] }));
+  if (!isUnlimited) dispatch(settleHistory());
+};
+
+/** Saves a search at the top of History. `query` is already cleaned. */
+export const recordSearch =
+  ({ query, counts }) =>
+  (dispatch, getState) => {
+    const isKept = history.selectById(getState(), query)?.isKept ?? false;
+    const stamp = stampAbove(history.selectAll(getState())[0]);
+    dispatch(putEntry({ id: query, query, counts: everyCount(counts), isKept, ...stamp }));
+  };
+
+/** Corrects an entry's counts when late replies change what was shown. The entry keeps its place. */
+export const updateSearchCounts =
+  ({ query, counts }) =>
+  (dispatch, getState) => {
+    const entry = history.selectById(getState(), query);
+    const next = everyCount(counts);
+    if (!entry || RESULT_TYPES.every((type) => entry.counts[type] === next[type])) return;
+    dispatch(history.changed({ put: [{ ...entry, counts: next }] }));
+  };
+
+export const deleteSearch = (id) => history.changed({ remove: [id] });
+
+/** Undoes `deleteSearch`. */
+export const restoreSearch = (entry) => (dispatch, getState) => {
+  const repeat = history.selectById(getState(), entry.id);
+  dispatch(putEntry(repeat ? mergeEntries(repeat, entry) : entry));
+};
+
+/** Deletes every entry, hidden ones too, and the cached replies that would still tell what was searched. */
+export const clearHistory =
+  () =>
+  (dispatch, getState, { caches }) => {
+    dispatch(history.changed({ remove: history.selectAll(getState()).map(({ id }) => id) }));
+    return caches.replies.clear();
+  };

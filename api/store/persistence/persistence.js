@@ -1,0 +1,48 @@
+import { createLoader } from './loader.js';
+import { createQueue } from './queue.js';
+import { createSaver } from './saver.js';
+
+/** Keeps the collections in `store` and in `storage` the same. */
+export function createPersistence({ storage, collections, store, caches }) {
+  let stopListening;
+  // Reads and writes share one queue, so that a slow read can never undo a later write.
+  const shared = { storage, collections, store, enqueue: createQueue(), isRunning: () => Boolean(stopListening) };
+  const saver = createSaver({ ...shared, makeRoom: () => Promise.all(caches.map((cache) => cache.clear())) });
+  const loader = createLoader({ ...shared, isUnsaved: saver.isUnsaved });
+
+  return {
+    /** Takes each action with the state before and after it, and saves what it changed. */
+    noteChanges: saver.noteChanges,
+
+    /** Starts loading and following other tabs. Resolves like `load`. */
+    start() {
+      stopListening ??= storage.onChangeElsewhere((keys) => [loader, ...caches].forEach((each) => each.refresh(keys)));
+      return loader.load();
+    },
+
+    stop() {
+      stopListening?.();
+      stopListening = undefined;
+      loader.stop();
+      saver.stop();
+    },
+
+    /** Reads whatever is still unread, now. Resolves to whether everything is loaded. */
+    load: loader.load,
+
+    /** `(collection, id)`: reads one record ahead of its collection. Resolves to whether storage answered. */
+    loadRecord: loader.loadRecord,
+
+    /** Writes whatever is unsaved, now. Resolves to whether every change made so far is stored. */
+    save: saver.save,
+
+    /** `(collection, id)`: resolves once storage has that record as memory does, however many retries it takes. */
+    whenSaved: saver.whenSaved,
+
+    /**
+     * Stores the `{ collection, record }` items that `plan(state)` returns, all or none, and only then puts them in
+     * memory. Rejects with storage's error.
+     */
+    commit: saver.commit,
+  };
+}

@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+import { Provider, useStore } from 'react-redux';
+
+import { createStore } from '../../api/store/create-store.js';
+import { createDeviceStorage } from '../../api/store/persistence/device-storage';
+
+/** Makes a store for as long as it is mounted. Children render at once, while the store loads. */
+export function StoreProvider({ children }) {
+  const [store] = useState(() => createStore(createDeviceStorage()));
+
+  useEffect(() => {
+    store.persistence.start();
+    return store.persistence.stop;
+  }, [store]);
+
+  return <Provider store={store}>{children}</Provider>;
+}
+
+/** `{ replies, definitions }`, each with `get(key)`, `set(key, value)` and `clear()`. */
+export const useCaches = () => useStore().caches;
+
+/** `{ load, loadRecord, save, whenSaved }`, as api/store/persistence/persistence.js describes them. */
+export const useStorage = () => useStore().persistence;
