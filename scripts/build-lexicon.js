@@ -3,6 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 
 import { packSections } from '../api/lexicon/sections.js';
 import { LEXICON_FOLDER } from './lexicon-files.js';
+import { buildMeaning } from './lexicon/meaning/index.js';
 import { buildRhymeSections } from './lexicon/rhymes/index.js';
 import { buildVocabulary } from './lexicon/vocabulary/index.js';
 import { buildWordSections } from './lexicon/vocabulary/word-sections.js';
@@ -21,14 +22,15 @@ function write(name, contents) {
 }
 
 const vocabulary = step('vocabulary', buildVocabulary);
+const meaning = step('meaning', () => buildMeaning(vocabulary));
 const wordSections = {
   ...vocabulary.sections,
-  ...step('word table', () => buildWordSections(vocabulary)),
+  ...step('word table', () => buildWordSections(vocabulary, meaning.definedWords)),
   ...step('rhymes', () => buildRhymeSections(vocabulary)),
+  ...meaning.thesaurusSections,
 };
-const definitionSections = {};
 
 mkdirSync(LEXICON_FOLDER, { recursive: true });
 write('words.bin', packSections(wordSections));
-write('definitions.bin', packSections(definitionSections));
+write('definitions.bin', packSections(meaning.definitionSections));
 write('notices.json', JSON.stringify([]));

@@ -1,0 +1,42 @@
+import { createTally } from './tally.js';
+import { linkedSynsets } from './wordnet.js';
+
+const TOPIC_RELATIONS = ['derived', 'pertainsTo', 'attribute', 'entails', 'causes', 'part', 'whole', 'substance'];
+const LINK_WEIGHT = 1.5;
+const RAREST_ASSOCIATE = 20000;
+
+/**
+ * `associatesOf(lemma)` gives the words of any class that belong to its topic without being synonyms, closest first
+ * (ocean: sea, tide, marine): WordNet's other links, the words of its definitions, and the words defined with it.
+ */
+export function createAssociates({ lemmas, sensesIn, synsetsMentioning }) {
+  const all = [...lemmas.values()];
+  const tally = createTally(all.length);
+  const vaguenessOf = (lemma) => Math.log(8 + (synsetsMentioning.get(lemma)?.length ?? 0));
+  function creditSynset(synset, amount) {
+    if (synset.isOffensive) return;
+    for (const { term, weight } of sensesIn.get(synset) ?? [])
+      tally.add(term.lemma.index, (amount * weight) / term.lemma.weight);
+  }
+
+  return function associatesOf(lemma) {
+    for (const { synset, weight } of lemma.terms.flatMap((term) => term.senses)) {
+      if (synset.isOffensive) continue;
+      const share = weight / lemma.weight;
+      for (const linked of linkedSynsets(synset, ...TOPIC_RELATIONS)) creditSynset(linked, LINK_WEIGHT * share);
+      for (const used of synset.glossLemmas) tally.add(used.index, (2 * share) / Math.sqrt(synset.glossLemmas.length));
+    }
+    for (const synset of synsetsMentioning.get(lemma) ?? [])
+      creditSynset(synset, 1 / Math.sqrt(synset.glossLemmas.length));
+    const associates = tally.touched
+      .map((index) => all[index])
+      .filter((other) => other !== lemma && other.rank < RAREST_ASSOCIATE)
+      .map((other) => ({
+        lemma: other,
+        score: tally.sums[other.index] / vaguenessOf(other) / Math.log(other.rank + 300) ** 3,
+      }))
+      .sort((a, b) => b.score - a.score);
+    tally.clear();
+    return associates.map((associate) => associate.lemma);
+  };
+}

@@ -1,0 +1,138 @@
+import { hasSeparator, SENSES_PER_PART } from '../../../api/lexicon/entry-format.js';
+import { isExplicit, isSlur } from '../../../api/words/offensive.js';
+import { NOUN } from '../../../api/words/parts-of-speech.js';
+import { antonymsOf } from './exclusions.js';
+import { weightOfSense } from './lemmas.js';
+import { readOwnEntries } from './own-entries.js';
+
+const COMMON_RANK = 20000;
+const SYNONYMS_SHOWN = { common: 5, rare: 2 };
+const ANTONYMS_SHOWN = 3;
+const LONGEST_EXAMPLE = 80;
+const LEAST_READING_SHARE = 0.03;
+// A word that the project defines keeps a WordNet class only if that is really used: "will" the noun, not "are" the unit.
+const LEAST_WEIGHT_BESIDE_OWN = 4;
+
+/** WordNet quotes `like this' and has a few stray characters. */
+const tidy = (text) =>
+  text
+    .replace(/`([^`']*)'/g, '"$1"')
+    .replaceAll('`', "'")
+    .replace(/\s+/g, ' ')
+    .replace(/(?:; ?)+$/, '');
+
+/** A synset's examples may use any of its words, and only one that uses this word helps. */
+function exampleFor({ synset, spelling, term }) {
+  const spellings = [spelling, ...(term?.forms.flat() ?? [])].map((form) => ` ${form.replaceAll('-', ' ')} `);
+  const mayBeCoarse = isExplicit(spelling);
+  return synset.examples.map(tidy).find((example) => {
+    const spaced = ` ${example.toLowerCase().replace(/[^a-z]+/g, ' ')} `;
+    if (example.length > LONGEST_EXAMPLE || hasSeparator(example) || !spellings.some((form) => spaced.includes(form)))
+      return false;
+    return !isSlur(example) && (mayBeCoarse || !isExplicit(example));
+  });
+}
+
+function meaningOf(term, { words }, synonyms) {
+  const { lemma, part } = term;
+  const isCommon = lemma.rank < COMMON_RANK;
+  // An insult is defined only where the word means nothing else.
+  const polite = term.senses.filter(({ synset }) => !synset.isOffensive);
+  const senses = (polite.length && !isSlur(lemma.text) ? polite : term.senses).slice(0, SENSES_PER_PART);
+  const antonyms = new Set(antonymsOf(term).map(words.listedSpellingOf));
+  return {
+    part,
+    weight: term.weight,
+    senses: senses.map((sense) => ({ synset: sense.synset, example: exampleFor(sense) })),
+    synonyms: synonyms[term.index]
+      .filter(({ isSameSense, isLinked, isInMoby }) => isSameSense || (isCommon && isLinked && isInMoby))
+      .slice(0, SYNONYMS_SHOWN[isCommon ? 'common' : 'rare'])
+      .map((candidate) => candidate.term.lemma.text),
+    antonyms: [...antonyms].filter((word) => !isSlur(word)).slice(0, ANTONYMS_SHOWN),
+  };
+}
+
+/**
+ * A capitalised sense counts where the word is offered as a name (Paris), has no other (Monday), or is often used so
+ * (March). Abbreviations never do: "me" is not Maine.
+ */
+function addNameSenses(meanings, { word, isOffered, isProper }, { sensesOf }) {
+  const capitalised = word[0].toUpperCase() + word.slice(1);
+  const ownWeight = meanings.reduce((sum, { weight }) => sum + weight, 0);
+  const isWanted = ({ synset, count }) =>
+    synset.words.includes(capitalised) &&
+    (isProper || (isOffered && !meanings.length) || (isOffered && count > 2 && count > ownWeight / 8));
+  for (const sense of (sensesOf.get(word) ?? []).filter((candidate) => candidate.isName && isWanted(candidate))) {
+    const { synset } = sense;
+    let meaning = meanings.find(({ part, senses }) => senses && part === synset.part);
+    if (!meaning) meanings.push((meaning = { part: synset.part, weight: 0, senses: [] }));
+    const named = { synset, example: exampleFor({ synset, spelling: word }) };
+    if (weightOfSense(sense) > meaning.weight) meaning.senses.unshift(named);
+    else meaning.senses.splice(meaning.isNamed ? Infinity : SENSES_PER_PART - 1, 0, named);
+    Object.assign(meaning, { isNamed: true, weight: meaning.weight + weightOfSense(sense) });
+    meaning.senses.length = Math.min(meaning.senses.length, SENSES_PER_PART);
+  }
+}
+
+/** Stores a definition that several words share in the commonest one's entry, which the others point to. */
+function shareSenses(entries, rankOf) {
+  const homes = new Map();
+  for (const [lemma, meanings] of [...entries].sort((a, b) => rankOf(a[0]) - rankOf(b[0]))) {
+    for (const { senses = [] } of meanings) {
+      senses.forEach((sense, position) => {
+        if (!sense.synset) return;
+        if (homes.has(sense.synset)) return Object.assign(sense, homes.get(sense.synset));
+        homes.set(sense.synset, { lemma, position });
+        sense.text = tidy(sense.synset.definition).replace(/[|\\~@]/g, '');
+      });
+    }
+  }
+}
+
+/** Maps each word to its meanings, commonest first, in the shape of api/lexicon/entry-format.js. */
+export function buildEntries(graph, synonyms) {
+  const { words, wordNet, lemmas, readingsOf } = graph;
+  const entries = new Map();
+  const meaningsOf = (word) => entries.get(word) ?? entries.set(word, []).get(word);
+
+  for (const { text, terms } of lemmas.values()) {
+    for (const term of terms) if (term.senses.length) meaningsOf(text).push(meaningOf(term, graph, synonyms));
+  }
+  for (const [form, readings] of readingsOf) {
+    for (const { term, weight, share } of readings) {
+      if (share >= LEAST_READING_SHARE) meaningsOf(form).push({ part: term.part, lemma: term.lemma.text, weight });
+    }
+  }
+  const ownEntries = readOwnEntries();
+  for (const entry of words.entries) {
+    if ((entry.isOffered || entry.isProper) && !ownEntries.has(entry.word))
+      addNameSenses(meaningsOf(entry.word), entry, wordNet);
+  }
+  for (const meanings of entries.values()) meanings.sort((a, b) => b.weight - a.weight);
+
+  for (const [word, own] of ownEntries) {
+    const isKept = ({ part, weight }) =>
+      !own.some((meaning) => meaning.part === part) &&
+      (part !== NOUN || word.length > 2) &&
+      weight >= LEAST_WEIGHT_BESIDE_OWN;
+    entries.set(word, [...own, ...meaningsOf(word).filter(isKept)]);
+  }
+
+  // Another spelling borrows every meaning of the listed one.
+  for (const spelling of new Set([...words.entries.map(({ word }) => word), ...wordNet.sensesOf.keys()])) {
+    const listed = words.listedSpellingOf(spelling);
+    if (listed === spelling || !entries.get(listed)?.length || ownEntries.has(spelling)) continue;
+    entries.set(
+      spelling,
+      entries.get(listed).map(({ part, lemma = listed }) => ({ part, lemma })),
+    );
+  }
+
+  const isHeld = ({ part, lemma }) =>
+    !lemma || entries.get(lemma)?.some((meaning) => meaning.senses && meaning.part === part);
+  const whole = new Map(
+    [...entries].map(([word, meanings]) => [word, meanings.filter(isHeld)]).filter(([, meanings]) => meanings.length),
+  );
+  shareSenses(whole, words.rankOf);
+  return whole;
+}

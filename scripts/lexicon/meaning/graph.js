@@ -1,0 +1,100 @@
+import { PARTS_OF_SPEECH } from '../../../api/words/parts-of-speech.js';
+import { buildLemmas, buildReadings, isOffensiveSense } from './lemmas.js';
+import { readMoby } from './moby.js';
+import { describeWords } from './word-facts.js';
+import { readWordNet } from './wordnet.js';
+
+const MOBY_ONLY_WEIGHT = 0.1;
+// Words that say how a definition is built, not what it means.
+const GLOSS_FILLERS = new Set(
+  `a about act also an and any are as at be become being by cause certain characterize characterized consist do especially
+  for from get give has have having he in into is it its kind like make manner mark marked more much of often on one or
+  other out part particular person quality relate relating show showing so some somebody someone something state such take
+  than that the thing to typically up use used usually very way who with`.split(/\s+/),
+);
+const NEGATED_CLAUSE =
+  /\b(?:not|no|non|never|without|lacking|lack|absence|devoid|free (?:of|from)|opposed|rather than|fail|stop|cease)\b[^;]*/g;
+
+export function append(lists, key, value) {
+  if (lists.has(key)) lists.get(key).push(value);
+  else lists.set(key, [value]);
+}
+
+/** Gives each lemma `listed` (its own Moby entry) and `neighbours` (those, and the entries that list it). */
+function linkByMoby(lemmas, moby, words) {
+  const bySpelling = new Map(lemmas);
+  const lemmaOf = (text) => {
+    if (!bySpelling.has(text)) bySpelling.set(text, lemmas.get(words.listedSpellingOf(text)));
+    return bySpelling.get(text);
+  };
+  for (const lemma of lemmas.values()) Object.assign(lemma, { listed: [], neighbours: [] });
+  for (const [headword, related] of moby) {
+    const lemma = lemmaOf(headword);
+    for (const other of lemma ? related.map(lemmaOf) : []) {
+      if (!other || other === lemma) continue;
+      lemma.listed.push(other);
+      other.neighbours.push(lemma);
+    }
+  }
+  for (const lemma of lemmas.values()) lemma.neighbours = [...new Set([...lemma.listed, ...lemma.neighbours])];
+}
+
+/** Moby names no word classes, so a word that WordNet lacks takes the class of most of its neighbours. */
+function likeliestPart(related, lemmas) {
+  const votes = PARTS_OF_SPEECH.map(() => 0);
+  for (const text of related) {
+    const lemma = lemmas.get(text);
+    for (const term of lemma?.terms ?? []) votes[term.part] += term.weight / lemma.weight;
+  }
+  return votes.indexOf(Math.max(...votes));
+}
+
+/** The lemmas that a definition uses to say what the sense is, leaving out what it says the sense is not. */
+function glossLemmasOf({ definition }, lemmas, readingsOf) {
+  const text = definition.replace(/\([^)]*\)/g, ' ').replace(NEGATED_CLAUSE, ' ');
+  const found = new Set();
+  for (const word of text.match(/[a-z]{3,}/g) ?? []) {
+    const reading = readingsOf.get(word)?.[0];
+    const lemma = reading?.share > 0.5 ? reading.term.lemma : lemmas.get(word);
+    if (lemma?.terms[0].senses.length && !GLOSS_FILLERS.has(word) && !GLOSS_FILLERS.has(lemma.text)) found.add(lemma);
+  }
+  return [...found];
+}
+
+/** WordNet and Moby joined over the vocabulary. Lemmas and terms are numbered by `index`. */
+export function buildGraph(vocabulary) {
+  const words = describeWords(vocabulary);
+  const wordNet = readWordNet();
+  const moby = new Map(readMoby());
+  const headwords = new Set([...moby.keys()].filter((text) => /^[a-z' -]+$/.test(text)));
+  const { lemmas, mobyOnly, termFor } = buildLemmas(words, wordNet, headwords);
+  const readingsBeforeMoby = buildReadings(lemmas);
+  for (const text of mobyOnly) {
+    if (words.listedSpellingOf(text) !== text || words.isProper(text)) continue;
+    const term = termFor(text, likeliestPart(moby.get(text), lemmas));
+    term.weight = term.lemma.weight = MOBY_ONLY_WEIGHT;
+  }
+  linkByMoby(lemmas, moby, words);
+
+  const terms = [];
+  const sensesIn = new Map();
+  [...lemmas.values()].forEach((lemma, index) => {
+    lemma.index = index;
+    for (const term of lemma.terms) {
+      Object.assign(term, { index: terms.length, share: term.weight / lemma.weight });
+      terms.push(term);
+      for (const sense of term.senses) {
+        sense.share = sense.weight / term.weight;
+        append(sensesIn, sense.synset, sense);
+      }
+    }
+  });
+
+  const synsetsMentioning = new Map();
+  for (const synset of sensesIn.keys()) {
+    synset.isOffensive = isOffensiveSense(synset);
+    synset.glossLemmas = glossLemmasOf(synset, lemmas, readingsBeforeMoby);
+    for (const lemma of synset.glossLemmas) append(synsetsMentioning, lemma, synset);
+  }
+  return { words, wordNet, lemmas, terms, readingsOf: buildReadings(lemmas), sensesIn, synsetsMentioning };
+}

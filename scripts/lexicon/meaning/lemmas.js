@@ -1,0 +1,113 @@
+import { ADJECTIVE, ADVERB, INFLECTIONS, NOUN, VERB } from '../../../api/words/parts-of-speech.js';
+import { inflect } from './inflect.js';
+import { linkedSynsets } from './wordnet.js';
+
+/** Roughly what share of a word's uses each inflection takes. */
+const INFLECTION_SHARES = {
+  plural: 0.3,
+  thirdPerson: 0.08,
+  past: 0.3,
+  pastParticiple: 0.15,
+  presentParticiple: 0.12,
+  comparative: 0.08,
+  superlative: 0.05,
+};
+const RAREST_PHRASE_WORD = 15000;
+const OFFENSIVE_USAGES = ['disparagement', 'ethnic slur'];
+
+/** How much a sense is used: its count in the tagged corpus, with WordNet's order standing in where that is silent. */
+export const weightOfSense = ({ count, number }) => count + 1 / number;
+
+export const isOffensiveSense = (synset) =>
+  linkedSynsets(synset, 'usage').some((usage) => OFFENSIVE_USAGES.includes(usage.words[0])) ||
+  /offensive (?:term|name|word)|ethnic slur\)|derogatory|disparaging (?:term|name)/.test(synset.definition);
+
+/** The word of a phrase that inflects ("gave up", "love songs"), if any. */
+function inflectingWordOf(text, part) {
+  const words = text.split(' ');
+  if (words.length === 1) return text;
+  if (part === VERB) return words[0];
+  return part === NOUN && words.length === 2 ? words[1] : undefined;
+}
+
+/**
+ * The dictionary forms that the thesaurus and the definitions are built on, each in its listed spelling.
+ *
+ * A lemma is `{ text, id, rank, terms, weight }`, with `id` set for offered words. A term is a lemma in one word
+ * class: `{ lemma, part, senses, weight, forms }`, where `forms` holds the spellings for each of its INFLECTIONS.
+ */
+export function buildLemmas(words, { sensesOf }, mobyHeadwords) {
+  const isPlainPhrase = (text) => text.split(/[ -]/).every((word) => words.rankOf(word) < RAREST_PHRASE_WORD);
+  function isWorthKeeping(text, senses) {
+    if (!/[ -]/.test(text)) return words.isKnown(text) || (mobyHeadwords.has(text) && /^[a-z]{4,}$/.test(text));
+    if (words.isOffered(text)) return true;
+    if (!isPlainPhrase(text)) return false;
+    return mobyHeadwords.has(text) || senses.some(({ synset, count }) => count > 1 || synset.part === VERB);
+  }
+
+  const lemmas = new Map();
+  function termFor(text, part) {
+    if (!lemmas.has(text)) lemmas.set(text, { text, id: words.offeredIdOf(text), rank: words.rankOf(text), terms: [] });
+    const lemma = lemmas.get(text);
+    let term = lemma.terms.find((candidate) => candidate.part === part);
+    if (!term) lemma.terms.push((term = { lemma, part, senses: [], weight: 0, forms: [] }));
+    return term;
+  }
+
+  for (const [spelling, allSenses] of sensesOf) {
+    const text = words.listedSpellingOf(spelling);
+    const senses = allSenses.filter((sense) => !sense.isName);
+    if (!isWorthKeeping(text, senses)) continue;
+    for (const sense of senses) {
+      const term = termFor(text, sense.synset.part);
+      const twin = term.senses.find(({ synset }) => synset === sense.synset);
+      if (twin) twin.weight = Math.max(twin.weight, weightOfSense(sense));
+      else term.senses.push({ term, synset: sense.synset, spelling, weight: weightOfSense(sense) });
+    }
+  }
+
+  for (const lemma of lemmas.values()) {
+    for (const term of lemma.terms) {
+      term.senses.sort((a, b) => b.weight - a.weight);
+      term.weight = term.senses.reduce((sum, sense) => sum + sense.weight, 0);
+      const word = inflectingWordOf(lemma.text, term.part);
+      // An adverb that is also an adjective (fast) would only repeat that adjective's forms.
+      const isRepeat = term.part === ADVERB && lemma.terms.some(({ part }) => part === ADJECTIVE);
+      if (word && !isRepeat) term.forms = inflect(word, term.part, words.isKnown);
+    }
+    lemma.weight = lemma.terms.reduce((sum, term) => sum + term.weight, 0);
+  }
+
+  const mobyOnly = [...mobyHeadwords].filter(
+    (text) => !lemmas.has(text) && (/[ -]/.test(text) ? isPlainPhrase(text) : words.isOffered(text)),
+  );
+  return { lemmas, mobyOnly, termFor };
+}
+
+/**
+ * Maps each inflected word to the ways of reading it, likeliest first: `{ term, slot, share }`. What the shares leave
+ * of 1 belongs to the word as a lemma of its own ("saw" is mostly "see", but also a tool).
+ */
+export function buildReadings(lemmas) {
+  const readingsOf = new Map();
+  for (const lemma of lemmas.values()) {
+    if (lemma.text.includes(' ')) continue;
+    for (const term of lemma.terms) {
+      term.forms.forEach((spellings, slot) => {
+        for (const form of spellings.filter((spelling) => spelling !== lemma.text)) {
+          if (!readingsOf.has(form)) readingsOf.set(form, []);
+          const weight = term.weight * INFLECTION_SHARES[INFLECTIONS[term.part][slot]];
+          const sameTerm = readingsOf.get(form).find((reading) => reading.term === term);
+          if (sameTerm) sameTerm.weight += weight;
+          else readingsOf.get(form).push({ term, slot, weight });
+        }
+      });
+    }
+  }
+  for (const [form, readings] of readingsOf) {
+    const total = readings.reduce((sum, { weight }) => sum + weight, lemmas.get(form)?.weight ?? 0);
+    for (const reading of readings) reading.share = reading.weight / total;
+    readings.sort((a, b) => b.share - a.share);
+  }
+  return readingsOf;
+}

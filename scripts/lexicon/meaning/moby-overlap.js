@@ -1,0 +1,36 @@
+import { PARTS_OF_SPEECH } from '../../../api/words/parts-of-speech.js';
+
+// Keeps two words with tiny entries from looking identical by chance.
+const NORM_PADDING = 100;
+const LEAST_SHARE = 0.1;
+
+/**
+ * `overlapWith(term)` gives `(other term of its class) => 0..1`, valid until the next call: the cosine of their Moby
+ * neighbours, counting rare neighbours for more and only those of the same word class.
+ */
+export function createMobyOverlap({ lemmas, terms }) {
+  const all = [...lemmas.values()];
+  const neighbourIndexes = all.map((lemma) => Int32Array.from(lemma.neighbours.map(({ index }) => index)));
+  const weightsByPart = PARTS_OF_SPEECH.map((_, part) =>
+    Float32Array.from(all, (lemma) => {
+      const share = lemma.terms.find((term) => term.part === part)?.share ?? 0;
+      return share < LEAST_SHARE ? 0 : share * Math.log(all.length / (lemma.neighbours.length + 5)) ** 2;
+    }),
+  );
+  const norms = Float32Array.from(terms, ({ lemma, part }) =>
+    Math.sqrt(neighbourIndexes[lemma.index].reduce((sum, index) => sum + weightsByPart[part][index], NORM_PADDING)),
+  );
+
+  const shared = new Float32Array(all.length);
+  return function overlapWith(term) {
+    const weights = weightsByPart[term.part];
+    shared.fill(0);
+    for (const neighbour of neighbourIndexes[term.lemma.index]) {
+      const weight = weights[neighbour];
+      if (weight === 0) continue;
+      const others = neighbourIndexes[neighbour];
+      for (let at = 0; at < others.length; at++) shared[others[at]] += weight;
+    }
+    return (other) => shared[other.lemma.index] / norms[term.index] / norms[other.index];
+  };
+}
