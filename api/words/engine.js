@@ -8,6 +8,7 @@ import { GROUP_LIMIT } from './result-types.js';
 import { createSoundSearch } from './sound/index.js';
 import { createListener } from './sound/query.js';
 import { createSpellings } from './spellings.js';
+import { createThesaurus } from './thesaurus.js';
 
 const acceptsAll = () => true;
 
@@ -19,7 +20,7 @@ export function createEngine(bytes) {
   const listener = createListener(words, createPronouncer(sections, words));
   const { rowOf, describe } = createDescriber(words, listener.pronounceAll);
   const sounds = createSoundSearch(sections, words, listener);
-  const thesaurus = { synonymsOf: () => [], relatedTo: () => () => 0 };
+  const thesaurus = createThesaurus(sections, words);
 
   // One search asks about the same query for each type and for each online row.
   let current;
@@ -68,13 +69,13 @@ export function createEngine(bytes) {
       }
     },
 
-    /** Where a word that another source lists under `type` belongs: `{ type, row }`, or null if nowhere. */
+    /** Where a word that another source lists under `type` belongs: `{ type, row, isKnown }`, or null if nowhere. */
     vet(query, type, text, { reading } = {}) {
       const { sound, ownForms, variety } = searchFor(query, reading);
       const listed = spellings.listedSpellingOf(text, variety);
       if (ownForms.has(text) || ownForms.has(listed) || isSlur(text) || isNameOrJunk(listed, words)) return null;
       const group = type === 'synonym' ? type : sounds.groupOf(sound, listed, type);
-      return group ? { type: group, row: rowOf(listed) } : null;
+      return group ? { type: group, row: rowOf(listed), isKnown: words.offeredIdOf(listed) >= 0 } : null;
     },
 
     describe,

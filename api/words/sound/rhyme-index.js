@@ -16,7 +16,10 @@ export const vowelSlotOf = (sound) => Math.min(sound, VOWEL_SLOTS - 1);
 export const shelfOf = (vowelSlot, length) => (length - 1) * VOWEL_SLOTS + vowelSlot;
 
 /** Bits of a listing's `traits`. The lowest two hold its BEAT. */
-export const TRAITS = { beat: 3, rarerPronunciation: 4, phrase: 8 };
+export const TRAITS = { beat: 3, rarerPronunciation: 4, phrase: 8, lastWordOnly: 16 };
+
+/** Usability is stored in a byte, in steps of this many points. */
+export const USABILITY_STEP = 5;
 
 /** An entry is a word's id, or this plus a phrase's number. */
 export const FIRST_PHRASE = 65536;

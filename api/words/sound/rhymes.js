@@ -1,11 +1,8 @@
 // Scores the words and phrases listed under a query's tails, and under the tails close to them.
 import { visitNearTails } from './near-tails.js';
-import { FIRST_PHRASE, TRAITS } from './rhyme-index.js';
+import { FIRST_PHRASE, TRAITS, USABILITY_STEP } from './rhyme-index.js';
 import { BEAT, NO_LEAD, isStressedBeat } from './tails.js';
 import { PAIR_COSTS } from './weights.js';
-
-/** Usability is stored in a byte, in steps of this many points. */
-export const USABILITY_STEP = 4;
 
 /** Tails further apart than this do not rhyme, however few others there are. */
 const FURTHEST_RHYME = 720;
@@ -48,7 +45,7 @@ export function createRhymer(index, words, distance) {
         const isSameLead = leadReward !== 0 && listingLeads[at] === lead;
         if (isPhrase) {
           // A phrase has to match on more than one syllable to be worth its extra words.
-          if (!isSameVowel || !(isMultisyllabic || isSameLead)) continue;
+          if (!isSameVowel || !(traits & TRAITS.lastWordOnly ? isSameLead : isMultisyllabic)) continue;
         } else {
           cost += Math.abs(syllableCounts[id] - syllableCount) * syllableDifference;
           if (!isSameVowel && endsLike(id, query.lastWord)) cost += eyeRhyme;

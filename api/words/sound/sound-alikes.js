@@ -1,6 +1,6 @@
 // Compares whole words. The index lists words in order of their sounds, so it is walked like a tree of prefixes.
 import { createAligner, soundOf } from './distance.js';
-import { USABILITY_STEP } from './rhymes.js';
+import { USABILITY_STEP } from './rhyme-index.js';
 
 const REACH = { base: 250, perSound: 25, most: 520 };
 // A word that opens differently is heard as a rhyme sooner than as the same word.

@@ -1,43 +1,79 @@
+import { isExplicit, isSlur } from '../../../api/words/offensive.js';
+import { countSyllables } from '../../../api/words/phones.js';
 import { asHeard } from '../../../api/words/sound/as-heard.js';
-import { USABILITY_STEP } from '../../../api/words/sound/rhymes.js';
+import { isLeaningWord, phraseTailsOf } from '../../../api/words/sound/phrases.js';
+import { TRAITS, USABILITY_STEP } from '../../../api/words/sound/rhyme-index.js';
 import { BEAT, isStressedBeat, tailsOf } from '../../../api/words/sound/tails.js';
+import { readWordNet } from '../meaning/wordnet.js';
+import { gatherEvidence } from './evidence.js';
+import { gatherPhrases } from './phrases.js';
 import { buildSoundOrder } from './sound-order.js';
-import { buildTailSections } from './tail-sections.js';
+import { findLemmas, stemOf } from './stems.js';
+import { buildTailSections, startsOf } from './tail-sections.js';
+import { usabilityCostOf } from './usability.js';
 
 // Thousands of words end in -ing or -y, so only the more usable are listed under an unstressed ending.
-const MOST_COST = { [BEAT.light]: 800, [BEAT.weak]: 600 };
+const MOST_COST = { [BEAT.light]: 620, [BEAT.weak]: 400 };
 
-const toByte = (cost) => Math.max(0, Math.min(255, Math.round(cost / USABILITY_STEP)));
+const toSteps = (cost) => Math.max(0, Math.min(255, Math.round(cost / USABILITY_STEP)));
 
-function listingsOf({ id, cost, ways }) {
+function wordListings({ id, cost, ways }) {
   const listings = [];
   for (const { phones, isUsual } of ways) {
     for (const tail of tailsOf(phones)) {
       if (!isStressedBeat(tail.beat) && cost > MOST_COST[tail.beat]) continue;
       if (listings.some((other) => other.tail.key === tail.key && other.tail.beat <= tail.beat)) continue;
-      listings.push({ id, cost, tail, isUsual, isPhrase: false });
+      listings.push({ id, cost, tail, traits: isUsual ? 0 : TRAITS.rarerPronunciation });
     }
   }
   return listings;
 }
 
+function phraseListings({ parts, cost }, id) {
+  const texts = parts.map(({ word }) => word);
+  const sounds = parts.map(({ ways }) => ways[0].phones);
+  const { short, long } = phraseTailsOf(texts, sounds);
+  const endsOnBeat = !isLeaningWord(texts.at(-1)) && countSyllables(sounds.at(-1)) === 1;
+  return [
+    ...long.filter(({ beat }) => beat === BEAT.primary).map((tail) => ({ id, cost, tail, traits: TRAITS.phrase })),
+    ...(endsOnBeat ? [{ id, cost, tail: short[0], traits: TRAITS.phrase | TRAITS.lastWordOnly }] : []),
+  ];
+}
+
 /** The sections behind perfect and near rhymes, sound-alikes and homophones. */
 export function buildRhymeSections({ entries, offeredCount, idOf }) {
   const isWord = (text) => idOf.get(text) < offeredCount;
+  const wordNet = readWordNet();
+  const evidence = gatherEvidence(wordNet);
+  const lemmaOf = findLemmas(wordNet, isWord);
   const words = entries.slice(0, offeredCount).map((entry, id) => ({
     ...entry,
     id,
-    cost: toByte(90 * Math.log((id + 300) / 300) + (/^(the|a|of|and|an)$/.test(entry.word) ? 400 : 0)) * USABILITY_STEP,
+    cost: usabilityCostOf({ ...entry, id }, { lemmaOf, wordNet, evidence }),
     ways: asHeard(entry.word, entry.pronunciations, isWord),
   }));
   const listed = words.filter(({ commonerSpelling }) => !commonerSpelling);
+  const wordOf = (text) => words[idOf.get(text)];
+
+  const rankOf = (text) => (isWord(text) && !wordOf(text).commonerSpelling ? idOf.get(text) + 1 : Infinity);
+  const phrases = gatherPhrases(wordNet, evidence, rankOf)
+    .filter(({ text }) => !isSlur(text) && !isExplicit(text) && !isWord(text.replaceAll(' ', '')))
+    .map(({ text, cost }) => {
+      const parts = text.split(' ').map(wordOf);
+      const contentCosts = parts.filter((part) => part.isContent ?? part.id > 100).map((part) => part.cost);
+      return { parts, cost: cost + Math.max(100, ...contentCosts) };
+    });
+
   return {
-    ...buildTailSections(listed.flatMap(listingsOf)),
+    ...buildTailSections([...listed.flatMap(wordListings), ...phrases.flatMap(phraseListings)]),
     ...buildSoundOrder(listed.map(({ id, pronunciations }) => ({ id, phones: pronunciations[0] }))),
-    wordCosts: Uint8Array.from(words, ({ cost }) => toByte(cost)),
-    wordStems: new Uint16Array(offeredCount),
-    phraseWords: new Uint16Array(0),
-    phraseStarts: new Uint32Array(1),
-    phraseCosts: new Uint8Array(0),
+    wordCosts: Uint8Array.from(words, ({ cost }) => toSteps(cost)),
+    wordStems: Uint16Array.from(words, ({ word, id }) => {
+      const stemId = idOf.get(stemOf(word, lemmaOf, wordOf));
+      return stemId === id ? 0 : stemId + 1;
+    }),
+    phraseWords: Uint16Array.from(phrases.flatMap(({ parts }) => parts.map(({ id }) => id))),
+    phraseStarts: startsOf(phrases.map(({ parts }) => parts.length)),
+    phraseCosts: Uint8Array.from(phrases, ({ cost }) => toSteps(cost)),
   };
 }

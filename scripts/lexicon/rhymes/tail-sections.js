@@ -1,5 +1,5 @@
 // Packs the index that api/words/sound/rhyme-index.js reads.
-import { LONGEST_TAIL, TRAITS, VOWEL_SLOTS, shelfOf, vowelSlotOf } from '../../../api/words/sound/rhyme-index.js';
+import { LONGEST_TAIL, VOWEL_SLOTS, shelfOf, vowelSlotOf } from '../../../api/words/sound/rhyme-index.js';
 
 const SHELF_COUNT = LONGEST_TAIL * VOWEL_SLOTS;
 
@@ -12,7 +12,7 @@ export function startsOf(lengths) {
   return starts;
 }
 
-/** `listings` are `{ id, cost, tail, isPhrase, isUsual }`. */
+/** `listings` are `{ id, cost, tail, traits }`. */
 export function buildTailSections(listings) {
   const byKey = new Map();
   for (const listing of listings) {
@@ -40,8 +40,6 @@ export function buildTailSections(listings) {
   tails.sort((a, b) => (a.order < b.order ? -1 : 1));
 
   const sorted = tails.flatMap((tail) => tail.listings);
-  const traitsOf = ({ tail, isUsual, isPhrase }) =>
-    tail.beat | (isUsual ? 0 : TRAITS.rarerPronunciation) | (isPhrase ? TRAITS.phrase : 0);
   return {
     clusterSounds: Uint8Array.from(clusters.join(''), (sound) => sound.charCodeAt(0)),
     clusterStarts: startsOf(clusters.map((key) => key.length)),
@@ -50,7 +48,7 @@ export function buildTailSections(listings) {
     tailSyllables: Uint16Array.from(tails.flatMap((tail) => tail.packed)),
     tailListings: startsOf(tails.map((tail) => tail.listings.length)),
     listingIds: Uint16Array.from(sorted, ({ id }) => id),
-    listingTraits: Uint8Array.from(sorted, traitsOf),
+    listingTraits: Uint8Array.from(sorted, ({ tail, traits }) => tail.beat | traits),
     listingOnsets: Uint8Array.from(sorted, ({ tail }) => tail.onset),
     listingLeads: Uint8Array.from(sorted, ({ tail }) => tail.lead),
   };

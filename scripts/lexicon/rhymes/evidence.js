@@ -1,0 +1,26 @@
+// What the bundled dictionaries show about how words are used.
+import { readMoby } from '../meaning/moby.js';
+import { readPackageFile } from '../package-files.js';
+
+const count = (counts, key) => counts.set(key, (counts.get(key) ?? 0) + 1);
+
+const readCliches = () =>
+  Array.from(readPackageFile('no-cliches/cliches.js').matchAll(/^ {2}'(.+)',?$/gm), ([, text]) =>
+    text.replaceAll('\\', ''),
+  );
+
+/**
+ * `breadth` counts the Moby entries that list a word or phrase. `endings` counts the set phrases and WordNet example
+ * sentences that end in a word.
+ */
+export function gatherEvidence(wordNet) {
+  const breadth = new Map();
+  for (const [, related] of readMoby()) for (const text of related) count(breadth, text);
+  const cliches = readCliches();
+  const endings = new Map();
+  for (const text of [...wordNet.synsets.flatMap(({ examples }) => examples), ...breadth.keys(), ...cliches]) {
+    const lastSpace = text.lastIndexOf(' ');
+    if (lastSpace > 0) count(endings, text.slice(lastSpace + 1).replace(/[.?!]+$/, ''));
+  }
+  return { breadth, endings, cliches };
+}
