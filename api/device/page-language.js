@@ -1,0 +1,2 @@
+/** Phones have no page whose language could be declared. */
+export function declareLanguage() {}

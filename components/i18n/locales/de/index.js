@@ -1,0 +1,10 @@
+export { default as backup } from './backup.json';
+export { default as common } from './common.json';
+export { default as crash } from './crash.json';
+export { default as favourites } from './favourites.json';
+export { default as history } from './history.json';
+export { default as search } from './search.json';
+export { default as settings } from './settings.json';
+export { default as upgrade } from './upgrade.json';
+export { default as word } from './word.json';
+export { default as workspace } from './workspace.json';

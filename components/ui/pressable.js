@@ -1,0 +1,30 @@
+import { Pressable as NativePressable, StyleSheet } from 'react-native';
+import { TARGET } from '../theme/tokens';
+
+/** The base of every control: labelled, thumb-sized, and visibly pressed. */
+export function Pressable({ label, role = 'button', isDisabled, onPress, style, ...props }) {
+  // Browsers press only buttons with the space bar, but people expect it of radios too.
+  function pressWithSpace(event) {
+    if (event.key !== ' ' || isDisabled) return;
+    event.preventDefault();
+    onPress();
+  }
+
+  return (
+    <NativePressable
+      role={role}
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      onKeyDown={role === 'radio' ? pressWithSpace : undefined}
+      {...props}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, isDisabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+  pressed: { opacity: 0.55 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,85 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { focusSheetTitle } from '../../api/device/sheet-focus';
+import { createStyles } from '../theme/theme-context';
+import { PAGE_WIDTH, SPACE } from '../theme/tokens';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { useIsMotionReduced } from './use-is-motion-reduced';
+
+/**
+ * A sheet that is open while it is mounted. It asks to be closed when dismissed, and when the app goes to another
+ * screen, as a home shortcut does. iOS shows one at a time, so change a sheet's content instead of opening a second.
+ */
+export function Sheet({ title, footer, onClose, children }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const sheet = useRef(null);
+  const isMotionReduced = useIsMotionReduced();
+  const pathname = usePathname();
+  const [openedOn] = useState(pathname);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheet.current.show();
+  }, []);
+
+  useEffect(() => {
+    if (pathname !== openedOn) onClose();
+  }, [pathname, openedOn, onClose]);
+
+  return (
+    <ActionSheet
+      ref={sheet}
+      gestureEnabled
+      animated={!isMotionReduced}
+      onClose={onClose}
+      defaultOverlayOpacity={0.45}
+      backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.handle}
+    >
+      <View style={styles.header}>
+        <SheetTitle title={title} />
+        <IconButton icon="close" size={22} label={t('common:close')} onPress={() => sheet.current.hide()} />
+      </View>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+        <View style={styles.content}>{children}</View>
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </ActionSheet>
+  );
+}
+
+function SheetTitle({ title }) {
+  const styles = useStyles();
+  const heading = useRef(null);
+  useEffect(() => focusSheetTitle(heading.current, title), [title]);
+  return (
+    <Text ref={heading} variant="title" level={2} style={styles.title}>
+      {title}
+    </Text>
+  );
+}
+
+const useStyles = createStyles(({ colours }) => ({
+  sheet: { backgroundColor: colours.surface, maxWidth: PAGE_WIDTH, alignSelf: 'center' },
+  handle: { backgroundColor: colours.rule, height: 4 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
+  title: { flex: 1, paddingTop: SPACE.xs, outlineStyle: 'solid', outlineWidth: 0 },
+  scroller: { flexShrink: 1 },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: colours.rule,
+  },
+}));

@@ -1,0 +1,34 @@
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { useTheme } from '../theme/theme-context';
+import { SPACE, TARGET } from '../theme/tokens';
+import { Text } from './text';
+
+export function SwitchRow({ label, hint, isOn, onChange }) {
+  const { colours } = useTheme();
+  return (
+    <View style={styles.row}>
+      {/* The words are a larger target for the switch, which alone takes focus. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!isOn)} style={styles.words}>
+        <Text>{label}</Text>
+        {hint ? (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={isOn}
+        onValueChange={onChange}
+        trackColor={{ false: colours.outline, true: colours.accent }}
+        thumbColor={colours.surface}
+        activeThumbColor={colours.surface}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  words: { flex: 1, minHeight: TARGET, justifyContent: 'center', paddingVertical: SPACE.xs },
+});
