@@ -1,10 +1,11 @@
 import { entitlementLoaded, savedEntitlementSchema, selectSavedEntitlement } from './entitlement.js';
 import { favourites } from './favourites.js';
 import { history } from './history.js';
+import { pictures } from './pictures.js';
 import { settings } from './settings.js';
 
 /** What the writer owns. Each of these has a place in the state, in storage and in the backup file. */
-export const COLLECTIONS = [settings, favourites, history];
+export const COLLECTIONS = [settings, pictures, favourites, history];
 
 const ENTITLEMENT_ID = 'current';
 

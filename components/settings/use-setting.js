@@ -1,5 +1,11 @@
-import { useSelector } from 'react-redux';
-import { selectEffectiveSettings } from '../../api/store/settings.js';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectEffectiveSettings, settingsChanged } from '../../api/store/settings.js';
 
 /** One setting, as the plan allows it. */
 export const useSetting = (name) => useSelector((state) => selectEffectiveSettings(state)[name]);
+
+/** The same, with a function that changes it. */
+export function useSettingState(name) {
+  const dispatch = useDispatch();
+  return [useSetting(name), (value) => dispatch(settingsChanged({ [name]: value }))];
+}

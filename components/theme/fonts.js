@@ -12,6 +12,8 @@ export const FONTS = {
   'serif-medium': Newsreader_500Medium,
   'sans-regular': PublicSans_400Regular,
   'sans-semibold': PublicSans_600SemiBold,
-  'phonetic-regular': GentiumBookPlus_400Regular,
   ...Ionicons.font,
 };
+
+/** Larger than the others together, and no first screen uses it. */
+export const LATE_FONTS = { 'phonetic-regular': GentiumBookPlus_400Regular };

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { defineCollection } from './define-collection.js';
+import { proExpired } from './entitlement.js';
+import { settingsChanged } from './settings.js';
+import { timeSchema } from './stamp.js';
+
+export const PICKED_IMAGE_ID = 'picked:background';
+
+/** The app's own copy of a background picked from the writer's photos. The original stays theirs, so no backup has it. */
+export const pictures = defineCollection({
+  name: 'pictures',
+  schema: z.object({ id: z.literal(PICKED_IMAGE_ID), uri: z.string().startsWith('data:image/'), pickedAt: timeSchema }),
+  timeOf: (picture) => picture.pickedAt,
+  changesFor: (action) => (proExpired.match(action) ? { remove: [PICKED_IMAGE_ID] } : undefined),
+  backup: { portable: () => [], merge: () => [] },
+});
+
+export const selectPickedImageUri = (state) => pictures.selectById(state, PICKED_IMAGE_ID)?.uri;
+
+export const lockPickedImage = (uri) => (dispatch) => {
+  dispatch(pictures.changed({ put: [{ id: PICKED_IMAGE_ID, uri, pickedAt: new Date().toISOString() }] }));
+  dispatch(settingsChanged({ backgroundMode: 'static', staticImageId: PICKED_IMAGE_ID }));
+};
