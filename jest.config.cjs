@@ -16,8 +16,11 @@ const phoneProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/app/**/*.test.js'],
   setupFiles: ['<rootDir>/tests/support/native-modules.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/stand-in/jest.js'],
   transformIgnorePatterns: [expoPackages.replace('.pnpm|', `.pnpm|${ES_MODULE_PACKAGES}|`), ...otherIgnored],
   moduleNameMapper: {
+    // The presets have no working XMLHttpRequest, so requests reach the stand-in through Node's HTTP client.
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
     // The compiled copy raises a false "some callbacks are worklets" error.
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
