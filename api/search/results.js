@@ -1,0 +1,74 @@
+import { createDeviceProvider } from '../providers/device.js';
+import { GROUP_LIMIT, RESULT_TYPES } from '../words/result-types.js';
+import { cleanQuery } from './clean-query.js';
+import { ABOUT_DEPTH, createRowFilter, liftRelated } from './filters.js';
+import { mergeLists } from './merge.js';
+import { vetReply } from './vet-reply.js';
+
+/** A word is in only the first of these that lists it. */
+const EXCLUSIVE_TYPES = ['homophone', 'perfect', 'near'];
+
+const byType = (valueOf) => Object.fromEntries(RESULT_TYPES.map((type) => [type, valueOf(type)]));
+
+// The engine keeps its own lists apart, but services can disagree about a word that it does not know.
+function keepGroupsApart(matches) {
+  const listed = new Set();
+  for (const type of EXCLUSIVE_TYPES) {
+    matches[type] = matches[type].filter(({ row }) => !listed.has(row.word));
+    matches[type].forEach(({ row }) => listed.add(row.word));
+  }
+}
+
+function sortAlphabetically(matches) {
+  const { compare } = new Intl.Collator('en');
+  return matches.sort((a, b) => compare(a.row.word, b.row.word));
+}
+
+/**
+ * Searches the lexicon, and returns a function that merges in whichever replies (`{ [sourceId]: reply }`) have come:
+ * `groupsWith(replies)` → `{ [type]: { rows: WordResult[], total } }`, filtered, then sorted, then capped.
+ *
+ * `isDefined` holds the online dictionaries' answers for "only words with definitions".
+ */
+export function startSearch(engine, query, options, isDefined = new Map()) {
+  const { cap, sortMode, filters = {}, showExplicit, reading } = options;
+  const accepts = createRowFilter({ filters, showExplicit }, isDefined);
+  const about = cleanQuery(filters.about ?? '').query;
+  const relatedness = about && engine.relatedTo(about);
+
+  const device = createDeviceProvider(engine, { reading, accepts, limit: about ? ABOUT_DEPTH : GROUP_LIMIT });
+  const deviceRows = byType((type) => device.fetchType(query, type));
+
+  function resultOf({ row, score, sources }, type) {
+    const { word, syllables, frequency } = row;
+    const hasDefinition = row.hasDefinition ?? isDefined.get(word);
+    const result = { word, type, score, sources, syllables, frequency, hasDefinition };
+    if (filters.withDefinitionOnly && !hasDefinition) result.isUnchecked = true;
+    return result;
+  }
+
+  function groupOf(matches, type) {
+    const best = (about ? liftRelated(matches, relatedness) : matches).slice(0, GROUP_LIMIT);
+    const sorted = sortMode === 'alpha' ? sortAlphabetically(best) : best;
+    return { rows: sorted.slice(0, cap).map((match) => resultOf(match, type)), total: best.length };
+  }
+
+  return function groupsWith(replies = {}) {
+    const online = Object.entries(replies).map(([source, reply]) => [source, vetReply(engine, query, reading, reply)]);
+    const matches = byType((type) =>
+      mergeLists([
+        { source: device.id, rows: deviceRows[type] },
+        ...online.map(([source, lists]) => ({ source, rows: lists[type].filter(accepts) })),
+      ]),
+    );
+    if (online.length > 0) keepGroupsApart(matches);
+    return byType((type) => groupOf(matches[type], type));
+  };
+}
+
+/** Whether two sets of groups show the same words in the same places. */
+export const showSameWords = (a, b) =>
+  RESULT_TYPES.every(
+    (type) =>
+      a[type].rows.length === b[type].rows.length && a[type].rows.every((row, i) => row.word === b[type].rows[i].word),
+  );

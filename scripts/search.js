@@ -1,0 +1,67 @@
+#!/usr/bin/env node
+import { createInterface } from 'node:readline';
+import { cleanQuery } from '../api/search/clean-query.js';
+import { missingEngine } from '../api/search/missing-engine.js';
+import { startSearch } from '../api/search/results.js';
+import { createEngine } from '../api/words/engine.js';
+import { readLexiconFileSync } from './lexicon-files.js';
+import { HELP, QUERY_ERRORS, readArguments, UsageError } from './search/arguments.js';
+import { asJson, asText } from './search/output.js';
+
+const EXIT = { failure: 1, usage: 2 };
+
+function complain(message, exitCode) {
+  process.stderr.write(`rhyme-search: ${message}\n`);
+  if (exitCode) process.exitCode = exitCode;
+}
+
+function openEngine() {
+  try {
+    return createEngine(readLexiconFileSync('words'));
+  } catch {
+    complain('The lexicon cannot be read. Build it with "npm run lexicon".', EXIT.failure);
+    return missingEngine;
+  }
+}
+
+async function print(text) {
+  if (!process.stdout.write(text)) await new Promise((resolve) => process.stdout.once('drain', resolve));
+}
+
+async function run({ phrase, isJson, isOnline, options }) {
+  const engine = openEngine();
+  if (engine.isMissing && !isOnline) return;
+
+  // The HTTP client and the schemas take longer to load than a whole search takes to run.
+  const online = isOnline && (await import('./search/online.js'));
+  const search = online
+    ? (query) => online.searchOnline(engine, query, options, complain)
+    : (query) => startSearch(engine, query, options)();
+
+  const lines = phrase === null ? createInterface({ input: process.stdin, crlfDelay: Infinity }) : [phrase];
+  for await (const typed of lines) {
+    const { query, error } = cleanQuery(typed);
+    if (!error) {
+      const groups = await search(query);
+      await print(isJson ? asJson(query, groups) : asText(query, groups, engine.analyse(query)));
+    } else if (isJson) {
+      await print(`${JSON.stringify({ query: typed.trim(), error: QUERY_ERRORS[error] })}\n`);
+    } else {
+      complain(`${JSON.stringify(typed.trim().slice(0, 60))}: ${QUERY_ERRORS[error]}`, EXIT.failure);
+    }
+  }
+}
+
+process.stdout.on('error', (error) => {
+  // A reader such as `head` has had enough, which is no failure.
+  if (error.code !== 'EPIPE') complain(`The results cannot be written (${error.code}).`, EXIT.failure);
+  process.exit();
+});
+
+try {
+  const request = readArguments(process.argv.slice(2));
+  await (request.isHelp ? print(HELP) : run(request));
+} catch (error) {
+  if (!(error instanceof UsageError)) throw error;
+  complain(`${error.message}\nTry "rhyme-search --help".`, EXIT.usage);
+}
