@@ -1,0 +1,37 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { getDefinition } from '../../api/definitions/get-definition.js';
+import { checkBatch, nextBatch } from '../../api/search/check-definitions.js';
+import { startSearch } from '../../api/search/results.js';
+import { useCaches } from '../store/store-provider.js';
+
+const NOTHING_CHECKED = { isDefined: new Map(), batch: null };
+
+/** The best groups for a view with the replies so far, working through the definition filter's batches meanwhile. */
+export function useGroups(view, replies) {
+  const cache = useCaches().definitions;
+  const [checks, setChecks] = useState(NOTHING_CHECKED);
+  const { isDefined, batch } = checks.view === view ? checks : NOTHING_CHECKED;
+
+  const groupsWith = useMemo(
+    () => (view.engine && view.query ? startSearch(view.engine, view.query, view.options, isDefined) : null),
+    [view, isDefined],
+  );
+  const groups = useMemo(() => groupsWith?.(replies) ?? null, [groupsWith, replies]);
+
+  const next = groups && !batch && view.options.filters?.withDefinitionOnly ? nextBatch(groups, isDefined) : [];
+  if (next.length > 0) setChecks({ view, isDefined, batch: next });
+
+  useEffect(() => {
+    if (!batch) return undefined;
+    const controller = new AbortController();
+    const { signal } = controller;
+    const lookUp = (word, limit) => getDefinition(word, { ...limit, cache, sourcesOff: view.sourcesOff, signal });
+    checkBatch(batch, lookUp).then((answers) => {
+      if (!signal.aborted) setChecks({ view, isDefined: new Map([...isDefined, ...answers]), batch: null });
+    });
+    return () => controller.abort();
+  }, [view, batch, isDefined, cache]);
+
+  return { groups, isChecking: Boolean(batch) || next.length > 0 };
+}
