@@ -41,7 +41,7 @@ export function useDefinition(text) {
   const composed = useMemo(() => {
     const parts = {
       word,
-      entry: word && dictionary.opened?.lookUp(word),
+      entry: word && dictionary.opened?.lookUp(word, { showExplicit }),
       spoken: word && engine?.describe(word),
       // Held back until the lexicon has spoken, or its text would be replaced as the writer reads it.
       online: dictionary.opened || dictionary.isBroken ? online.data : null,
