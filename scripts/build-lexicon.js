@@ -3,6 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 
 import { packSections } from '../api/lexicon/sections.js';
 import { LEXICON_FOLDER } from './lexicon-files.js';
+import { buildNotices } from './lexicon/notices.js';
 import { buildMeaning } from './lexicon/meaning/index.js';
 import { buildRhymeSections } from './lexicon/rhymes/index.js';
 import { buildVocabulary } from './lexicon/vocabulary/index.js';
@@ -33,4 +34,4 @@ const wordSections = {
 mkdirSync(LEXICON_FOLDER, { recursive: true });
 write('words.bin', packSections(wordSections));
 write('definitions.bin', packSections(meaning.definitionSections));
-write('notices.json', JSON.stringify([]));
+write('notices.json', JSON.stringify(buildNotices()));

@@ -27,3 +27,14 @@ export function unstretchedSpellingsOf(text) {
 
 /** "drivin'" or 'drivin' → 'driving'; undefined if the text has no such ending. */
 export const withFinalG = (text) => (/..in'?$/.test(text) ? text.replace(/'?$/, 'g') : undefined);
+
+/** The spellings that a typed word may stand for, likeliest first: cafe for café, so for sooo, don't for dont. */
+export function intendedSpellingsOf(text) {
+  const plain = withoutAccents(text);
+  const bare = plain.replace(/^['-]+|['-]+$/g, '');
+  const spellings = new Set([text, plain, bare, ...unstretchedSpellingsOf(bare)]);
+  spellings.add(bare.replace(/([ahwy])\1$/, '$1'));
+  spellings.add(bare.replace(/-/g, ''));
+  spellings.add(bare.replace(/^([a-z]+?)(t|ve|re|ll|all|s|m|d)$/, "$1'$2"));
+  return [...spellings];
+}

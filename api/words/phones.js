@@ -21,6 +21,9 @@ export const withoutStress = (code) => code & ~3;
 export const withStress = (code, stress) => (code & ~3) | stress;
 export const isPrimary = (code) => (code & 3) === PRIMARY;
 
+/** The phones of a word as the lesser part of a longer one: its primary stress becomes secondary. */
+export const demoted = (phones) => Array.from(phones, (code) => (isPrimary(code) ? withStress(code, SECONDARY) : code));
+
 /** 'L AY1 T' → codes. */
 export function parsePhones(arpabet) {
   return arpabet.split(' ').map((symbol) => {

@@ -1,43 +1,33 @@
 import { WORD_FLAGS } from '../lexicon/word-table.js';
-import { unstretchedSpellingsOf, withFinalG, withoutAccents } from './letters.js';
+import { intendedSpellingsOf, withFinalG, withoutAccents } from './letters.js';
 
-/**
- * The ways of writing one word. `spellingIds` lists, in rising order, the ids of the words that have another spelling,
- * and `nextSpellingIds` links each to the next spelling of the same word, round in a ring.
- */
-export function createSpellings({ spellingIds, nextSpellingIds }, words) {
+/** The ways of writing one word. Its spellings have consecutive ids, and all but the commonest are flagged `respelt`. */
+export function createSpellings(sections, words) {
   const { flags } = words;
-
-  function nextSpellingOf(id) {
-    let low = 0;
-    for (let high = spellingIds.length - 1; low < high;) {
-      const middle = (low + high) >> 1;
-      if (spellingIds[middle] < id) low = middle + 1;
-      else high = middle;
-    }
-    return nextSpellingIds[low];
-  }
 
   /** The ids of all of a word's spellings, its own included, commonest first. */
   function spellingIdsOf(id) {
-    const ids = [id];
-    if (!(flags[id] & WORD_FLAGS.respelt)) return ids;
-    for (let next = nextSpellingOf(id); next !== id; next = nextSpellingOf(next)) ids.push(next);
-    return ids.sort((a, b) => a - b);
+    let first = id;
+    while (flags[first] & WORD_FLAGS.respelt) first--;
+    const ids = [first];
+    while (flags[first + ids.length] & WORD_FLAGS.respelt) ids.push(first + ids.length);
+    return ids;
   }
 
   /** The id of the word that a text stands for, seeing through accents, a dropped g and stretched letters; or -1. */
   function standardIdOf(text) {
     const plain = withoutAccents(text);
-    for (const spelling of [text, plain, ...unstretchedSpellingsOf(plain)]) {
-      const id = words.offeredIdOf(spelling);
-      if (id >= 0) return id;
-    }
-    // Without an apostrophe, a known name is no dropped g: Austin, Irvin.
-    const ownId = words.idOf(plain);
-    const fullId = ownId >= 0 && !words.isReal(ownId) ? -1 : words.idOf(withFinalG(plain) ?? '');
+    const full = withFinalG(plain);
+    const fullId = full ? words.offeredIdOf(full) : -1;
+    if (fullId >= 0 && plain.endsWith("'")) return fullId;
+    // A known word is taken at its spelling: Austin has dropped no g.
+    const ownId = words.idOf(text);
+    if (ownId >= 0) return ownId;
     if (fullId >= 0) return fullId;
-    return ownId >= 0 ? ownId : words.idOf(plain.replace(/^'|'$/g, ''));
+    const spellings = intendedSpellingsOf(text);
+    return (
+      spellings.map(words.offeredIdOf).find((id) => id >= 0) ?? spellings.map(words.idOf).find((id) => id >= 0) ?? -1
+    );
   }
 
   /** The text itself and every other way of writing the same word. */
@@ -65,13 +55,12 @@ export function createSpellings({ spellingIds, nextSpellingIds }, words) {
     return undefined;
   }
 
-  /** The one spelling of a word that a group lists: that of the given variety if it has one, else the commonest. */
+  /** The one spelling of a word that a group lists: the commonest that is not foreign to the given variety. */
   function listedIdOf(id, variety) {
-    if (!(flags[id] & WORD_FLAGS.respelt)) return id;
+    if (!((flags[id] | flags[id + 1]) & WORD_FLAGS.respelt)) return id;
     const ids = spellingIdsOf(id);
     const foreign = variety === 'british' ? WORD_FLAGS.american : variety === 'american' ? WORD_FLAGS.british : 0;
-    const own = ids.find((other) => flags[other] & WORD_FLAGS[variety]);
-    return own ?? (flags[ids[0]] & foreign ? (ids.find((other) => !(flags[other] & foreign)) ?? ids[0]) : ids[0]);
+    return ids.find((other) => !(flags[other] & foreign)) ?? ids[0];
   }
 
   /** listedIdOf for any text, word by word. */

@@ -8,6 +8,8 @@ const flagsOf = (entry, definedWords) =>
   (definedWords.has(entry.word) ? WORD_FLAGS.defined : 0) |
   (entry.isProper ? WORD_FLAGS.proper : 0) |
   (entry.isGuess ? WORD_FLAGS.guessed : 0) |
+  (entry.isReal ? WORD_FLAGS.real : 0) |
+  (entry.isOffered && entry.commonerSpelling ? WORD_FLAGS.respelt : 0) |
   (WORD_FLAGS[entry.variety] ?? 0);
 
 /** The arrays that openWordTable reads. */

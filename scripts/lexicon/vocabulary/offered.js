@@ -1,0 +1,38 @@
+import { countSyllables } from '../../../api/words/phones.js';
+import { estimatedPlaceOf } from './ranking.js';
+import { ORDINARY_SIZE, RAREST_SIZE } from './selection.js';
+import { soundOf } from './tidy-pronunciations.js';
+
+// Ids of offered words fit 16 bits, with some to spare.
+const MAX_OFFERED = 65500;
+
+const byPlace = (a, b) => a.place - b.place;
+const withSpellings = (entry) => [entry, ...(entry.otherSpellings ?? [])];
+
+/** The entries to offer: `ranked` commonest first, then as many `unranked` as fit. Other spellings follow their word. */
+export function chooseOffered(entries, { sources, dictionary, fitWords }) {
+  const candidates = entries.filter(({ word, commonerSpelling }) => fitWords.has(word) && !commonerSpelling);
+  const ranked = candidates
+    .filter(({ place }) => place !== undefined)
+    .sort(byPlace)
+    .flatMap(withSpellings);
+  const rankedSounds = new Set(ranked.flatMap(({ pronunciations }) => pronunciations.map(soundOf)));
+
+  const waiting = [];
+  for (const entry of candidates.filter(({ place }) => place === undefined)) {
+    const { word, size, pronunciations, isProper } = entry;
+    // A rare word that sounds like a common one is the very thing that a search for homophones is after.
+    const isAssured = isProper || sources.addedWords.has(word) || rankedSounds.has(soundOf(pronunciations[0]));
+    const isShort = size < RAREST_SIZE && countSyllables(pronunciations[0]) === 1;
+    if (isAssured || isShort || size <= ORDINARY_SIZE || dictionary.has(word)) {
+      waiting.push({ entry, isAssured, place: estimatedPlaceOf(entry, sources) });
+    }
+  }
+  let room = MAX_OFFERED - ranked.length;
+  const unranked = waiting
+    .sort((a, b) => b.isAssured - a.isAssured || byPlace(a, b))
+    .filter(({ entry }) => (room -= withSpellings(entry).length) >= 0)
+    .sort(byPlace)
+    .flatMap(({ entry }) => withSpellings(entry));
+  return { ranked, unranked };
+}

@@ -1,0 +1,38 @@
+import { countSyllables } from '../../../api/words/phones.js';
+import { suffixSplitsOf } from '../../../api/words/word-parts.js';
+import { ORDINARY_SIZE, RAREST_SIZE } from './selection.js';
+
+// A word's place is its rank among all subtitle tokens, names and fragments included.
+const INFLATION = 7;
+const UNRANKED = 60000;
+const SIZE_OF_UNLISTED = 60;
+
+/** A word's mended place in the subtitles' ranking, or undefined where that says nothing about the word. */
+export function placeOf(word, sources) {
+  const { givenPlaces, subtitlePlaces, inflatedWords, addedWords, properWords, names, sizes } = sources;
+  if (givenPlaces.has(word)) return givenPlaces.get(word);
+  const place = subtitlePlaces.get(word);
+  if (place === undefined) return undefined;
+  if (inflatedWords.has(word)) return Math.max(place * INFLATION, 9000);
+  if (addedWords.has(word) || properWords.has(word)) return place;
+  // A word that dictionaries call rare and subtitles use often is a name there, or a piece of another language.
+  const size = sizes.get(word) ?? SIZE_OF_UNLISTED;
+  if (size < ORDINARY_SIZE) return place;
+  if (names.has(word) || names.has(word.replace(/s$/, ''))) return undefined;
+  if (size === RAREST_SIZE) return word.length > 4 ? Math.max(place * 2, 25000) : undefined;
+  return word.length > 3 ? place : Math.max(place * 3, 12000);
+}
+
+/** A place after all ranked words: sooner for a low SCOWL size, a common stem and few syllables. */
+export function estimatedPlaceOf({ word, size = SIZE_OF_UNLISTED, pronunciations }, sources) {
+  const stems = suffixSplitsOf(word).filter(({ stem }) => sources.sizes.has(stem));
+  const stemPlace = stems.length > 0 ? (placeOf(stems[0].stem, sources) ?? UNRANKED * 2) : UNRANKED / 3;
+  const isStacked =
+    /(?:ings|nesses)$/.test(word) || (/(?:er|est)$/.test(word) && countSyllables(pronunciations[0]) > 2);
+  const rarity = size / 10 + Math.log(stemPlace) / 2 + 0.8 * countSyllables(pronunciations[0]) + (isStacked ? 2 : 0);
+  return UNRANKED * (INFLATION + rarity);
+}
+
+/** About the rank that a real word will have, for judging it as part of another before the ranking is made. */
+export const stemRankOf = (word, sources) =>
+  placeOf(word, sources) ?? 900 * (sources.sizes.get(word) ?? SIZE_OF_UNLISTED);
