@@ -11,9 +11,9 @@ export const favourites = defineCollection({
   name: 'favourites',
   schema: z.object({
     id: z.string(),
-    word: z.string().min(1),
+    word: z.string().min(1).max(200),
     type: z.enum(RESULT_TYPES),
-    fromQuery: z.string(),
+    fromQuery: z.string().max(200),
     ...stampFields,
   }),
   timeOf: listTimeOf,
@@ -30,6 +30,11 @@ export const favourites = defineCollection({
   // Starring a word that was saved all along changes nothing about it.
   resolveConflict: ({ theirs }) => [theirs],
   backup: {
+    clean(favourite) {
+      const word = favourite.word.normalize().trim().toLowerCase();
+      const fromQuery = favourite.fromQuery.normalize().trim().toLowerCase();
+      return word && { ...favourite, id: favouriteId(word, favourite.type), word, fromQuery };
+    },
     merge: (imported, existing) => [existing ?? imported],
   },
 });

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { cleanQuery } from '../search/clean-query.js';
 import { RESULT_TYPES } from '../words/result-types.js';
 import { defineCollection } from './define-collection.js';
 import { selectIsEntitlementKnown, selectPlan } from './entitlement.js';
@@ -48,6 +49,10 @@ export const history = defineCollection({
   }),
   resolveConflict: ({ ours, theirs }) => [mergeEntries(ours, theirs)],
   backup: {
+    clean(entry) {
+      const { query } = cleanQuery(entry.query);
+      return query && { ...entry, id: query, query };
+    },
     merge: (imported, existing) => [existing ? mergeEntries(existing, imported) : kept(imported)],
   },
 });

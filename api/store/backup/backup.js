@@ -1,0 +1,73 @@
+import { COLLECTIONS } from '../collections.js';
+import { settingsChanged } from '../settings.js';
+import { MAX_BACKUP_BYTES, readBackup, writeBackup } from './backup-file.js';
+
+// How browsers, SQLite on Android and Foundation on iOS each say that there is no room.
+const isOutOfSpace = (error) => error?.name === 'QuotaExceededError' || /disk is full|Code=640\b/.test(error?.message);
+
+const localDate = (date) => new Date(date.getTime() - date.getTimezoneOffset() * 60000).toISOString().slice(0, 10);
+
+/**
+ * Hands a backup to `saveFile(name, text)`. Resolves to `{ isComplete }`, which is false when part of storage could not
+ * be read, or to `{ error: 'exportFailed' }`.
+ */
+export const exportBackup =
+  (saveFile) =>
+  async (dispatch, getState, { persistence }) => {
+    const isComplete = await persistence.load();
+    const now = new Date();
+    try {
+      await saveFile(`rhyme-search-backup-${localDate(now)}.json`, writeBackup(getState(), now.toISOString()));
+    } catch {
+      return { error: 'exportFailed' };
+    }
+    if (isComplete) dispatch(settingsChanged({ lastBackupAt: now.toISOString() }));
+    return { isComplete };
+  };
+
+/** The records that an import changes in one collection. */
+function mergeCollection(collection, imported, state) {
+  const changed = new Map();
+  const current = (id) => changed.get(id) ?? collection.selectById(state, id);
+  for (const record of imported) {
+    for (const merged of collection.backup.merge(record, current(record.id), state)) {
+      if (merged !== current(merged.id)) changed.set(merged.id, merged);
+    }
+  }
+  return [...changed.values()];
+}
+
+/**
+ * Merges a `{ size, readText() }` file into what is here, all or nothing. Resolves to `{ added, updated, skippedCount }`
+ * with counts by collection name, or to `{ error }`: one of `readBackup`'s, or 'tooLarge', 'unreadable', 'noSpace' or
+ * 'storageFailed'.
+ */
+export const importBackup =
+  (file, collections = COLLECTIONS) =>
+  async (dispatch, getState, { persistence }) => {
+    if (file.size > MAX_BACKUP_BYTES) return { error: 'tooLarge' };
+    const text = await file.readText().catch(() => undefined);
+    if (text === undefined) return { error: 'unreadable' };
+    const { error, records, skippedCount } = readBackup(text, collections);
+    if (error) return { error };
+
+    // Without everything that is here, there is no telling which work is newer.
+    if (!(await persistence.load())) return { error: 'storageFailed' };
+    await persistence.save();
+
+    const added = {};
+    const updated = {};
+    try {
+      await persistence.commit((state) =>
+        [...records].flatMap(([collection, imported]) => {
+          const changed = mergeCollection(collection, imported, state);
+          updated[collection.name] = changed.filter(({ id }) => collection.selectById(state, id)).length;
+          added[collection.name] = changed.length - updated[collection.name];
+          return changed.map((record) => ({ collection, record }));
+        }),
+      );
+    } catch (storageError) {
+      return { error: isOutOfSpace(storageError) ? 'noSpace' : 'storageFailed' };
+    }
+    return { added, updated, skippedCount };
+  };
