@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePlan } from '../plan/use-plan';
+import { useSetting, useSettingState } from '../settings/use-setting';
+import { Chip } from '../ui/chip';
+import { ChipStrip } from '../ui/chip-strip';
+import { ChoiceGroup } from '../ui/choice-group';
+import { FilterSheet } from './filter-sheet';
+
+export function SearchTools() {
+  const { t } = useTranslation('search');
+  const plan = usePlan();
+  const [sortMode, setSortMode] = useSettingState('sortMode');
+  const filterCount = Object.values(useSetting('filters')).filter(Boolean).length;
+  const [isFiltering, setIsFiltering] = useState(false);
+
+  return (
+    <>
+      <ChipStrip contentStyle={styles.tools}>
+        <ChoiceGroup
+          label={t('sort.label')}
+          value={sortMode}
+          options={[
+            { value: 'best', title: t('sort.best') },
+            { value: 'alpha', title: t('sort.alpha'), isLocked: !plan.canSortAlphabetically },
+          ]}
+          onChange={setSortMode}
+        />
+        <Chip
+          icon="options-outline"
+          title={filterCount ? t('filters.active', { number: filterCount }) : t('filters.title')}
+          isSelected={filterCount > 0}
+          isLocked={!plan.canFilter}
+          onPress={() => setIsFiltering(true)}
+        />
+      </ChipStrip>
+      {isFiltering && <FilterSheet onClose={() => setIsFiltering(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ tools: { justifyContent: 'space-between' } });

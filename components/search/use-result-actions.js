@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCopyWithToast } from '../word/use-copy';
+import { useWordSheet } from '../word/word-sheet-context';
+import { useToggleFavourite } from '../word/use-toggle-favourite';
+import { useSubmitSearch } from './search-request';
+
+/** What every result row can do and says, made once for the whole list. */
+export function useResultActions(fromQuery) {
+  const { t } = useTranslation();
+  const showSheet = useWordSheet();
+  const copy = useCopyWithToast();
+  const toggleFavourite = useToggleFavourite();
+  const submit = useSubmitSearch();
+
+  return useMemo(() => {
+    const readerActions = (favouriteLabel) => [
+      { name: 'copy', label: t('common:copy') },
+      { name: 'favourite', label: favouriteLabel },
+      { name: 'search', label: t('word:search') },
+    ];
+    const whenPlain = readerActions(t('word:addFavourite'));
+    const whenFavourite = readerActions(t('word:removeFavourite'));
+
+    return {
+      openDetail: (row) => showSheet('detail', { ...row, fromQuery }),
+      openMenu: (row) => showSheet('menu', { ...row, fromQuery }),
+      copy: (row) => copy(row.word),
+      favourite: (row) => toggleFavourite({ ...row, fromQuery }),
+      search: (row) => submit(row.word),
+      list: (isFavourite) => (isFavourite ? whenFavourite : whenPlain),
+      describeSearch: ({ word }) => t('search:searchFor', { word }),
+      describe: ({ word, type, syllables, isUnchecked }, isFavourite) =>
+        [
+          word,
+          t(`common:types.${type}`),
+          syllables && t('common:syllables', { count: syllables }),
+          isFavourite && t('search:favourite'),
+          isUnchecked && t('search:unchecked'),
+        ]
+          .filter(Boolean)
+          .join(', '),
+    };
+  }, [t, showSheet, copy, toggleFavourite, submit, fromQuery]);
+}

@@ -1,0 +1,33 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sayWord } from '../../api/device/audio';
+import { usePlan } from '../plan/use-plan';
+import { Chip } from '../ui/chip';
+import { Text } from '../ui/text';
+import { useAnnouncement } from '../ui/use-announcement';
+
+export function ListenButton({ word, audioUrl }) {
+  const { t } = useTranslation('word');
+  const { hasDefinitionExtras } = usePlan();
+  const stop = useRef(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  useAnnouncement(hasFailed && t('noAudio'));
+  useEffect(() => () => stop.current?.(), []);
+
+  function listen() {
+    stop.current?.();
+    setHasFailed(false);
+    stop.current = sayWord({ word, audioUrl, onFailure: () => setHasFailed(true) });
+  }
+
+  return (
+    <>
+      <Chip icon="volume-medium-outline" title={t('listen')} isLocked={!hasDefinitionExtras} onPress={listen} />
+      {hasFailed && (
+        <Text role="alert" variant="small" tone="danger">
+          {t('noAudio')}
+        </Text>
+      )}
+    </>
+  );
+}
