@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { openUpgrade, usePlan } from '../plan/use-plan';
+import { SPACE } from '../theme/tokens';
+import { Button } from '../ui/button';
+import { Notice } from '../ui/notice';
+import { Section } from '../ui/section';
+import { Text } from '../ui/text';
+import { useRestore } from '../upgrade/use-restore';
+
+export function PlanSection() {
+  const { t } = useTranslation('settings');
+  const { id, hasLocks } = usePlan();
+  const { restore, isRestoring, messageKey } = useRestore();
+  return (
+    <Section title={t('plan.title')}>
+      <Text>{t(`plan.${id}`)}</Text>
+      <View style={styles.buttons}>
+        <Button
+          title={t(hasLocks ? 'common:upgrade' : 'plan.details')}
+          kind={hasLocks ? 'primary' : 'secondary'}
+          onPress={openUpgrade}
+        />
+        <Button title={t('plan.restore')} isDisabled={isRestoring} onPress={restore} />
+      </View>
+      {messageKey && <Notice message={t(messageKey)} />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm } });
