@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { LanguageProvider } from '../i18n/language-provider';
+import { QueryProvider } from '../search/query-provider';
+import { SearchRequestProvider } from '../search/search-request';
+import { StoreProvider } from '../store/store-provider';
+import { ThemeProvider } from '../theme/theme-provider';
+import { ToastProvider } from '../ui/toast';
+import { WordSheetProvider } from '../word/word-sheet-provider';
+import { Launch } from './launch';
+import { RootStack } from './root-stack';
+
+export function AppShell() {
+  return (
+    <GestureHandlerRootView role="main" style={styles.root}>
+      <KeyboardProvider>
+        <StoreProvider>
+          <QueryProvider>
+            <LanguageProvider>
+              <ThemeProvider>
+                <Launch>
+                  <ToastProvider>
+                    <SearchRequestProvider>
+                      <WordSheetProvider>
+                        <RootStack />
+                      </WordSheetProvider>
+                    </SearchRequestProvider>
+                  </ToastProvider>
+                </Launch>
+              </ThemeProvider>
+            </LanguageProvider>
+          </QueryProvider>
+        </StoreProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
