@@ -6,8 +6,8 @@ import { fileURLToPath } from 'node:url';
 
 import { chromium } from '@playwright/test';
 
-const LIGHT = { paper: '#F7F9FC', ink: '#1B2A4A', rule: '#B9CBE6', margin: '#D2404A' };
-const DARK = { ink: '#E8EDF7', rule: '#34456B', margin: '#F0767C' };
+const LIGHT = { paper: '#F7F9FC', ink: '#1B2A4A', rule: '#B9CBE6', margin: '#D9534F' };
+const DARK = { ink: '#E7ECF6', rule: '#34456B', margin: '#C9625F' };
 
 // All shapes are on a square of 100 units, with the letter standing on the rule at 74.
 const letter = ({ ink }) => `<text x="57" y="74" font-size="72" text-anchor="middle" fill="${ink}">R</text>`;
