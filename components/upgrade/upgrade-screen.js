@@ -1,0 +1,82 @@
+import { router, useNavigation } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { entitlements } from '../../api/billing/index.js';
+import { selectEntitlement } from '../../api/store/entitlement.js';
+import { SPACE } from '../theme/tokens';
+import { Button } from '../ui/button';
+import { Link } from '../ui/link';
+import { Notice } from '../ui/notice';
+import { goBack, Screen } from '../ui/screen';
+import { Text } from '../ui/text';
+import { useToast } from '../ui/toast';
+import { Offer } from './offer';
+import { ProFeatures } from './pro-features';
+import { TestStoreSwitch } from './test-store-switch';
+import { useRestore } from './use-restore';
+
+export function UpgradeScreen() {
+  const { t } = useTranslation('upgrade');
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const entitlement = useSelector(selectEntitlement);
+
+  function returnWithPro() {
+    showToast({ message: t('unlocked') });
+    // The store can answer after the writer has already left.
+    if (navigation.isFocused()) goBack();
+  }
+
+  function renderPlans() {
+    if (entitlements.id === 'none') return <Notice message={t('unavailable')} />;
+    return entitlement.tier === 'pro' ? <OwnedPlan {...entitlement} /> : <Offer onBought={returnWithPro} />;
+  }
+
+  return (
+    <Screen title={t('title')} onBack={goBack} isScrolling>
+      <ProFeatures />
+      {renderPlans()}
+      {entitlements.id !== 'none' && <RestoreAndTerms onRestored={returnWithPro} />}
+      {entitlements.testSwitch && <TestStoreSwitch />}
+    </Screen>
+  );
+}
+
+function OwnedPlan({ source, inTrial }) {
+  const { t } = useTranslation('upgrade');
+  return (
+    <View>
+      <Text variant="subtitle">{t(inTrial ? 'owned.trial' : 'owned.pro')}</Text>
+      <Text tone="muted">{t(`plans.${source}.name`)}</Text>
+      {entitlements.manageUrl && source !== 'lifetime' && <Link title={t('manage')} url={entitlements.manageUrl} />}
+    </View>
+  );
+}
+
+function RestoreAndTerms({ onRestored }) {
+  const { t } = useTranslation('upgrade');
+  const { restore, isRestoring, messageKey } = useRestore();
+  const restoreAndReturn = async () => (await restore()) === 'restored' && onRestored();
+  return (
+    <View style={styles.stack}>
+      <Button title={t('restore')} isDisabled={isRestoring} onPress={restoreAndReturn} />
+      {messageKey && <Notice message={t(messageKey)} />}
+      <View style={styles.links}>
+        {entitlements.termsUrl && <Link title={t('termsOfUse')} url={entitlements.termsUrl} />}
+        <Button kind="plain" title={t('privacy')} onPress={() => router.navigate('/about')} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.sm },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACE.lg,
+  },
+});
