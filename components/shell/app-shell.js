@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { CrashBoundary } from '../crash/crash-boundary';
+import { CrashConsent } from '../crash/crash-consent';
 import { LanguageProvider } from '../i18n/language-provider';
 import { QueryProvider } from '../search/query-provider';
 import { SearchRequestProvider } from '../search/search-request';
@@ -20,13 +22,16 @@ export function AppShell() {
             <LanguageProvider>
               <ThemeProvider>
                 <Launch>
-                  <ToastProvider>
-                    <SearchRequestProvider>
-                      <WordSheetProvider>
-                        <RootStack />
-                      </WordSheetProvider>
-                    </SearchRequestProvider>
-                  </ToastProvider>
+                  <CrashBoundary>
+                    <ToastProvider>
+                      <SearchRequestProvider>
+                        <WordSheetProvider>
+                          <RootStack />
+                        </WordSheetProvider>
+                      </SearchRequestProvider>
+                    </ToastProvider>
+                  </CrashBoundary>
+                  <CrashConsent />
                 </Launch>
               </ThemeProvider>
             </LanguageProvider>

@@ -4,12 +4,14 @@ import { posix } from 'node:path';
 
 const { bin, dependencies, scripts } = JSON.parse(readFileSync('package.json', 'utf8'));
 
+const IMPORT = /(?:^(?:import|export|\}).*\bfrom |^import |\bimport\()'([^']+)'/gm;
+
 /** The files and packages that `entry` can load, lazily or not. */
 function followImports(entry) {
   const files = new Set([entry]);
   const packages = new Set();
   for (const file of files) {
-    for (const [, name] of readFileSync(file, 'utf8').matchAll(/(?:\bfrom |\bimport[ (])'([^'\s]+)'/g)) {
+    for (const [, name] of readFileSync(file, 'utf8').matchAll(IMPORT)) {
       if (name.startsWith('.')) files.add(posix.join(posix.dirname(file), name));
       else if (!name.startsWith('node:')) packages.add(/^(@[^/]+\/)?[^/]+/.exec(name)[0]);
     }
