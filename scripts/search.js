@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { createInterface } from 'node:readline';
+import { createDeviceCheck } from '../api/search/check-definitions.js';
 import { cleanQuery } from '../api/search/clean-query.js';
 import { missingEngine } from '../api/search/missing-engine.js';
 import { startSearch } from '../api/search/results.js';
@@ -15,22 +16,29 @@ function complain(message, exitCode) {
   if (exitCode) process.exitCode = exitCode;
 }
 
-function openEngine() {
+function openLexiconFile(name, open) {
   try {
-    return createEngine(readLexiconFileSync('words'));
+    return open(readLexiconFileSync(name));
   } catch {
-    complain('The lexicon cannot be read. Build it with "npm run lexicon".', EXIT.failure);
-    return missingEngine;
+    complain(`The lexicon's ${name}.bin cannot be read. Build it with "npm run lexicon".`, EXIT.failure);
+    return null;
   }
+}
+
+async function withDeviceDictionary(options) {
+  const { openDictionary } = await import('../api/lexicon/dictionary.js');
+  const dictionary = openLexiconFile('definitions', openDictionary);
+  return { ...options, isDefinedOnDevice: dictionary && createDeviceCheck(dictionary) };
 }
 
 async function print(text) {
   if (!process.stdout.write(text)) await new Promise((resolve) => process.stdout.once('drain', resolve));
 }
 
-async function run({ phrase, isJson, isOnline, options }) {
-  const engine = openEngine();
+async function run({ phrase, isJson, isOnline, options: asked }) {
+  const engine = openLexiconFile('words', createEngine) ?? missingEngine;
   if (engine.isMissing && !isOnline) return;
+  const options = asked.filters.withDefinitionOnly ? await withDeviceDictionary(asked) : asked;
 
   // The HTTP client and the schemas take longer to load than a whole search takes to run.
   const online = isOnline && (await import('./search/online.js'));

@@ -24,7 +24,10 @@ const usage = z.object({
 });
 
 // Keyed by language code. `en` may be missing, and holds Translingual entries too.
-const definitionSchema = z.object({ en: listOf(usage).optional() }).catchall(z.array(z.unknown()));
+const definitionSchema = z
+  .object({ en: listOf(usage).optional() })
+  .catchall(z.array(z.unknown()))
+  .refine((languages) => Object.keys(languages).length > 0);
 
 function identification() {
   const contact = process.env.EXPO_PUBLIC_CONTACT;

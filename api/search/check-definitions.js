@@ -3,6 +3,15 @@ import { RESULT_TYPES } from '../words/result-types.js';
 const BATCH_SIZE = 10;
 const BATCH_TIMEOUT_MS = 4000;
 
+/** Whether the on-device dictionary defines a word. Each look-up unpacks a block of text, so answers are kept. */
+export function createDeviceCheck(dictionary) {
+  const answers = new Map();
+  return (word) => {
+    if (!answers.has(word)) answers.set(word, dictionary.lookUp(word) !== null);
+    return answers.get(word);
+  };
+}
+
 /**
  * The next words for "only words with definitions" to look up: those on show that are still unsettled and have not been
  * tried, from the top of every group down. It is empty once every cap is full of words that stay.

@@ -10,7 +10,7 @@ const LETTER = /\p{L}/u;
 const FIRST_TO_LAST_LETTER = /'?[\p{L}\p{N}](?:[^]*[\p{L}\p{M}\p{N}])?'?/u;
 // An apostrophe at the edge of a selection is a quotation mark, unless it stands for dropped letters.
 const OPENING_QUOTE = /^'(?!(?:bout|cause|em|fore|gainst|neath|round|till?|tis|twas|tween|twere|twixt)\b)/;
-const CLOSING_QUOTE = /(\w\win'|\bol?')$|'$/;
+const CLOSING_QUOTE = /(\w[b-z]in'|\bol?')$|'$/;
 
 const fold = (text) =>
   text
@@ -36,7 +36,7 @@ export function cleanQuery(raw) {
 /** As `cleanQuery`, for text selected in a draft, which often takes the punctuation around it along. */
 export function cleanSelection(text) {
   const words = fold(text).match(FIRST_TO_LAST_LETTER)?.[0] ?? '';
-  return cleanQuery(words.replace(OPENING_QUOTE, '').replace(CLOSING_QUOTE, '$1'));
+  return cleanQuery(OPENING_QUOTE.test(words) ? words.slice(1).replace(/'$/, '') : words.replace(CLOSING_QUOTE, '$1'));
 }
 
 export const lastWordOf = (query) => query.slice(query.lastIndexOf(' ') + 1);

@@ -1,31 +1,32 @@
-import { DEVICE_SOURCE_ID } from '../providers/sources.js';
-
-// Every normalised score lies in this band. At most four sources can list one word in a group, and 0.75 × 1.3 stays
-// under the cap of 1. The floor is over 9/11 of the top, the point below which a second source would lower a score.
-const TOP = 0.75;
-const FLOOR = 0.615;
-
-/** The position that scores halfway down the band. */
+// Of the sources that list a word, the one that places it best gives it a score in this band, from its position.
+// The others each add a supporting score.
+const TOP = 0.77;
+const FLOOR = 0.63;
+/** The place that scores halfway down the band. */
 const HALFWAY = 400;
-/** A service's first word gains about as much as this position of the lexicon's list has lost. */
-const VOTE_WORTH = 3;
-const VOTE_HALF_LIFE = 20;
-/** A new word at position n of a service's list scores as the lexicon's word at FIRST + n × STEP. */
-const NEW_WORD_FIRST = 6;
-const NEW_WORD_STEP = 2;
-
-// The curve is flattest at the head. That is what limits a second source's bonus to lifting a word about a quarter
-// of the way up the list, whatever its position.
-const lossAt = (position) => ((TOP - FLOOR) * position * position) / (position * position + HALFWAY * HALFWAY);
 
 /**
- * A source's score for the row at a position of its list.
- *
- * The lexicon's order is the best one, so a service's listing of a word that the lexicon can rank is only a vote,
- * scored near the floor. For a new word (`isNew`), the service's order is all there is to go on.
+ * How a position in a list converts to a place on one common scale, by the row's `standing`. The lexicon ranks best,
+ * so a service's order counts for less, and least where the lexicon has judged the word for itself.
  */
-export function normalisedScore(source, position, isNew) {
-  if (source === DEVICE_SOURCE_ID) return TOP - lossAt(position);
-  if (isNew) return TOP - lossAt(NEW_WORD_FIRST + position * NEW_WORD_STEP);
-  return FLOOR + (lossAt(VOTE_WORTH) * VOTE_HALF_LIFE) / (VOTE_HALF_LIFE + position);
+const PLACES = {
+  lexicon: { first: 1, step: 1 },
+  newToLexicon: { first: 8, step: 5 },
+  knownToLexicon: { first: 15, step: 10 },
+  movedFromAnotherGroup: { first: 300, step: 10 },
+};
+
+export const bonusFor = (sourceCount) => 1 + 0.1 * (sourceCount - 1);
+
+export function scoreAt(position, standing = 'lexicon') {
+  const { first, step } = PLACES[standing];
+  const place = first + position * step;
+  return TOP - ((TOP - FLOOR) * place) / (place + HALFWAY);
 }
+
+/**
+ * The sum of the supporting scores (0.63, 0.525, 0.444, …), set so that a word at the top of the band would stay
+ * exactly there. Any other word then gains from each source: two lift it to about 55% of its place, three to 40%.
+ * Higher ones would put every word that a weak source lists above the best word that it leaves out.
+ */
+export const supportFor = (sourceCount) => TOP * (sourceCount / bonusFor(sourceCount) - 1);

@@ -28,10 +28,11 @@ function sortAlphabetically(matches) {
  * Searches the lexicon, and returns a function that merges in whichever replies (`{ [sourceId]: reply }`) have come:
  * `groupsWith(replies)` → `{ [type]: { rows: WordResult[], total } }`, filtered, then sorted, then capped.
  *
- * `isDefined` holds the online dictionaries' answers for "only words with definitions".
+ * "Only words with definitions" asks `options.isDefinedOnDevice(word)` about the phrases and other rows that the word
+ * table does not flag, and takes the online dictionaries' answers from `isDefined`.
  */
 export function startSearch(engine, query, options, isDefined = new Map()) {
-  const { cap, sortMode, filters = {}, showExplicit, reading } = options;
+  const { cap, sortMode, filters = {}, showExplicit, reading, isDefinedOnDevice } = options;
   const accepts = createRowFilter({ filters, showExplicit }, isDefined);
   const about = cleanQuery(filters.about ?? '').query;
   const relatedness = about && engine.relatedTo(about);
@@ -41,7 +42,7 @@ export function startSearch(engine, query, options, isDefined = new Map()) {
 
   function resultOf({ row, score, sources }, type) {
     const { word, syllables, frequency } = row;
-    const hasDefinition = row.hasDefinition ?? isDefined.get(word);
+    const hasDefinition = row.hasDefinition || isDefinedOnDevice?.(word) || isDefined.get(word);
     const result = { word, type, score, sources, syllables, frequency, hasDefinition };
     if (filters.withDefinitionOnly && !hasDefinition) result.isUnchecked = true;
     return result;

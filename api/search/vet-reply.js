@@ -13,15 +13,17 @@ function vetRow(engine, query, reading, type, listed) {
   if (!verdict || (listed.isName && !verdict.isKnown)) return null;
 
   const { row, isKnown } = verdict;
+  const isMoved = verdict.type !== type;
+  const standing = isKnown ? 'knownToLexicon' : 'newToLexicon';
   return {
     type: verdict.type,
-    isMoved: verdict.type !== type,
+    isMoved,
     row: {
       ...row,
       syllables: row.syllables || listed.syllables,
       frequency: row.frequency ?? listed.frequency,
       isCommon: engine.isMissing ? listed.frequency >= COMMON_FREQUENCY : row.isCommon,
-      isNew: !isKnown,
+      standing: isMoved ? 'movedFromAnotherGroup' : standing,
     },
   };
 }

@@ -19,7 +19,7 @@ export function useGroups(view, replies) {
   );
   const groups = useMemo(() => groupsWith?.(replies) ?? null, [groupsWith, replies]);
 
-  const next = groups && !batch && view.options.filters?.withDefinitionOnly ? nextBatch(groups, isDefined) : [];
+  const next = groups && !batch && view.options.canCheckOnline ? nextBatch(groups, isDefined) : [];
   if (next.length > 0) setChecks({ view, isDefined, batch: next });
 
   useEffect(() => {

@@ -1,9 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import { createDeviceCheck } from '../../api/search/check-definitions.js';
 import { missingEngine } from '../../api/search/missing-engine.js';
 import { selectPlan } from '../../api/store/entitlement.js';
 import { selectEffectiveSettings } from '../../api/store/settings.js';
+import { useDictionary } from './use-dictionary.js';
 import { useEngine } from './use-engine.js';
 import { useGroups } from './use-groups.js';
 import { useReplies } from './use-replies.js';
@@ -17,10 +19,16 @@ function useSearchOptions(reading, isFiltered) {
   const settings = useSelector(selectEffectiveSettings);
   const { showExplicit } = settings;
   const { sortMode, filters } = isFiltered ? settings : {};
-  return useMemo(
-    () => ({ cap, sortMode, filters, showExplicit, reading }),
-    [cap, sortMode, filters, showExplicit, reading],
-  );
+  const isNeeded = Boolean(filters?.withDefinitionOnly);
+  const { dictionary, isBroken } = useDictionary({ isNeeded });
+  // The on-device dictionary settles all that it can before any word is sent.
+  const canCheckOnline = isNeeded && (isBroken || dictionary !== null);
+  const filterDictionary = isNeeded ? dictionary : null;
+
+  return useMemo(() => {
+    const isDefinedOnDevice = filterDictionary && createDeviceCheck(filterDictionary);
+    return { cap, sortMode, filters, showExplicit, reading, isDefinedOnDevice, canCheckOnline };
+  }, [cap, sortMode, filters, showExplicit, reading, filterDictionary, canCheckOnline]);
 }
 
 /**

@@ -5,13 +5,12 @@ import { useSelector } from 'react-redux';
 
 import { composeDefinition } from '../../api/definitions/compose-definition.js';
 import { dictionariesOn, getDefinition, getRecording } from '../../api/definitions/get-definition.js';
-import { openDictionary } from '../../api/lexicon/dictionary.js';
 import { cleanQuery } from '../../api/search/clean-query.js';
 import { selectPlan } from '../../api/store/entitlement.js';
 import { PLANS } from '../../api/store/plans.js';
 import { selectSettings } from '../../api/store/settings.js';
+import { useDictionary } from '../search/use-dictionary.js';
 import { useEngine } from '../search/use-engine.js';
-import { useLexiconFile } from '../search/use-lexicon-file.js';
 import { useSourcesOff } from '../search/use-sources-off.js';
 import { useCaches } from '../store/store-provider.js';
 
@@ -34,28 +33,28 @@ export function useDefinition(text) {
   const sourcesOff = useSourcesOff();
 
   const { engine, retry: retryEngine } = useEngine();
-  const dictionary = useLexiconFile('definitions', openDictionary);
+  const { dictionary, isBroken, isLoading, retry: retryDictionary } = useDictionary();
   const online = useLookUp('definition', getDefinition, word, sourcesOff);
   const recording = useLookUp('recording', getRecording, plan.hasDefinitionExtras ? word : undefined, sourcesOff);
 
   const composed = useMemo(() => {
     const parts = {
       word,
-      entry: word && dictionary.opened?.lookUp(word, { showExplicit }),
+      entry: word && dictionary?.lookUp(word, { showExplicit }),
       spoken: word && engine?.describe(word),
       // Held back until the lexicon has spoken, or its text would be replaced as the writer reads it.
-      online: dictionary.opened || dictionary.isBroken ? online.data : null,
+      online: dictionary || isBroken ? online.data : null,
       recording: recording.data,
     };
     const forPlan = composeDefinition(parts, plan, showExplicit);
     const forPro = composeDefinition(parts, PLANS.pro, showExplicit);
     return { ...forPlan, hasMoreOnPro: !isEqual(forPlan.definition.meanings, forPro.definition.meanings) };
-  }, [word, dictionary.opened, dictionary.isBroken, engine, online.data, recording.data, plan, showExplicit]);
+  }, [word, dictionary, isBroken, engine, online.data, recording.data, plan, showExplicit]);
 
   function statusOf() {
     if (composed.definition.meanings.length > 0) return 'found';
-    if (dictionary.isLoading || online.isFetching) return 'loading';
-    const isOnlyDictionary = !dictionary.isBroken && dictionariesOn(sourcesOff).length === 0;
+    if (isLoading || online.isFetching) return 'loading';
+    const isOnlyDictionary = !isBroken && dictionariesOn(sourcesOff).length === 0;
     return !word || online.data?.notFound || isOnlyDictionary ? 'notFound' : 'failed';
   }
 
@@ -64,7 +63,7 @@ export function useDefinition(text) {
     status: statusOf(),
     retry() {
       retryEngine();
-      dictionary.retry();
+      retryDictionary();
       for (const lookUp of [online, recording]) if (lookUp.data === null) lookUp.refetch();
     },
   };

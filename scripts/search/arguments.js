@@ -53,8 +53,8 @@ function oneOf(flag, value, choices) {
 
 function stressPatternOf(text) {
   const pattern = text.replace(/dum/gi, '1').replace(/da/gi, '0').replace(/[\s-]/g, '');
-  if (!/^0*10*$/.test(pattern)) {
-    throw new UsageError('--stress takes a pattern with one stressed syllable, such as da-DUM or 01.');
+  if (!/^[01]+$/.test(pattern)) {
+    throw new UsageError('--stress takes a pattern such as da-DUM or 01.');
   }
   return pattern;
 }
