@@ -7,6 +7,8 @@ const lastOf = (phones, back = 1) => phones[phones.length - back];
 const endsIn = (phones, names) => names.includes(nameOf(lastOf(phones)));
 const adding = (arpabet) => (stem) => [...stem, ...parsePhones(arpabet)];
 const hasSyllabicL = (stem) => lastOf(stem) === PHONE.L && lastOf(stem, 2) === PHONE.AH;
+// buckle → buckling: the l that was a syllable opens the next one.
+const withShortL = (stem) => (hasSyllabicL(stem) ? [...stem.slice(0, -2), PHONE.L] : stem);
 
 const addS = (stem) => adding(endsIn(stem, HISSING) ? 'IH0 Z' : endsIn(stem, VOICELESS) ? 'S' : 'Z')(stem);
 const addEd = (stem) => adding(endsIn(stem, ['T', 'D']) ? 'IH0 D' : endsIn(stem, VOICELESS) ? 'T' : 'D')(stem);
@@ -38,13 +40,14 @@ export const SUFFIXES = [
   { letters: 'es', after: /(?:[sxzoi]|[cs]h)$/, add: addS, isInflection: true },
   { letters: 'z', after: /[^sz]$/, add: addS },
   { letters: 'ed', add: addEd, isVerbal: true },
+  { letters: 'ing', after: /[^aeiouylrw]l$/, add: (stem) => adding('IH0 NG')(withShortL(stem)), isVerbal: true },
   { letters: 'ing', add: adding('IH0 NG'), isVerbal: true },
   { letters: 'eth', add: adding('AH0 TH'), isVerbal: true },
   { letters: 'er', add: adding('ER0'), isVerbal: true },
   { letters: 'est', add: adding('AH0 S T') },
   { letters: 'ally', after: /ic$/, add: adding('L IY0') },
   { letters: 'ly', add: addLy },
-  { letters: 'y', after: /[ai]bl$/, add: (stem) => adding('L IY0')(hasSyllabicL(stem) ? stem.slice(0, -2) : stem) },
+  { letters: 'y', after: /[^aeiouylrw]l$/, add: (stem) => adding('IY0')(withShortL(stem)) },
   { letters: 'y', after: /[^aeiou]$/, add: adding('IY0'), maxSyllables: 1 },
   { letters: 'ie', add: adding('IY0'), maxSyllables: 1 },
   { letters: 'en', add: adding('AH0 N'), maxSyllables: 1, minStem: 4 },
@@ -52,10 +55,10 @@ export const SUFFIXES = [
   { letters: 'ment', add: adding('M AH0 N T'), isVerbal: true, minStem: 4 },
   { letters: 'able', add: adding('AH0 B AH0 L'), isVerbal: true },
   { letters: 'ish', add: adding('IH0 SH') },
-  { letters: 'ism', add: adding('IH2 Z AH0 M'), minStem: 4 },
-  { letters: 'ist', add: adding('IH0 S T'), minStem: 4 },
-  { letters: 'ize', add: adding('AY2 Z'), minStem: 5 },
-  { letters: 'ise', add: adding('AY2 Z'), minStem: 5 },
+  { letters: 'ism', after: /[^cg]$/, add: adding('IH2 Z AH0 M'), minStem: 4 },
+  { letters: 'ist', after: /[^cg]$/, add: adding('IH0 S T'), minStem: 4 },
+  { letters: 'ize', after: /[^cg]$/, add: adding('AY2 Z'), minStem: 5 },
+  { letters: 'ise', after: /[^cg]$/, add: adding('AY2 Z'), minStem: 5 },
   { letters: 'dom', add: adding('D AH0 M') },
   { letters: 'some', add: adding('S AH0 M') },
   { letters: 'ward', add: adding('W ER0 D') },
@@ -65,7 +68,6 @@ export const SUFFIXES = [
 
 /** Beginnings that leave the main stress on the word they precede. */
 export const PREFIXES = Object.entries({
-  counter: 'K AW2 N T ER0',
   under: 'AH2 N D ER0',
   inter: 'IH2 N T ER0',
   super: 'S UW2 P ER0',
@@ -84,14 +86,12 @@ export const PREFIXES = Object.entries({
   sub: 'S AH0 B',
   un: 'AH0 N',
   re: 'R IY0',
-  de: 'D IY0',
   be: 'B IH0',
-  en: 'EH0 N',
 });
 
 /** Words that, at the end of a longer one, are nearly always something else: the 'ate' of 'rebate', not of 'eat'. */
 export const FALSE_ENDINGS =
-  /^(?:a(?:ble|ge|ges|l|lly|nt|nts|te|re|ce|rd)|i(?:on|ons|ce|des?|ll|re|ts)|[dkprstwz]ings?|[bdflrtw]ed|[dlpt]ies|[dghlmr]at(?:e[ds]?|ing)|her|the|ten|ton|tons|sons?|per|tics?|tin|lets?|den|pens?|less|rest|nest|test|lines?|lent|tent|dent|rent|tries|try|ties?|ory|our|ours|one|ones|use|used|tory|city|lion|nation|ration|fully|list|rice|lice|tar|tan|ted|ins|ant|and|end|era|ere|ess|est)$/;
+  /^(?:a(?:ble|ge|ges|l|lly|nt|nts|te|re|ce|rd)|i(?:on|ons|ce|des?|ll|re|ts)|[dkprstwz]ings?|[bdflrtw]ed|[dlpt]ies|[dghlmr]at(?:e[ds]?|ing)|her|the|ten|ton|tons|sons?|per|tics?|tin|lets?|den|pens?|less|rest|nest|test|lines?|lent|tent|dent|rent|tries|try|ties?|ory|our|ours|one|ones|use|used|tory|city|lion|nation|ration|fully|list|rice|lice|tar|tan|ted|ins|ant|and|end|era|ere|ess|est|[pv]ets?|gent|chant|cure|mine|stable|racy|gists?|rapist|laud)$/;
 
 /** The stems that a word may have had before a suffix changed its spelling, likeliest first. */
 export function stemSpellingsOf(base, suffix) {

@@ -1,4 +1,5 @@
 import { isPrimary } from './phones.js';
+import { cluesOf, isVowelLetter, scoreReadings } from './vowel-model.js';
 
 /** The model reads these letters. Index 0 stands for the edge of the word. */
 export const ALPHABET = ' abcdefghijklmnopqrstuvwxyz';
@@ -10,7 +11,7 @@ export const NO_PHONE = 255;
 export const COST_STEPS = 12;
 
 const BEAM_SIZE = 12;
-const BEAM_WIDTH = 8 * COST_STEPS;
+const BEAM_WIDTH = 12 * COST_STEPS;
 
 /**
  * Guesses sounds from letters with an n-gram model over tokens, each a letter with the 0 to 2 phones it stands for.
@@ -21,7 +22,7 @@ const BEAM_WIDTH = 8 * COST_STEPS;
  */
 export function createLetterModel(sections) {
   const { letterTokenStarts, tokenPhones, edgeStarts, edgeTokens, edgeCosts, edgeStates } = sections;
-  const { shorterStates, shorterCosts, startState } = sections;
+  const { shorterStates, shorterCosts, startState, vowelWeights } = sections;
 
   function firstEdgeFrom(state, token) {
     let low = edgeStarts[state];
@@ -33,9 +34,20 @@ export function createLetterModel(sections) {
     return low;
   }
 
-  function extend(beam, letter) {
+  // What each of a letter's tokens costs on top of the n-grams' price.
+  function surchargesOf(word, at, count) {
+    if (at < 0 || !isVowelLetter(word[at])) return new Float64Array(count);
+    const scores = scoreReadings(cluesOf(word, at, vowelWeights.length), count, vowelWeights);
+    const highest = Math.max(...scores);
+    return scores.map((score) => highest - score);
+  }
+
+  // Reads one more letter. The place before the first letter, -1, is the edge of the word.
+  function extend(beam, word, at) {
+    const letter = at < 0 ? 0 : ALPHABET.indexOf(word[at]);
     const firstToken = letterTokenStarts[letter];
     const endToken = letterTokenStarts[letter + 1];
+    const surcharges = surchargesOf(word, at, endToken - firstToken);
     const lastSeenBy = new Uint8Array(endToken - firstToken);
     const bestByState = new Map();
     // Readings with and without their primary stress are cut off apart, so that neither kind dies out.
@@ -54,7 +66,7 @@ export function createLetterModel(sections) {
           const token = edgeTokens[edge];
           if (lastSeenBy[token - firstToken] === place) continue;
           lastSeenBy[token - firstToken] = place;
-          const cost = spent + edgeCosts[edge];
+          const cost = spent + edgeCosts[edge] + surcharges[token - firstToken];
           if (cost > limits[0] && cost > limits[1]) continue;
           const isStressed = isPrimary(tokenPhones[2 * token]) || isPrimary(tokenPhones[2 * token + 1]);
           const primaries = reading.primaries + (isStressed ? 1 : 0);
@@ -74,8 +86,8 @@ export function createLetterModel(sections) {
   /** The likeliest phones for a word of the letters a to z, or undefined if no reading of it has a vowel to stress. */
   return function guess(word) {
     let beam = [{ state: startState[0], cost: 0, primaries: 0 }];
-    for (let at = word.length - 1; at >= 0; at--) beam = extend(beam, ALPHABET.indexOf(word[at]));
-    const best = extend(beam, 0).find(({ primaries }) => primaries === 1);
+    for (let at = word.length - 1; at >= -1; at--) beam = extend(beam, word, at);
+    const best = beam.find(({ primaries }) => primaries === 1);
     if (!best) return undefined;
     const phones = [];
     for (let reading = best; reading.rest; reading = reading.rest) {

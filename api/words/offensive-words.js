@@ -5,7 +5,7 @@
 export const SLURS = {
   words: `abo beaner blackamoor boche bohunk boong bulldyke chinaman chinamen chink chinky coolie cooly coon dago dagoes
     darkey darkie darky dyke fag faggy fagot gippo golliwog golliwogg gollywog gook goyim greaseball gyppo gypsy gipsy
-    halfbreed halfcaste heeb homo honkey honkie honky hymie injun jap jewboy jewess jigaboo jiggaboo kaffir kafir kike kraut
+    halfbreed halfcaste heeb homo honkey honkie honky hymie injun jap jewboy jewed jewing jewess jigaboo jiggaboo kaffir kafir kike kraut
     kyke ladyboy lesbo lezzie libtard lubra mong mongoloid mulatto mulattoes negress negro negroes negroid nig nigguh nignog
     octoroon paki papist piccaninny picaninny pickaninny pikey polack poofter pouf poove quadroon raghead redskin retard
     retarded sambo shegetz sheeny shemale shiksa shikse shylock spastic spaz spazz spic spick spik squaw tard towelhead
@@ -19,7 +19,7 @@ export const SLURS = {
 export const SWEARING = {
   words: `arse arsed ass badass ballsack bastard biatch blowjob bollock bollocks bollocking boner boob boobie bukkake butthole
     clit cock cocktease coochie crap crappy crappier crappiest creampie cum cumming cumshot dammit damn damnit dick dickhead
-    dickwad dildo dildoes douche douchebag dumbass fap fatass fck feck fuk gangbang handjob hardass hentai horny hornier
+    dickwad dildo dildoes douche douched douching douchebag dumbass fap fatass fck feck fuk gangbang handjob hardass hentai horny hornier
     horniest jackass jackoff jerkoff jism jizz kickass knobhead milf minge mofo nympho poon poontang porn porno punani pussy
     queef quim rapist rimjob schlong skank skanky slut sluttish slutty sluttier sluttiest smartass stfu thot tit tittie titty
     tosser turd twat wiseass wtf`,
@@ -32,4 +32,4 @@ export const SWEARING = {
 
 /** Harmless, though they hold one of the above. */
 export const INNOCENT =
-  /\b(?:mishit\w*|cushit\w*|matsushita|yamashita|blue tits?|coal tits?|great tits?|tit for tat|pussy (?:cats?|willows?)|cock (?:a|and bull|of the walk|robin|up)|half cock|moby dick|tom dick|spotted dick|cum laude|wild ass|honky tonk\w*|homo (?:sapiens|erectus|habilis)|maine coons?|spick? and span|chinks? (?:in|of)|van dyke|hard on (?=\w))\b/g;
+  /\b(?:mishit\w*|cushit\w*|\w+shita|cummings|blue tits?|coal tits?|great tits?|tit for tat|pussy (?:cats?|willows?)|cock (?:a|and bull|of the walk|robin|up)|half cock|moby dick|tom dick|spotted dick|cum laude|wild ass|honky tonk\w*|homo (?:sapiens|erectus|habilis)|maine coons?|spick? and span|chinks? (?:in|of)|van dyke|hard on (?=\w))\b/g;

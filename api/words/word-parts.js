@@ -1,17 +1,21 @@
 import { FALSE_ENDINGS, PREFIXES, stemSpellingsOf, SUFFIXES } from './affixes.js';
-import { countSyllables, demoted, parsePhones, stressPatternOf } from './phones.js';
+import { countSyllables, demoted, parsePhones, PHONE, stressPatternOf, withoutStress } from './phones.js';
 
 const MIN_STEM = 3;
 const MAX_AFFIXES = 3;
 // The rarest that a word may be to count as half of a compound. Short words turn up inside others by chance.
 const RAREST_PART = { short: 6000, long: 40000 };
+// A longer second half usually takes the stress (psychotherapy), which the letter model knows better.
+const MAX_TAIL_SYLLABLES = 2;
+// 'milestone' is not miles + tone.
+const PLURAL_HEAD_PENALTY = 50;
 
-const beatOf = (phones) => stressPatternOf(phones).indexOf('1');
-
-// Where a noun and a verb differ in stress (REcord, reCORD), the verb has it later.
+// Where a noun and a verb differ, the verb is stressed later (reCORD) or says its -ate in full (graduate).
 function asVerb(pronunciations) {
-  const latest = Math.max(...pronunciations.map(beatOf));
-  return pronunciations.filter((phones) => beatOf(phones) === latest);
+  const verbal = pronunciations.filter(
+    (phones) => stressPatternOf(phones) === '01' || withoutStress(phones[phones.length - 2]) === PHONE.EY,
+  );
+  return verbal.length > 0 ? verbal : pronunciations;
 }
 
 /** The ways to read a word as a stem and one suffix, likeliest first: `[{ stem, suffix }]`. */
@@ -65,7 +69,9 @@ export function createWordSplitter(lookUp) {
     for (let cut = MIN_STEM; cut <= word.length - MIN_STEM; cut++) {
       const head = partOf(word.slice(0, cut));
       const tail = head && !FALSE_ENDINGS.test(word.slice(cut)) && partOf(word.slice(cut));
-      if (tail && !(best?.rarity <= head.rank * tail.rank)) best = { head, tail, rarity: head.rank * tail.rank };
+      if (!tail || countSyllables(tail.pronunciations[0]) > MAX_TAIL_SYLLABLES) continue;
+      const rarity = head.rank * tail.rank * (word[cut - 1] === 's' ? PLURAL_HEAD_PENALTY : 1);
+      if (!best || rarity < best.rarity) best = { head, tail, rarity };
     }
     if (!best) return undefined;
     return {

@@ -1,15 +1,15 @@
 import { ALPHABET, COST_STEPS, NO_PHONE } from '../../../api/words/letter-model.js';
+import { trainVowelModel } from './train-vowel-model.js';
 
-const ORDER = 7;
-const DISCOUNTS = [0, 0.8, 1.25, 1.6];
+const ORDER = 5;
+const DISCOUNTS = [0, 0.7, 1.1, 1.4];
 const MIN_SUPPORT = 4;
 const TOKEN_LIMIT = 1024;
 
 /** An n-gram stays in the shipped model if it adds this much to the log-likelihood of the examples. */
-export const DEVICE_MIN_GAIN = 2;
+export const DEVICE_MIN_GAIN = 3;
 
 const tokenKeyOf = (letter, first = NO_PHONE, second = NO_PHONE) => (letter << 16) | (first << 8) | second;
-const EDGE_OF_WORD = tokenKeyOf(0);
 
 /** The usual pronunciation of each of these words that the dictionary has and the model can read. */
 export const examplesFrom = (dictionary, words) =>
@@ -17,19 +17,29 @@ export const examplesFrom = (dictionary, words) =>
     .filter((word) => /^[a-z]{2,}$/.test(word) && dictionary.has(word))
     .map((word) => ({ word, phones: dictionary.get(word)[0] }));
 
+// Tokens are numbered in order of their letter, with the edge of the word as token 0.
 function tokenise(examples, alignment) {
-  const sequences = [];
-  for (const { word, phones } of examples) {
-    if (alignment.supportOf(word, phones) < MIN_SUPPORT) continue;
+  const regular = examples.filter(({ word, phones }) => alignment.supportOf(word, phones) >= MIN_SUPPORT);
+  const keysByExample = regular.map(({ word, phones }) => {
     let at = 0;
-    const keys = alignment
-      .lengthsOf(word, phones)
-      .map((length, letter) => tokenKeyOf(ALPHABET.indexOf(word[letter]), ...phones.slice(at, (at += length))));
-    sequences.push([EDGE_OF_WORD, ...keys.reverse(), EDGE_OF_WORD]);
-  }
-  const keys = [...new Set(sequences.flat())].sort((a, b) => a - b);
+    const lengths = alignment.lengthsOf(word, phones);
+    return lengths.map((length, letter) =>
+      tokenKeyOf(ALPHABET.indexOf(word[letter]), ...phones.slice(at, (at += length))),
+    );
+  });
+  const keys = [tokenKeyOf(0), ...new Set(keysByExample.flat())].sort((a, b) => a - b);
   const tokenOf = new Map(keys.map((key, token) => [key, token]));
-  return { keys, sequences: sequences.map((sequence) => sequence.map((key) => tokenOf.get(key))) };
+  return {
+    tokenised: regular.map(({ word }, index) => ({
+      word,
+      tokens: keysByExample[index].map((key) => tokenOf.get(key)),
+    })),
+    tokenPhones: Uint8Array.from(keys.flatMap((key) => [(key >> 8) & 255, key & 255])),
+    letterTokenStarts: Uint16Array.from(
+      { length: ALPHABET.length + 1 },
+      (_, letter) => keys.filter((key) => key >> 16 < letter).length,
+    ),
+  };
 }
 
 // Each n-gram knows its `context` (without its last token) and its `shorter` form (without its first).
@@ -110,7 +120,7 @@ function prune(ngrams, minGain) {
 
 const costOf = (probability) => Math.max(0, Math.min(255, Math.round(-Math.log(probability) * COST_STEPS)));
 
-function pack(keptByContext, keys) {
+function pack(keptByContext) {
   const contexts = [...keptByContext.keys()];
   const states = new Map(contexts.map((context, state) => [context, state]));
   const stateOf = (ngram) => states.get(ngram) ?? stateOf(ngram.shorter);
@@ -123,11 +133,6 @@ function pack(keptByContext, keys) {
   const StateArray = contexts.length <= 2 ** 16 ? Uint16Array : Uint32Array;
 
   return {
-    letterTokenStarts: Uint16Array.from(
-      { length: ALPHABET.length + 1 },
-      (_, letter) => keys.filter((key) => key >> 16 < letter).length,
-    ),
-    tokenPhones: Uint8Array.from(keys.flatMap((key) => [(key >> 8) & 255, key & 255])),
     edgeStarts: Uint32Array.from(edgeStarts),
     edgeTokens: Uint16Array.from(edges, ({ token }) => token),
     edgeCosts: Uint8Array.from(edges, ({ p }) => costOf(p)),
@@ -142,8 +147,9 @@ function pack(keptByContext, keys) {
 
 /** Trains on `[{ word, phones }]`. Returns a function from a pruning threshold to createLetterModel's sections. */
 export function trainLetterModel(examples, alignment) {
-  const { keys, sequences } = tokenise(examples, alignment);
-  const ngrams = countNgrams(sequences);
-  smooth(ngrams, keys.length);
-  return (minGain) => pack(prune(ngrams, minGain), keys);
+  const { tokenised, tokenPhones, letterTokenStarts } = tokenise(examples, alignment);
+  const vowelWeights = trainVowelModel(tokenised, letterTokenStarts);
+  const ngrams = countNgrams(tokenised.map(({ tokens }) => [0, ...tokens.toReversed(), 0]));
+  smooth(ngrams, letterTokenStarts.at(-1));
+  return (minGain) => ({ tokenPhones, letterTokenStarts, vowelWeights, ...pack(prune(ngrams, minGain)) });
 }
