@@ -29,7 +29,8 @@ const slice = createSlice({
   initialState: { saved: null, isPro: false, isKnown: false },
   reducers: {
     entitlementLoaded(state, { payload: saved }) {
-      state.saved = saved ?? null;
+      // A read that had to be retried can arrive after the store's newer answer.
+      state.saved ??= saved ?? null;
     },
 
     /** The store answered. */

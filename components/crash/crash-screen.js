@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canReportCrashes, reportError } from '../../api/device/crash-reports';
@@ -11,12 +12,21 @@ import { useAnnouncement } from '../ui/use-announcement';
 
 export function CrashScreen({ error, onCarryOn }) {
   const { t } = useTranslation('crash');
+  const navigation = useNavigation();
   useAnnouncement(t('title'));
+
+  // Forgets the open screens, or the one that failed would open again. The same key keeps the providers mounted.
+  function startAtSearch() {
+    const state = navigation.getState();
+    navigation.reset({ ...state, routes: state.routes.map(({ key, name }) => ({ key, name })) });
+    onCarryOn();
+  }
+
   return (
     <Screen title={t('title')} isScrolling>
       <Text role="alert">{t('message')}</Text>
       <SavingNotice />
-      <Button kind="primary" title={t('carryOn')} onPress={onCarryOn} />
+      <Button kind="primary" title={t('carryOn')} onPress={startAtSearch} />
       {canReportCrashes() && <ReportOffer error={error} />}
     </Screen>
   );

@@ -138,6 +138,12 @@ test('a confirmed expiry is announced once, even after the grace has run out', a
   expect([app.plan(), app.expiries()]).toEqual(['free', 1]);
 });
 
+test('a saved answer that loads late does not replace a newer one', async () => {
+  const app = await launchAsPro();
+  app.dispatch(entitlementLoaded({ ...app.saved(), ...NO_ENTITLEMENT }));
+  expect(app.entitlement().tier).toBe('pro');
+});
+
 describe('a slow store', () => {
   test('does not hold up a writer in grace', async () => {
     const app = launch(await launchAsPro());
