@@ -20,7 +20,7 @@ export function openDictionary(bytes) {
   const valueOf = openTextBlocks(readSections(bytes));
   function entryOf(key) {
     const encoded = valueOf(key);
-    return encoded === undefined ? [] : decodeEntry(encoded);
+    return encoded === undefined ? [] : decodeEntry(key, encoded);
   }
   const ownMeaningOf = (lemma, part) => entryOf(lemma).find((meaning) => meaning.senses && meaning.part === part);
 

@@ -1,5 +1,6 @@
 import { MAX_INFLECTIONS, VERB } from '../words/parts-of-speech.js';
 import { firstIndexWhere } from './first-index-where.js';
+import { openTermLists } from './term-lists.js';
 
 /** A reading's share of its word's uses is stored in this many steps. */
 export const SHARE_STEPS = 20;
@@ -11,7 +12,8 @@ export const SHARE_STEPS = 20;
  */
 export function openTermTable(sections, words) {
   const { termWords, termSpellings, termSpellingStarts, termParts, termForms } = sections;
-  const { termLists, termListStarts, termSynonymCounts, readingWords, readingTerms, readingCodes } = sections;
+  const { termSynonymCounts, readingWords, readingTerms, readingCodes } = sections;
+  const sliceOfList = openTermLists(sections);
   const count = termParts.length;
   const wordTermCount = termWords.length;
 
@@ -34,6 +36,17 @@ export function openTermTable(sections, words) {
     return term < count && textOf(term) === text ? term : -1;
   }
 
+  /** Rare regular inflections have no stored readings. */
+  function searchForms(id) {
+    const readings = [];
+    for (let at = termForms.indexOf(id + 1); at >= 0; at = termForms.indexOf(id + 1, at + 1)) {
+      const term = at % count;
+      if (term < wordTermCount && !readings.some((reading) => reading.term === term))
+        readings.push({ term, slot: Math.floor(at / count) });
+    }
+    return readings.map((reading) => ({ ...reading, share: 1 / readings.length }));
+  }
+
   /** The ways to read a word as an inflection: `{ term, slot, share }`. */
   function readingsOf(text) {
     const id = words.offeredIdOf(text);
@@ -47,7 +60,7 @@ export function openTermTable(sections, words) {
       const share = Math.floor(code / MAX_INFLECTIONS) / SHARE_STEPS;
       readings.push({ term: readingTerms[at], slot: code % MAX_INFLECTIONS, share });
     }
-    return readings;
+    return readings.length || id < 0 || firstTermOfWord(id) >= 0 ? readings : searchForms(id);
   }
 
   /** The id of the term's inflected word, or -1. */
@@ -79,8 +92,8 @@ export function openTermTable(sections, words) {
       while (termWords[term - 1] === termWords[term]) term--;
       return term;
     },
-    synonymsOf: (first) => termLists.subarray(termListStarts[first], termListStarts[first] + termSynonymCounts[first]),
-    associatesOf: (first) =>
-      termLists.subarray(termListStarts[first] + termSynonymCounts[first], termListStarts[first + 1]),
+    synonymsOf: (first, limit = Infinity) => sliceOfList(first, 0, Math.min(limit, termSynonymCounts[first])),
+    associatesOf: (first, limit = Infinity) =>
+      sliceOfList(first, termSynonymCounts[first], termSynonymCounts[first] + limit),
   };
 }

@@ -1,6 +1,6 @@
 import { NOUN, VERB } from './parts-of-speech.js';
 
-const LEAST_SHARE = 0.08;
+const LEAST_SHARE = 0.03;
 
 /**
  * `readingsOf(text)` gives the dictionary forms that a word or phrase may stand for, likeliest first, as
@@ -34,7 +34,7 @@ export function createLemmaReader(terms, spellings) {
     const readings = inflectedReadings(text);
     const first = terms.firstTermOf(text);
     const share = readings.reduce((left, reading) => left - reading.share, 1);
-    if (first >= 0) readings.push({ first, share: Math.max(share, LEAST_SHARE / 2) });
+    if (first >= 0 && share > LEAST_SHARE) readings.push({ first, share });
     return readings.sort((a, b) => b.share - a.share);
   }
 

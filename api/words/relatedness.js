@@ -17,16 +17,16 @@ export function measureRelatedness(terms, readings, offeredCount) {
   // Independent ties add up without passing 1.
   const tie = (term, strength) => byTerm.set(term, 1 - (1 - (byTerm.get(term) ?? 0)) * (1 - strength));
   function tieNeighbours(first, strength, limit) {
-    for (const list of [terms.synonymsOf(first), terms.associatesOf(first)]) {
-      for (let at = 0; at < list.length && at < limit; at++) tie(list[at], strength * byPosition(at));
+    for (const list of [terms.synonymsOf(first, limit), terms.associatesOf(first, limit)]) {
+      for (let at = 0; at < list.length; at++) tie(list[at], strength * byPosition(at));
     }
   }
 
   const firsts = new Set(readings.filter(({ share }) => share > 0.1).map(({ first }) => first));
   for (const first of firsts) {
     tieNeighbours(first, NEIGHBOUR, Infinity);
-    for (const list of [terms.synonymsOf(first), terms.associatesOf(first)]) {
-      for (let at = 0; at < list.length && at < LENDERS; at++) {
+    for (const list of [terms.synonymsOf(first, LENDERS), terms.associatesOf(first, LENDERS)]) {
+      for (let at = 0; at < list.length; at++) {
         tieNeighbours(terms.firstTermBeside(list[at]), SECOND_HAND * byPosition(2 * at), LENT);
       }
     }

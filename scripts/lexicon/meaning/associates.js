@@ -12,7 +12,12 @@ const RAREST_ASSOCIATE = 20000;
 export function createAssociates({ lemmas, sensesIn, synsetsMentioning }) {
   const all = [...lemmas.values()];
   const tally = createTally(all.length);
-  const vaguenessOf = (lemma) => Math.log(8 + (synsetsMentioning.get(lemma)?.length ?? 0));
+  // A word that many definitions use says little about any one topic.
+  const appeals = Float64Array.from(all, (lemma) =>
+    lemma.rank < RAREST_ASSOCIATE
+      ? 1 / Math.log(8 + (synsetsMentioning.get(lemma)?.length ?? 0)) / Math.log(lemma.rank + 300) ** 3
+      : 0,
+  );
   function creditSynset(synset, amount) {
     if (synset.isOffensive) return;
     for (const { term, weight } of sensesIn.get(synset) ?? [])
@@ -28,15 +33,11 @@ export function createAssociates({ lemmas, sensesIn, synsetsMentioning }) {
     }
     for (const synset of synsetsMentioning.get(lemma) ?? [])
       creditSynset(synset, 1 / Math.sqrt(synset.glossLemmas.length));
+    const scoreOf = (index) => tally.sums[index] * appeals[index];
     const associates = tally.touched
-      .map((index) => all[index])
-      .filter((other) => other !== lemma && other.rank < RAREST_ASSOCIATE)
-      .map((other) => ({
-        lemma: other,
-        score: tally.sums[other.index] / vaguenessOf(other) / Math.log(other.rank + 300) ** 3,
-      }))
-      .sort((a, b) => b.score - a.score);
+      .filter((index) => appeals[index] && index !== lemma.index)
+      .sort((a, b) => scoreOf(b) - scoreOf(a));
     tally.clear();
-    return associates.map((associate) => associate.lemma);
+    return associates.map((index) => all[index]);
   };
 }

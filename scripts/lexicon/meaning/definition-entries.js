@@ -1,25 +1,31 @@
-import { hasSeparator, SENSES_PER_PART } from '../../../api/lexicon/entry-format.js';
+import { SENSES_PER_PART, withoutSeparators } from '../../../api/lexicon/entry-format.js';
 import { isExplicit, isSlur } from '../../../api/words/offensive.js';
 import { NOUN } from '../../../api/words/parts-of-speech.js';
 import { antonymsOf } from './exclusions.js';
 import { weightOfSense } from './lemmas.js';
-import { readOwnEntries } from './own-entries.js';
 
-const COMMON_RANK = 20000;
+const COMMON_RANK = 15000;
 const SYNONYMS_SHOWN = { common: 5, rare: 2 };
 const ANTONYMS_SHOWN = 3;
-const LONGEST_EXAMPLE = 80;
+const LONGEST_EXAMPLE = 60;
+const FULL_DEFINITION = 60;
 const LEAST_READING_SHARE = 0.03;
 // A word that the project defines keeps a WordNet class only if that is really used: "will" the noun, not "are" the unit.
 const LEAST_WEIGHT_BESIDE_OWN = 4;
 
 /** WordNet quotes `like this' and has a few stray characters. */
 const tidy = (text) =>
-  text
+  withoutSeparators(text)
     .replace(/`([^`']*)'/g, '"$1"')
     .replaceAll('`', "'")
     .replace(/\s+/g, ' ')
     .replace(/(?:; ?)+$/, '');
+
+/** Ends a long definition at a semicolon, after which WordNet only restates it or turns to history and habitat. */
+function shortened(definition) {
+  const end = [...definition.matchAll(/;(?![^(]*\))/g)].find(({ index }) => index >= FULL_DEFINITION);
+  return definition.slice(0, end?.index);
+}
 
 /** A synset's examples may use any of its words, and only one that uses this word helps. */
 function exampleFor({ synset, spelling, term }) {
@@ -27,8 +33,7 @@ function exampleFor({ synset, spelling, term }) {
   const mayBeCoarse = isExplicit(spelling);
   return synset.examples.map(tidy).find((example) => {
     const spaced = ` ${example.toLowerCase().replace(/[^a-z]+/g, ' ')} `;
-    if (example.length > LONGEST_EXAMPLE || hasSeparator(example) || !spellings.some((form) => spaced.includes(form)))
-      return false;
+    if (example.length > LONGEST_EXAMPLE || !spellings.some((form) => spaced.includes(form))) return false;
     return !isSlur(example) && (mayBeCoarse || !isExplicit(example));
   });
 }
@@ -43,9 +48,12 @@ function meaningOf(term, { words }, synonyms) {
   return {
     part,
     weight: term.weight,
-    senses: senses.map((sense) => ({ synset: sense.synset, example: exampleFor(sense) })),
+    senses: senses.map((sense, at) => ({
+      synset: sense.synset,
+      example: isCommon || at === 0 ? exampleFor(sense) : undefined,
+    })),
     synonyms: synonyms[term.index]
-      .filter(({ isSameSense, isLinked, isInMoby }) => isSameSense || (isCommon && isLinked && isInMoby))
+      .filter(({ isSameSense, isInBoth }) => isSameSense || (isCommon && isInBoth))
       .slice(0, SYNONYMS_SHOWN[isCommon ? 'common' : 'rare'])
       .map((candidate) => candidate.term.lemma.text),
     antonyms: [...antonyms].filter((word) => !isSlur(word)).slice(0, ANTONYMS_SHOWN),
@@ -83,7 +91,7 @@ function shareSenses(entries, rankOf) {
         if (!sense.synset) return;
         if (homes.has(sense.synset)) return Object.assign(sense, homes.get(sense.synset));
         homes.set(sense.synset, { lemma, position });
-        sense.text = tidy(sense.synset.definition).replace(/[|\\~@]/g, '');
+        sense.text = shortened(tidy(sense.synset.definition));
       });
     }
   }
@@ -91,7 +99,7 @@ function shareSenses(entries, rankOf) {
 
 /** Maps each word to its meanings, commonest first, in the shape of api/lexicon/entry-format.js. */
 export function buildEntries(graph, synonyms) {
-  const { words, wordNet, lemmas, readingsOf } = graph;
+  const { words, wordNet, ownEntries, lemmas, readingsOf } = graph;
   const entries = new Map();
   const meaningsOf = (word) => entries.get(word) ?? entries.set(word, []).get(word);
 
@@ -103,7 +111,6 @@ export function buildEntries(graph, synonyms) {
       if (share >= LEAST_READING_SHARE) meaningsOf(form).push({ part: term.part, lemma: term.lemma.text, weight });
     }
   }
-  const ownEntries = readOwnEntries();
   for (const entry of words.entries) {
     if ((entry.isOffered || entry.isProper) && !ownEntries.has(entry.word))
       addNameSenses(meaningsOf(entry.word), entry, wordNet);

@@ -1,6 +1,7 @@
 import { PARTS_OF_SPEECH } from '../../../api/words/parts-of-speech.js';
 import { buildLemmas, buildReadings, isOffensiveSense } from './lemmas.js';
-import { readMoby } from './moby.js';
+import { readMobyEntries } from './moby.js';
+import { readOwnEntries } from './own-entries.js';
 import { describeWords } from './word-facts.js';
 import { readWordNet } from './wordnet.js';
 
@@ -20,23 +21,37 @@ export function append(lists, key, value) {
   else lists.set(key, [value]);
 }
 
-/** Gives each lemma `listed` (its own Moby entry) and `neighbours` (those, and the entries that list it). */
+/** Gives each lemma `listed` (its own Moby entry) and `neighbours` (those, and the entries that list it), as indexes. */
 function linkByMoby(lemmas, moby, words) {
-  const bySpelling = new Map(lemmas);
-  const lemmaOf = (text) => {
-    if (!bySpelling.has(text)) bySpelling.set(text, lemmas.get(words.listedSpellingOf(text)));
-    return bySpelling.get(text);
-  };
-  for (const lemma of lemmas.values()) Object.assign(lemma, { listed: [], neighbours: [] });
+  const indexes = new Map([...lemmas].map(([text, { index }]) => [text, index]));
+  function indexOf(text) {
+    let index = indexes.get(text);
+    if (index === undefined && !text.includes(' ')) {
+      index = lemmas.get(words.listedSpellingOf(text))?.index ?? -1;
+      indexes.set(text, index);
+    }
+    return index ?? -1;
+  }
+  const listed = Array.from(lemmas, () => []);
+  const listers = Array.from(lemmas, () => []);
   for (const [headword, related] of moby) {
-    const lemma = lemmaOf(headword);
-    for (const other of lemma ? related.map(lemmaOf) : []) {
-      if (!other || other === lemma) continue;
-      lemma.listed.push(other);
-      other.neighbours.push(lemma);
+    const index = indexOf(headword);
+    if (index < 0) continue;
+    for (const text of related.split(',')) {
+      const other = indexOf(text);
+      if (other < 0 || other === index) continue;
+      listed[index].push(other);
+      listers[other].push(index);
     }
   }
-  for (const lemma of lemmas.values()) lemma.neighbours = [...new Set([...lemma.listed, ...lemma.neighbours])];
+  const distinct = (list) =>
+    Int32Array.from(list)
+      .sort()
+      .filter((item, at, all) => item !== all[at - 1]);
+  for (const lemma of lemmas.values()) {
+    lemma.listed = distinct(listed[lemma.index]);
+    lemma.neighbours = distinct(listed[lemma.index].concat(listers[lemma.index]));
+  }
 }
 
 /** Moby names no word classes, so a word that WordNet lacks takes the class of most of its neighbours. */
@@ -65,23 +80,24 @@ function glossLemmasOf({ definition }, lemmas, readingsOf) {
 export function buildGraph(vocabulary) {
   const words = describeWords(vocabulary);
   const wordNet = readWordNet();
-  const moby = new Map(readMoby());
+  const moby = readMobyEntries();
   const headwords = new Set([...moby.keys()].filter((text) => /^[a-z' -]+$/.test(text)));
   const { lemmas, mobyOnly, termFor } = buildLemmas(words, wordNet, headwords);
-  const readingsBeforeMoby = buildReadings(lemmas);
   for (const text of mobyOnly) {
     if (words.listedSpellingOf(text) !== text || words.isProper(text)) continue;
-    const term = termFor(text, likeliestPart(moby.get(text), lemmas));
+    const term = termFor(text, likeliestPart(moby.get(text).split(','), lemmas));
     term.weight = term.lemma.weight = MOBY_ONLY_WEIGHT;
   }
-  linkByMoby(lemmas, moby, words);
 
+  const readingsOf = buildReadings(lemmas);
   const terms = [];
   const sensesIn = new Map();
   [...lemmas.values()].forEach((lemma, index) => {
     lemma.index = index;
+    // "Laughing" is a common word, but seldom as the adjective.
+    const ownShare = (readingsOf.get(lemma.text) ?? []).reduce((left, reading) => left - reading.share, 1);
     for (const term of lemma.terms) {
-      Object.assign(term, { index: terms.length, share: term.weight / lemma.weight });
+      Object.assign(term, { index: terms.length, share: term.weight / lemma.weight, ownShare });
       terms.push(term);
       for (const sense of term.senses) {
         sense.share = sense.weight / term.weight;
@@ -90,11 +106,13 @@ export function buildGraph(vocabulary) {
     }
   });
 
+  linkByMoby(lemmas, moby, words);
+
   const synsetsMentioning = new Map();
   for (const synset of sensesIn.keys()) {
     synset.isOffensive = isOffensiveSense(synset);
-    synset.glossLemmas = glossLemmasOf(synset, lemmas, readingsBeforeMoby);
+    synset.glossLemmas = glossLemmasOf(synset, lemmas, readingsOf);
     for (const lemma of synset.glossLemmas) append(synsetsMentioning, lemma, synset);
   }
-  return { words, wordNet, lemmas, terms, readingsOf: buildReadings(lemmas), sensesIn, synsetsMentioning };
+  return { words, wordNet, ownEntries: readOwnEntries(), lemmas, terms, readingsOf, sensesIn, synsetsMentioning };
 }

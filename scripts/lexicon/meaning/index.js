@@ -12,7 +12,9 @@ export function buildMeaning(vocabulary) {
   const entries = buildEntries(graph, synonyms);
   return {
     thesaurusSections: packThesaurus(graph, synonyms),
-    definitionSections: packTextBlocks(new Map([...entries].map(([word, meanings]) => [word, encodeEntry(meanings)]))),
+    definitionSections: packTextBlocks(
+      new Map([...entries].map(([word, meanings]) => [word, encodeEntry(word, meanings)])),
+    ),
     definedWords: new Set(entries.keys()),
   };
 }

@@ -1,3 +1,4 @@
+import { isSlur } from '../../../api/words/offensive.js';
 import { ADJECTIVE, ADVERB, INFLECTIONS, NOUN, VERB } from '../../../api/words/parts-of-speech.js';
 import { inflect } from './inflect.js';
 import { linkedSynsets } from './wordnet.js';
@@ -13,6 +14,10 @@ const INFLECTION_SHARES = {
   superlative: 0.05,
 };
 const RAREST_PHRASE_WORD = 15000;
+const MARKED_USAGES = ['slang', 'colloquialism', 'archaism', 'obscenity', 'disparagement', 'ethnic slur'];
+// A sense with more words than this is a pile of nicknames.
+const MOST_PLAIN_WORDS = 10;
+const SLANG_WEIGHT = 0.15;
 const OFFENSIVE_USAGES = ['disparagement', 'ethnic slur'];
 
 /** How much a sense is used: its count in the tagged corpus, with WordNet's order standing in where that is silent. */
@@ -21,6 +26,15 @@ export const weightOfSense = ({ count, number }) => count + 1 / number;
 export const isOffensiveSense = (synset) =>
   linkedSynsets(synset, 'usage').some((usage) => OFFENSIVE_USAGES.includes(usage.words[0])) ||
   /offensive (?:term|name|word)|ethnic slur\)|derogatory|disparaging (?:term|name)/.test(synset.definition);
+
+/** WordNet orders uncounted senses by chance, so that lettuce is first of all money. Slang goes last. */
+function weightOfPlainSense(sense) {
+  const { count, synset } = sense;
+  const isSlang =
+    /^\(?(?:informal|slang|street name|obscene|vulgar)/.test(synset.definition) ||
+    linkedSynsets(synset, 'usage').some((usage) => MARKED_USAGES.includes(usage.words[0]));
+  return weightOfSense(sense) * (count === 0 && (isSlang || synset.words.length > MOST_PLAIN_WORDS) ? SLANG_WEIGHT : 1);
+}
 
 /** The word of a phrase that inflects ("gave up", "love songs"), if any. */
 function inflectingWordOf(text, part) {
@@ -39,7 +53,13 @@ function inflectingWordOf(text, part) {
 export function buildLemmas(words, { sensesOf }, mobyHeadwords) {
   const isPlainPhrase = (text) => text.split(/[ -]/).every((word) => words.rankOf(word) < RAREST_PHRASE_WORD);
   function isWorthKeeping(text, senses) {
-    if (!/[ -]/.test(text)) return words.isKnown(text) || (mobyHeadwords.has(text) && /^[a-z]{4,}$/.test(text));
+    if (!/[ -]/.test(text)) {
+      return (
+        words.isOffered(text) ||
+        (words.isKnown(text) && isSlur(text)) ||
+        (mobyHeadwords.has(text) && /^[a-z]{4,}$/.test(text))
+      );
+    }
     if (words.isOffered(text)) return true;
     if (!isPlainPhrase(text)) return false;
     return mobyHeadwords.has(text) || senses.some(({ synset, count }) => count > 1 || synset.part === VERB);
@@ -61,8 +81,8 @@ export function buildLemmas(words, { sensesOf }, mobyHeadwords) {
     for (const sense of senses) {
       const term = termFor(text, sense.synset.part);
       const twin = term.senses.find(({ synset }) => synset === sense.synset);
-      if (twin) twin.weight = Math.max(twin.weight, weightOfSense(sense));
-      else term.senses.push({ term, synset: sense.synset, spelling, weight: weightOfSense(sense) });
+      if (twin) twin.weight = Math.max(twin.weight, weightOfPlainSense(sense));
+      else term.senses.push({ term, synset: sense.synset, spelling, weight: weightOfPlainSense(sense) });
     }
   }
 

@@ -5,12 +5,12 @@ const NORM_PADDING = 100;
 const LEAST_SHARE = 0.1;
 
 /**
- * `overlapWith(term)` gives `(other term of its class) => 0..1`, valid until the next call: the cosine of their Moby
+ * `overlapWith(term)` gives `(index of another term of its class) => 0..1`, valid until the next call: the cosine of their Moby
  * neighbours, counting rare neighbours for more and only those of the same word class.
  */
 export function createMobyOverlap({ lemmas, terms }) {
   const all = [...lemmas.values()];
-  const neighbourIndexes = all.map((lemma) => Int32Array.from(lemma.neighbours.map(({ index }) => index)));
+  const neighbourIndexes = all.map((lemma) => lemma.neighbours);
   const weightsByPart = PARTS_OF_SPEECH.map((_, part) =>
     Float32Array.from(all, (lemma) => {
       const share = lemma.terms.find((term) => term.part === part)?.share ?? 0;
@@ -21,8 +21,10 @@ export function createMobyOverlap({ lemmas, terms }) {
     Math.sqrt(neighbourIndexes[lemma.index].reduce((sum, index) => sum + weightsByPart[part][index], NORM_PADDING)),
   );
 
+  const lemmaIndexes = Int32Array.from(terms, (term) => term.lemma.index);
   const shared = new Float32Array(all.length);
   return function overlapWith(term) {
+    if (!term.lemma.neighbours.length) return () => 0;
     const weights = weightsByPart[term.part];
     shared.fill(0);
     for (const neighbour of neighbourIndexes[term.lemma.index]) {
@@ -31,6 +33,7 @@ export function createMobyOverlap({ lemmas, terms }) {
       const others = neighbourIndexes[neighbour];
       for (let at = 0; at < others.length; at++) shared[others[at]] += weight;
     }
-    return (other) => shared[other.lemma.index] / norms[term.index] / norms[other.index];
+    const norm = norms[term.index];
+    return (other) => shared[lemmaIndexes[other]] / norm / norms[other];
   };
 }

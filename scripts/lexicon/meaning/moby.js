@@ -1,9 +1,16 @@
 import { readPackageFile } from '../package-files.js';
 
-/** Yields `[headword, related words]`. The related words are loose, unranked, and of any sense or word class. */
-export function* readMoby() {
+/** Maps each headword to its related words, joined by commas. They are loose, unranked, and of any sense or class. */
+export function readMobyEntries() {
+  const entries = new Map();
   for (const line of readPackageFile('moby/words.txt').split(/\r?\n/)) {
-    const [headword, ...related] = line.split(',');
-    if (related.length) yield [headword, related];
+    const comma = line.indexOf(',');
+    if (comma > 0) entries.set(line.slice(0, comma), line.slice(comma + 1));
   }
+  return entries;
+}
+
+/** Yields `[headword, related words]`. */
+export function* readMoby() {
+  for (const [headword, related] of readMobyEntries()) yield [headword, related.split(',')];
 }

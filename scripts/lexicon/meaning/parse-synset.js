@@ -58,6 +58,7 @@ export function parseSynset(line) {
     key: synsetKey(part, fields[0]),
     part,
     isSatellite: fields[2] === 's',
+    field: Number(fields[1]),
     isArtifact: fields[1] === ARTIFACT_FILE,
     words,
     links,

@@ -1,22 +1,31 @@
 import { SHARE_STEPS } from '../../../api/lexicon/term-table.js';
 import { MAX_INFLECTIONS, NOUN } from '../../../api/words/parts-of-speech.js';
 import { createAssociates } from './associates.js';
+import { packTermLists } from './pack-term-lists.js';
 import { wordClassPenaltyOf } from './rank-synonyms.js';
 
 /** List lengths by how common the word is: the file is read at every launch, and common words are what people search. */
 const LIST_LIMITS = [
-  { upToRank: 5000, synonyms: 104, associates: 20 },
-  { upToRank: 12000, synonyms: 48, associates: 10 },
-  { upToRank: 25000, synonyms: 24, associates: 3 },
-  { upToRank: Infinity, synonyms: 10, associates: 0 },
+  { upToRank: 4000, synonyms: 100, associates: 20 },
+  { upToRank: 10000, synonyms: 48, associates: 10 },
+  { upToRank: 22000, synonyms: 20, associates: 3 },
+  { upToRank: Infinity, synonyms: 8, associates: 0 },
 ];
-const PHRASE_LIMITS = { synonyms: 18, associates: 0 };
-const LEAST_SCORE = 0.6;
+const PHRASE_LIMITS = { synonyms: 14, associates: 0 };
+const GOOD_SCORE = 0.5;
+// Weaker candidates may follow a screenful of good ones, but never pad a short list.
+const FAIR_SCORE = -0.7;
+const SCREENFUL = 18;
 // However rare the word, its few best candidates are worth showing.
 const ALWAYS_KEPT = 5;
 // A minor class keeps this many, for its inflections: "lit" needs the verbs of "light".
 const KEPT_PER_CLASS = 18;
+const LEAST_CLASS_SHARE = 0.04;
 const LEAST_READING_SHARE = 0.06;
+// The reader finds a plain inflection rarer than this by a slower search, which keeps the file small.
+const RAREST_INDEXED_FORM = 10000;
+
+const NO_LISTS = { synonymList: [], associateList: [] };
 
 const mainTermOf = (lemma) => lemma.terms.reduce((main, term) => (term.weight > main.weight ? term : main));
 
@@ -28,26 +37,31 @@ function limitsOf(lemma, words) {
 
 /** One list for all of a word's classes. A synonym in two classes (a walk, to walk) is in it once for each. */
 function synonymListOf(lemma, synonyms, limit) {
-  const mixed = lemma.terms.flatMap((term) =>
-    synonyms[term.index]
-      .filter(({ score, isSameSense }, position) => score > LEAST_SCORE || (isSameSense && position < ALWAYS_KEPT))
-      .map((candidate, position) => ({
-        term: candidate.term,
-        score: candidate.score + wordClassPenaltyOf(term),
-        isForInflections:
-          position < Math.min(KEPT_PER_CLASS, limit / 2) && term.share > 0.05 && term.forms.flat().length > 0,
-      })),
-  );
+  const mixed = lemma.terms.flatMap((term) => {
+    const penalty = wordClassPenaltyOf(term);
+    const isUsed = term.share >= LEAST_CLASS_SHARE;
+    const inflects = term.forms.some((spellings) => spellings.length);
+    return synonyms[term.index].slice(0, limit).map(({ term: other, score, isSameSense }, position) => ({
+      term: other,
+      score: score + penalty,
+      isGood: isUsed && (score > GOOD_SCORE || (isSameSense && position < ALWAYS_KEPT)),
+      isForInflections: inflects && position < Math.min(KEPT_PER_CLASS, limit / 2),
+    }));
+  });
+  mixed.sort((a, b) => b.score - a.score);
+  const good = mixed.filter(({ isGood }) => isGood);
+  const isFair = ({ isGood, score }, position) => isGood || (score > FAIR_SCORE && position >= SCREENFUL);
   const kept = new Set();
-  return mixed
-    .sort((a, b) => b.score - a.score)
-    .filter(({ term, isForInflections }) => (kept.size < limit ? kept.add(term.lemma) : isForInflections))
+  return (good.length < SCREENFUL ? good : mixed.filter(isFair))
+    .filter(({ term, isGood, isForInflections }) =>
+      kept.size < limit ? kept.add(term.lemma) : isGood && isForInflections,
+    )
     .map(({ term }) => term);
 }
 
 /** The arrays that api/lexicon/term-table.js reads. */
 export function packThesaurus(graph, synonyms) {
-  const { words, lemmas, readingsOf } = graph;
+  const { words, ownEntries, lemmas, readingsOf } = graph;
   const associatesOf = createAssociates(graph);
   const lists = new Map();
   for (const lemma of lemmas.values()) {
@@ -62,22 +76,21 @@ export function packThesaurus(graph, synonyms) {
   const all = [...lemmas.values()];
   const offered = all.filter((lemma) => lemma.id !== undefined).sort((a, b) => a.id - b.id);
   const spelledOut = all
-    .filter((lemma) => lemma.id === undefined && (used.has(lemma) || lists.get(lemma).synonymList.length))
+    .filter(
+      (lemma) =>
+        lemma.id === undefined && (used.has(lemma) || (lemma.listed.length && lists.get(lemma).synonymList.length)),
+    )
     .sort((a, b) => (a.text < b.text ? -1 : 1));
   const wordTerms = offered.flatMap((lemma) => lemma.terms);
   const spelledTerms = spelledOut.flatMap((lemma) => lemma.terms);
   const terms = [...wordTerms, ...spelledTerms];
-  if (terms.length > 0xffff) throw new Error(`${terms.length} thesaurus terms do not fit in 16 bits`);
   const numberOf = new Map(terms.map((term, number) => [term, number]));
 
-  const termLists = [];
-  const termListStarts = [0];
-  const termSynonymCounts = terms.map((term) => {
-    const { synonymList = [], associateList = [] } = term === term.lemma.terms[0] ? lists.get(term.lemma) : {};
-    termLists.push(...[...synonymList, ...associateList].map((other) => numberOf.get(other)));
-    termListStarts.push(termLists.length);
-    return synonymList.length;
-  });
+  const ownLists = terms.map((term) => (term === term.lemma.terms[0] ? lists.get(term.lemma) : NO_LISTS));
+  const termLists = ownLists.map(({ synonymList, associateList }) =>
+    [...synonymList, ...associateList].map((other) => numberOf.get(other)),
+  );
+  const firstTerms = terms.map((term) => numberOf.get(term.lemma.terms[0]));
 
   const termForms = new Uint16Array(terms.length * MAX_INFLECTIONS);
   terms.forEach((term, number) =>
@@ -89,8 +102,12 @@ export function packThesaurus(graph, synonyms) {
     }),
   );
 
+  const isFoundBySearch = (form, ways) =>
+    words.rankOf(form) > RAREST_INDEXED_FORM &&
+    !lemmas.has(form) &&
+    ways.every(({ term, slot }) => termForms[slot * terms.length + numberOf.get(term)] === words.offeredIdOf(form) + 1);
   const readings = [...readingsOf]
-    .filter(([form]) => words.isOffered(form))
+    .filter(([form, ways]) => words.isOffered(form) && !ownEntries.has(form) && !isFoundBySearch(form, ways))
     .flatMap(([form, ways]) => ways.map((reading) => ({ ...reading, id: words.offeredIdOf(form) })))
     .filter(({ term, share }) => share >= LEAST_READING_SHARE && numberOf.has(term))
     .sort((a, b) => a.id - b.id);
@@ -104,9 +121,8 @@ export function packThesaurus(graph, synonyms) {
     termSpellingStarts: Uint32Array.from(spelledStarts),
     termParts: Uint8Array.from(terms, (term) => term.part),
     termForms,
-    termLists: Uint16Array.from(termLists),
-    termListStarts: Uint32Array.from(termListStarts),
-    termSynonymCounts: Uint8Array.from(termSynonymCounts),
+    ...packTermLists(termLists, (number) => firstTerms[number]),
+    termSynonymCounts: Uint8Array.from(ownLists, ({ synonymList }) => synonymList.length),
     readingWords: Uint16Array.from(readings, ({ id }) => id),
     readingTerms: Uint16Array.from(readings, ({ term }) => numberOf.get(term)),
     readingCodes: Uint8Array.from(

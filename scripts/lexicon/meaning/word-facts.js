@@ -5,7 +5,10 @@ const UNRANKED = 80000;
 /** What the meaning build needs to know of the vocabulary, by text. */
 export function describeWords({ entries, offeredCount, idOf }) {
   const entryOf = (text) => entries[idOf.get(text)];
-  const offeredIdOf = (text) => (idOf.get(text) < offeredCount ? idOf.get(text) : undefined);
+  const offeredIdOf = (text) => {
+    const id = idOf.get(text);
+    return id < offeredCount ? id : undefined;
+  };
   const isOffered = (text) => offeredIdOf(text) !== undefined;
 
   function listedSpellingOf(text) {
@@ -22,6 +25,6 @@ export function describeWords({ entries, offeredCount, idOf }) {
     listedSpellingOf,
     isKnown: (text) => isOffered(text) || entryOf(text)?.size !== undefined || (idOf.has(text) && isSlur(text)),
     isProper: (text) => Boolean(entryOf(text)?.isProper),
-    rankOf: (text) => (isOffered(text) ? offeredIdOf(text) + 1 : UNRANKED),
+    rankOf: (text) => (offeredIdOf(text) ?? UNRANKED) + 1,
   };
 }
