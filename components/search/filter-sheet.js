@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cleanQuery, MAX_QUERY_LENGTH } from '../../api/search/clean-query.js';
+import { MOST_SYLLABLES } from '../../api/search/filters.js';
 import { NO_FILTERS } from '../../api/store/settings.js';
 import { useSettingState } from '../settings/use-setting';
 import { Button } from '../ui/button';
@@ -11,7 +12,7 @@ import { SwitchRow } from '../ui/switch-row';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
 
-const SYLLABLE_COUNTS = [1, 2, 3, 4, 5];
+const SYLLABLE_COUNTS = Array.from({ length: MOST_SYLLABLES }, (_, index) => index + 1);
 const STRESS_PATTERNS = ['01', '10', '001', '010', '100', '0100', '0010'];
 
 const spellStress = (pattern) => [...pattern].map((beat) => (beat === '1' ? 'DUM' : 'da')).join('-');
@@ -64,7 +65,7 @@ export function FilterSheet({ onClose }) {
           options={[
             any,
             ...SYLLABLE_COUNTS.map((count) =>
-              count === SYLLABLE_COUNTS.at(-1)
+              count === MOST_SYLLABLES
                 ? { value: count, title: `${count}+`, label: t('filters.orMore', { number: count }) }
                 : { value: count, title: String(count), label: t('common:syllables', { count }) },
             ),

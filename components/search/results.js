@@ -4,7 +4,6 @@ import { RESULT_TYPES } from '../../api/words/result-types.js';
 import { useTheme } from '../theme/theme-context';
 import { PAGE_WIDTH } from '../theme/tokens';
 import { List } from '../ui/list';
-import { useIsMotionReduced } from '../ui/use-is-motion-reduced';
 import { ResultLine } from './result-line';
 import { layOutLines } from './result-lines';
 import { TypeChips } from './type-chips';
@@ -18,7 +17,6 @@ export function Results({ query, groups, listKey, onTouched, children }) {
   const list = useRef(null);
   const { width, fontScale } = useWindowDimensions();
   const scale = useTheme().textScale * fontScale;
-  const isMotionReduced = useIsMotionReduced();
   const actions = useResultActions(query);
   const [position, setPosition] = useState(null);
   const jumpedTo = useRef(null);
@@ -62,7 +60,6 @@ export function Results({ query, groups, listKey, onTouched, children }) {
             keyExtractor={keyOfLine}
             getItemLayout={layoutOfLine}
             initialNumToRender={14}
-            bounces={!isMotionReduced}
             onScroll={followScroll}
           />
         ) : (

@@ -50,13 +50,13 @@ export function AboutScreen() {
 }
 
 function LicenceNotice({ name, licence, text }) {
-  const { t } = useTranslation('word');
+  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <ActionRow
         icon={isOpen ? 'chevron-down' : 'chevron-forward'}
-        title={t('credit', { name, licence })}
+        title={t('word:credit', { name, licence })}
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
       />

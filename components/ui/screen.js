@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,11 +18,13 @@ export const goBack = () => (router.canGoBack() ? router.back() : router.replace
 export function Screen({ title, isTitleHidden, actions, onBack, isScrolling, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safeArea = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: onBack ? bottom : 0 };
 
   return (
-    <View style={[styles.screen, safeArea]}>
+    // A browser keeps other tabs' screens in the page, where the keyboard would reach them.
+    <View inert={!isFocused} style={[styles.screen, safeArea]}>
       <Backdrop />
       <View style={styles.page}>
         <View style={(onBack || actions || !isTitleHidden) && [styles.header, onBack && styles.headerWithBack]}>

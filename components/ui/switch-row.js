@@ -5,6 +5,7 @@ import { Text } from './text';
 
 export function SwitchRow({ label, hint, isOn, onChange }) {
   const { colours } = useTheme();
+  const thumbColour = colours.scheme === 'dark' ? colours.text : colours.surface;
   return (
     <View style={styles.row}>
       {/* The words are a larger target for the switch, which alone takes focus. */}
@@ -21,8 +22,8 @@ export function SwitchRow({ label, hint, isOn, onChange }) {
         value={isOn}
         onValueChange={onChange}
         trackColor={{ false: colours.outline, true: colours.accent }}
-        thumbColor={colours.surface}
-        activeThumbColor={colours.surface}
+        thumbColor={thumbColour}
+        activeThumbColor={thumbColour}
       />
     </View>
   );
