@@ -2,9 +2,22 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-const PATIENCE = { timeout: 20000 };
+const POLL_MS = 20;
+const MOST_POLLS = 1000;
 
 beforeEach(() => AsyncStorage.clear());
+
+/** Retries `get` while real time passes. Testing Library's own waits would run the app's deadlines ahead of the network. */
+export async function eventually(get) {
+  for (let polls = 0; polls < MOST_POLLS; polls++) {
+    try {
+      return get();
+    } catch {
+      await act(() => new Promise((resolve) => setTimeout(resolve, POLL_MS)));
+    }
+  }
+  return get();
+}
 
 /** Starts the real routes on whatever is in storage. `plan` sets the test store first. */
 export async function launchApp({ plan, url = '/' } = {}) {
@@ -12,7 +25,7 @@ export async function launchApp({ plan, url = '/' } = {}) {
   const app = renderRouter('./app', { initialUrl: url });
   // Real time must pass for the stand-in's sockets; tests can still skip ahead with jest.advanceTimersByTime.
   jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-  await screen.findAllByRole('heading', {}, PATIENCE);
+  await eventually(() => screen.getAllByRole('heading'));
   return app;
 }
 
@@ -38,7 +51,9 @@ export async function setPlan(plan) {
   await changeAppState('active');
 }
 
-export const find = (label) => screen.findByLabelText(label, {}, PATIENCE);
+export const find = (label) => eventually(() => screen.getByLabelText(label));
+
+export const findText = (text) => eventually(() => screen.getByText(text));
 
 export async function press(label) {
   const control = await find(label);
@@ -50,5 +65,5 @@ export const resultLabel = (word, type = 'perfect rhyme') => new RegExp(`^${word
 export async function search(query, fieldLabel = 'Word or phrase') {
   fireEvent.changeText(await find(fieldLabel), query);
   await act(async () => fireEvent(screen.getByLabelText(fieldLabel), 'submitEditing'));
-  await screen.findByTestId('results', {}, PATIENCE);
+  await eventually(() => screen.getByTestId('results'));
 }

@@ -21,6 +21,13 @@ export function driveApp(page) {
       await expect(page.getByRole('heading', { name: 'Perfect rhymes' })).toBeVisible();
     },
 
+    /** Waits for a row from an online source. On a slow machine it comes late, and waits behind the update button. */
+    expectOnlineResult: (word) =>
+      expect(async () => {
+        if (await button('Update list').isVisible()) await button('Update list').click();
+        await expect(result(word).first()).toBeVisible({ timeout: 500 });
+      }).toPass({ timeout: 20_000 }),
+
     /** Changes what the test store says, and brings the app to the foreground so that it asks. */
     async setPlan(state) {
       await page.evaluate((value) => {
