@@ -4,7 +4,7 @@ import { history } from './history.js';
 import { pictures } from './pictures.js';
 import { settings } from './settings.js';
 
-/** What the writer owns. Each of these has a place in the state, in storage and in the backup file. */
+/** What the writer owns. Each has a place in the state and in storage, and with `backup` in the backup file. */
 export const COLLECTIONS = [settings, pictures, favourites, history];
 
 const ENTITLEMENT_ID = 'current';

@@ -32,7 +32,7 @@ export const history = defineCollection({
     ...stampFields,
   }),
   timeOf: listTimeOf,
-  pageCount: 256,
+  pageCount: 512,
   pack: ({ createdAt, counts: { perfect, near, synonym, soundAlike, homophone }, isKept, sortsAt }) => [
     createdAt,
     [perfect, near, synonym, soundAlike, homophone],
@@ -98,13 +98,21 @@ const putEntry = (entry) => (dispatch, getState) => {
   if (!isUnlimited) dispatch(settleHistory());
 };
 
-/** Saves a search at the top of History. `query` is already cleaned. */
+/** Saves a search at the top of History. `query` is already cleaned. Without `counts`, a repeat keeps its last ones. */
 export const recordSearch =
   ({ query, counts }) =>
   (dispatch, getState) => {
-    const isKept = history.selectById(getState(), query)?.isKept ?? false;
+    const earlier = history.selectById(getState(), query);
     const stamp = stampAbove(history.selectAll(getState())[0]);
-    dispatch(putEntry({ id: query, query, counts: everyCount(counts), isKept, ...stamp }));
+    dispatch(
+      putEntry({
+        id: query,
+        query,
+        counts: everyCount(counts ?? earlier?.counts),
+        isKept: earlier?.isKept ?? false,
+        ...stamp,
+      }),
+    );
   };
 
 /** Corrects an entry's counts when late replies change what was shown. The entry keeps its place. */

@@ -13,7 +13,6 @@ export const pictures = defineCollection({
   schema: z.object({ id: z.literal(PICKED_IMAGE_ID), uri: z.string().startsWith('data:image/'), pickedAt: timeSchema }),
   timeOf: (picture) => picture.pickedAt,
   changesFor: (action) => (proExpired.match(action) ? { remove: [PICKED_IMAGE_ID] } : undefined),
-  backup: { portable: () => [], merge: () => [] },
 });
 
 export const selectPickedImageUri = (state) => pictures.selectById(state, PICKED_IMAGE_ID)?.uri;

@@ -1,7 +1,7 @@
 // An immutable set of records, found by id and listed newest first. A change copies one bucket and one flat
 // array, where Immer or an object spread would walk every record.
 
-const BUCKET_COUNT = 256;
+const BUCKET_COUNT = 512;
 
 // Up to this many changes, a native splice each beats one pass over the whole list.
 const FEW = 8;
@@ -19,7 +19,7 @@ const bucketOf = (id) => hashText(id) % BUCKET_COUNT;
 
 export const findRecord = (set, id) => set.buckets[bucketOf(id)].find((record) => record.id === id);
 
-/** The records whose hash leaves `page` when divided by `pageCount`, a power of two up to 256. */
+/** The records whose hash leaves `page` when divided by `pageCount`, a power of two up to 512. */
 export const recordsOnPage = (set, page, pageCount) =>
   set.buckets.filter((_, index) => index % pageCount === page).flat();
 

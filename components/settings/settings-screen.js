@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { BackupSection } from '../backup/backup-section';
 import { LANGUAGE_NAMES } from '../i18n/languages';
 import { ActionRow } from '../ui/action-row';
 import { ChoiceGroup } from '../ui/choice-group';
@@ -56,6 +57,7 @@ export function SettingsScreen() {
         />
       </Section>
       <SourcesSection />
+      <BackupSection />
       <ActionRow icon="information-circle-outline" title={t('about.open')} onPress={() => router.navigate('/about')} />
     </Screen>
   );

@@ -4,7 +4,7 @@ import { loadEnded, recordsSetAside, selectLoadStatus } from '../status.js';
 import { isSameRecord, keyOf, keyPrefixOf, readPage } from './pages.js';
 import { createRetryTimer } from './retry-timer.js';
 
-const PAGES_PER_READ = 4;
+const PAGES_PER_READ = 8;
 
 // After this much stored text the loader lets the screen have a turn. Small collections load with no pause.
 const CHARACTERS_PER_TURN = 16000;

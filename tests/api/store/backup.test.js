@@ -119,6 +119,8 @@ describe('import', () => {
     ['Windows line ends', () => text.replaceAll('\n', '\r\n')],
     ['old Mac line ends', () => text.replaceAll('\n', '\r')],
     ['other indentation', () => JSON.stringify(JSON.parse(text), null, '\t')],
+    ['times in another zone', () => text.replaceAll(/T12:00(:[\d.]+)Z/g, ' 17:30$1+0530')],
+    ['times without milliseconds', () => text.replaceAll('.000Z', 'Z')],
     ['decomposed accents', () => text.normalize('NFD')],
     [
       'a search listed twice, once in capitals',
@@ -156,7 +158,9 @@ describe('a refused import changes nothing', () => {
   test.each([
     ['empty', () => ' \n'],
     ['truncated', () => text.slice(0, -40)],
-    ['truncated', () => edited({ favourites: 'none' })],
+    ['damaged', () => text.replace('"history":[', '"history":[,')],
+    ['damaged', () => edited({ favourites: 'none' })],
+    ['damaged', () => edited({ format: null })],
     ['foreign', () => '{"history":[]}'],
     ['foreign', () => 'null'],
     ['foreign', () => 'PK\u0003\u0004\0\0'],

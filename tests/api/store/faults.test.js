@@ -11,7 +11,7 @@ import {
 import { closeApps, createFilledDisk, launch, manyRecords, open, restart } from '../../support/library.js';
 import { createMemoryDisk } from '../../support/memory-storage.js';
 
-const SIZES = { searches: 600, starred: 40 };
+const SIZES = { searches: 1500, starred: 40 };
 const SAVED = manyRecords(SIZES);
 const SAVED_QUERIES = SAVED.history.map(({ query }) => query);
 const SAVED_WORDS = SAVED.favourites.map(({ word }) => word);
@@ -259,7 +259,7 @@ describe('two tabs', () => {
       await launch(disk, { hearsOtherTabs: false }),
       await launch(disk, { hearsOtherTabs: false }),
     ];
-    const added = manyRecords({ searches: 900, starred: 0 }).history.slice(600);
+    const added = manyRecords({ searches: 1800, starred: 0 }).history.slice(SIZES.searches);
     for (const [index, { query }] of added.entries()) {
       const tab = index % 2 ? left : right;
       tab.search(query);

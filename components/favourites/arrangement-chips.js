@@ -1,0 +1,48 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FAVOURITE_ORDERS } from '../../api/store/browse.js';
+import { RESULT_TYPES } from '../../api/words/result-types.js';
+import { createStyles } from '../theme/theme-context';
+import { ChipStrip } from '../ui/chip-strip';
+import { ChoiceGroup } from '../ui/choice-group';
+import { Text } from '../ui/text';
+
+export const DEFAULT_ARRANGEMENT = { type: null, order: 'newest' };
+
+export const ArrangementChips = memo(function ArrangementChips({ arrangement, onChange }) {
+  const styles = useStyles();
+  const { t } = useTranslation('favourites');
+  const types = RESULT_TYPES.map((type) => ({ value: type, title: t(`common:shortGroups.${type}`) }));
+
+  return (
+    <View style={styles.chips}>
+      <ChipStrip>
+        <ChoiceGroup
+          label={t('type.label')}
+          options={[{ value: null, title: t('type.all') }, ...types]}
+          value={arrangement.type}
+          onChange={(type) => onChange({ ...arrangement, type })}
+          style={styles.line}
+        />
+      </ChipStrip>
+      <ChipStrip>
+        <Text aria-hidden variant="small" tone="muted">
+          {t('order.label')}
+        </Text>
+        <ChoiceGroup
+          label={t('order.label')}
+          options={FAVOURITE_ORDERS.map((order) => ({ value: order, title: t(`order.${order}`) }))}
+          value={arrangement.order}
+          onChange={(order) => onChange({ ...arrangement, order })}
+          style={styles.line}
+        />
+      </ChipStrip>
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colours }) => ({
+  chips: { borderBottomWidth: 1, borderColor: colours.rule },
+  line: { flexWrap: 'nowrap' },
+}));
