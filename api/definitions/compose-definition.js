@@ -1,6 +1,8 @@
 import { isExplicit, isSlur } from '../words/offensive.js';
 
-const LEXICON_CREDIT = { name: 'WordNet 3.1', url: 'https://wordnet.princeton.edu', licence: 'WordNet licence' };
+const WORDNET_CREDIT = { name: 'WordNet 3.1', url: 'https://wordnet.princeton.edu', licence: 'WordNet licence' };
+/** The lexicon's entries for other parts of speech are the project's own. */
+const WORDNET_PARTS = ['noun', 'verb', 'adjective', 'adverb'];
 const RELATED_WORDS_SHOWN = 12;
 
 const countDefinitions = (meanings) => meanings.reduce((count, { definitions }) => count + definitions.length, 0);
@@ -68,7 +70,7 @@ export function composeDefinition({ word, entry, spoken, online, recording }, pl
       headword: entry?.headword,
       meanings,
       credits: [
-        ...(own.length > 0 ? [LEXICON_CREDIT] : []),
+        ...(own.some(({ partOfSpeech }) => WORDNET_PARTS.includes(partOfSpeech)) ? [WORDNET_CREDIT] : []),
         ...(added.length > 0 || hasOnlinePhonetic || hasOnlineRelatedWords ? online.credits : []),
         ...(hasRecording ? [recording.credit] : []),
       ],

@@ -11,8 +11,10 @@ export async function withDeadline(milliseconds, outerSignal, work) {
   const abort = () => controller.abort();
   const timer = setTimeout(abort, milliseconds);
   outerSignal?.addEventListener('abort', abort);
+  // Work that is still waiting its turn does not hear the signal, and must not hold up the answer.
+  const aborted = new Promise((resolve, reject) => controller.signal.addEventListener('abort', reject));
   try {
-    return await work(controller.signal);
+    return await Promise.race([aborted, work(controller.signal)]);
   } catch (error) {
     throw controller.signal.aborted ? new ProviderFailure(outerSignal?.aborted ? 'cancelled' : 'timeout') : error;
   } finally {

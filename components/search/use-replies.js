@@ -68,6 +68,12 @@ export function useReplies(query, runId) {
     replies,
     isWaiting,
     ...failuresOf(isNoticeKnown ? outcomes : []),
-    retry: () => client.refetchQueries({ queryKey: [REPLIES, run], predicate: ({ state }) => state.data?.failure }),
+    // Only the active ones, since a source that failed may have been switched off since.
+    retry: () =>
+      client.refetchQueries({
+        queryKey: [REPLIES, run],
+        type: 'active',
+        predicate: ({ state }) => state.data?.failure,
+      }),
   };
 }
