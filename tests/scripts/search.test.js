@@ -1,0 +1,173 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { cpSync, mkdirSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { RESULT_TYPES } from '../../api/words/result-types.js';
+import { ONLINE_ONLY_WORD, RAIN_EXTRAS } from '../support/stand-in/index.js';
+import { standIn } from '../support/stand-in/jest.js';
+
+const SCRIPT = resolve('scripts/search.js');
+
+const start = (args, script = SCRIPT) =>
+  spawn(process.execPath, [script, ...args], { cwd: tmpdir(), env: process.env });
+
+async function run(args, { input = '', script } = {}) {
+  const child = start(args, script);
+  child.stdin.end(input);
+  const [stdout, stderr, [code]] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'close')]);
+  return { stdout, stderr, code };
+}
+
+const answersIn = ({ stdout }) =>
+  stdout
+    .trimEnd()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+const resultsFor = async (...args) => answersIn(await run(['--json', ...args]))[0].results;
+const wordsOf = (rows) => rows.map(({ word }) => word);
+
+test('prints five groups for a person, from any folder, and sends nothing', async () => {
+  const { stdout, stderr, code } = await run(['light']);
+  expect(stdout).toMatch(/^light\n\nPerfect rhymes \(18 of \d+\)\n[^(]*\bnight,/);
+  expect(stdout).toMatch(/Near rhymes[^]+Synonyms[^]+Sound-alikes[^]+Homophones/);
+  expect({ stderr, code, requests: standIn.requests }).toEqual({ stderr: '', code: 0, requests: [] });
+});
+
+test.each([
+  [[], 18],
+  [['--plan', 'pro'], 96],
+])('with %j, --json caps each group at %i', async (flags, cap) => {
+  const results = await resultsFor('light', ...flags);
+  expect(Object.keys(results)).toEqual(RESULT_TYPES);
+  expect(Math.max(...Object.values(results).map((rows) => rows.length))).toBe(cap);
+  expect(results.perfect).toContainEqual(
+    expect.objectContaining({ word: 'night', type: 'perfect', sources: ['device'] }),
+  );
+});
+
+test('several words are one phrase', async () => {
+  expect(answersIn(await run(['--json', 'Let', 'it', 'go']))).toMatchObject([{ query: 'let it go' }]);
+});
+
+test('answers every line of standard input, however it was saved, and carries on after a refusal', async () => {
+  const input = `\ufeffLight\r\n\r\n2night\r\n${'a'.repeat(41)}\nдождь\n Don’t `;
+  const outcome = await run(['--json'], { input });
+  expect(answersIn(outcome).map(({ query, error, results }) => [query, error ?? Object.keys(results)])).toEqual([
+    ['light', RESULT_TYPES],
+    ['', 'Type a word or phrase'],
+    ['2night', 'Use letters only'],
+    ['a'.repeat(41), 'Use at most 40 characters'],
+    ['дождь', RESULT_TYPES],
+    ["don't", RESULT_TYPES],
+  ]);
+  expect(outcome.code).toBe(0);
+});
+
+test('a refused query fails the plain output', async () => {
+  expect(await run(['2night'])).toEqual({ stdout: '', stderr: 'rhyme-search: "2night": Use letters only\n', code: 1 });
+});
+
+test('the filter and sort flags reach the search', async () => {
+  const [iambs, alphabetical, about, clean, explicit, common, all] = await Promise.all([
+    resultsFor('light', '--stress', 'da-DUM'),
+    resultsFor('light', '--sort', 'alpha', '--syllables', '3'),
+    resultsFor('day', '--about', 'Ocean'),
+    resultsFor('wit', '--plan', 'pro'),
+    resultsFor('wit', '--plan', 'pro', '--explicit'),
+    resultsFor('heart', '--plan', 'pro', '--common'),
+    resultsFor('heart', '--plan', 'pro'),
+  ]);
+  expect(wordsOf(iambs.perfect)).toContain('tonight');
+  expect(wordsOf(iambs.perfect)).not.toContain('midnight');
+  expect(wordsOf(alphabetical.perfect)).toEqual(wordsOf(alphabetical.perfect).sort((a, b) => a.localeCompare(b, 'en')));
+  expect(new Set(alphabetical.perfect.map(({ syllables }) => syllables))).toEqual(new Set([3]));
+  expect(wordsOf(about.perfect).slice(0, 5)).toContain('bay');
+  expect([clean, explicit].map(({ perfect }) => wordsOf(perfect).includes('shit'))).toEqual([false, true]);
+  expect(common.perfect.length).toBeLessThan(all.perfect.length);
+});
+
+test.each([
+  [['--plan', 'gold'], '--plan takes one of: free, pro'],
+  [['--plan'], '--plan'],
+  [['--sort', 'constructor'], '--sort takes one of'],
+  [['--syllables', '0'], '--syllables takes one of: 1, 2, 3, 4, 5'],
+  [['--stress', 'loud'], '--stress takes a pattern'],
+  [['--about', '42'], '--about: Use letters only'],
+  [['--rhyme'], "Unknown option '--rhyme'"],
+])('%j is refused with its cause', async (flags, message) => {
+  expect(await run(['light', ...flags])).toEqual({ stdout: '', stderr: expect.stringContaining(message), code: 2 });
+});
+
+test('--help prints the usage', async () => {
+  expect(await run(['--help'])).toEqual({ stdout: expect.stringMatching(/^Usage: rhyme-search/), stderr: '', code: 0 });
+});
+
+test('ends quietly when its reader does', async () => {
+  const child = start(['--json', '--plan', 'pro']);
+  child.stdin.end('light\n'.repeat(500));
+  await once(child.stdout, 'data');
+  child.stdout.destroy();
+  expect(await Promise.all([text(child.stderr), once(child, 'close')])).toEqual(['', [0, null]]);
+});
+
+describe('--online', () => {
+  test.each(Object.entries(RAIN_EXTRAS))('merges in what only %s lists', async (id, { type, word }) => {
+    const results = await resultsFor('rain', '--online');
+    expect(results[type]).toContainEqual(expect.objectContaining({ word, sources: [id] }));
+  });
+
+  test.each([
+    ['rhymebrain', 'Some sources unavailable: RhymeBrain.com (unreadable reply)\n'],
+    ['all', 'No connection — try again: Datamuse'],
+  ])('still answers when %s fails, and says so on standard error', async (id, notice) => {
+    standIn.behave(id, 'html');
+    const outcome = await run(['rain', '--online', '--json']);
+    expect(outcome).toMatchObject({ stderr: expect.stringContaining(notice), code: 0 });
+    expect(wordsOf(answersIn(outcome)[0].results.perfect)).toContain('pain');
+  });
+
+  test('checks unsettled words for definitions, and keeps the "about" word to itself', async () => {
+    const { perfect } = await resultsFor(
+      'rain',
+      '--online',
+      '--with-definition',
+      '--about',
+      'xylophone',
+      '--plan',
+      'pro',
+    );
+    expect(wordsOf(perfect)).toContain(ONLINE_ONLY_WORD);
+    expect(wordsOf(perfect)).not.toContain(RAIN_EXTRAS.datamuse.word);
+    expect(JSON.stringify(standIn.requests)).not.toMatch(/xylophone|\/pain"/);
+  });
+});
+
+describe('in a copy with no packages installed', () => {
+  let folder;
+  let script;
+  beforeEach(() => {
+    folder = mkdtempSync(join(tmpdir(), 'rhyme-search-'));
+    for (const path of ['package.json', 'api', 'scripts']) cpSync(path, join(folder, path), { recursive: true });
+    mkdirSync(join(folder, 'assets/lexicon'), { recursive: true });
+    script = join(folder, 'scripts/search.js');
+  });
+  afterEach(() => rmSync(folder, { recursive: true }));
+
+  test('an on-device search needs nothing but words.bin', async () => {
+    symlinkSync(resolve('assets/lexicon/words.bin'), join(folder, 'assets/lexicon/words.bin'));
+    expect(await run(['light'], { script })).toEqual({ stdout: expect.stringContaining('night'), stderr: '', code: 0 });
+  });
+
+  test('a damaged lexicon is named, and the online sources still answer', async () => {
+    writeFileSync(join(folder, 'assets/lexicon/words.bin'), 'not a lexicon');
+    const failure = { stderr: expect.stringContaining('words.bin cannot be read'), code: 1 };
+    expect(await run(['rain'], { script })).toEqual({ ...failure, stdout: '' });
+    symlinkSync(resolve('node_modules'), join(folder, 'node_modules'));
+    expect(await run(['rain', '--online'], { script })).toEqual({
+      ...failure,
+      stdout: expect.stringContaining('pain'),
+    });
+  });
+});
