@@ -4,6 +4,7 @@ import { firstSlotOf } from '../api/lexicon/word-table.js';
 import { createLetterModel } from '../api/words/letter-model.js';
 import { countSyllables, isPrimary, toArpabet } from '../api/words/phones.js';
 import { createPronouncerFrom } from '../api/words/pronounce.js';
+import { learnAlignment } from './lexicon/vocabulary/alignment.js';
 import { readCheckedDictionary } from './lexicon/vocabulary/checked-dictionary.js';
 import { stemRankOf } from './lexicon/vocabulary/ranking.js';
 import { DEVICE_MIN_GAIN, examplesFrom, trainLetterModel } from './lexicon/vocabulary/train-letter-model.js';
@@ -25,11 +26,11 @@ const heardTailOf = (phones) =>
     .replaceAll('IH0', 'AH0')
     .replace(/AO(\d)(?! R)/g, 'AA$1');
 
-const { sources, dictionary, realWords, fitWords, alignment } = readCheckedDictionary();
+const { sources, dictionary, realWords, fitWords } = readCheckedDictionary();
 const examples = examplesFrom(dictionary, fitWords);
 const hidden = examples.filter(({ word }) => isHidden(word));
 const shown = examples.filter(({ word }) => !isHidden(word));
-const guess = createLetterModel(trainLetterModel(shown, alignment)(DEVICE_MIN_GAIN));
+const guess = createLetterModel(trainLetterModel(shown, learnAlignment(shown))(DEVICE_MIN_GAIN));
 
 const pronounce = createPronouncerFrom((text) => {
   if (!dictionary.has(text) || (text.length > 1 && isHidden(text))) return undefined;

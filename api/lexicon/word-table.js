@@ -1,6 +1,7 @@
 import { stressPatternOf } from '../words/phones.js';
+import { openQueryOnlyWords } from './query-only-words.js';
 
-/** Bits of `flags[id]`. */
+/** Bits of `flags[id]`. `respelt` marks a rarer spelling, and `real` any word that is no name or abbreviation. */
 export const WORD_FLAGS = {
   explicit: 1,
   defined: 2,
@@ -46,13 +47,14 @@ export function firstSlotOf(text, slotCount) {
  * Reads words in place. Ids below `offeredCount` may be shown as results and run from commonest to rarest; the
  * rest (names, abbreviations, slurs) serve only as queries and run from A to Z.
  *
- * A word's record is `records[starts[id]]` up to `starts[id + 1]`: each pronunciation as a length and that many
+ * An offered word's record is `records[starts[id]]` up to `starts[id + 1]`: each pronunciation as a length and that many
  * phone codes, then a zero, then the spelling in lower-case Latin-1.
  */
 export function openWordTable(sections) {
   const { wordRecords: records, wordStarts: starts, wordSlots: slots, wordFlags: flags } = sections;
   const { wordSyllables: syllables } = sections;
-  const count = starts.length - 1;
+  const queryOnly = openQueryOnlyWords(sections);
+  const count = flags.length;
   const offeredCount = syllables.length;
   const rankedCount = sections.wordRankedCount[0];
 
@@ -62,20 +64,17 @@ export function openWordTable(sections) {
     return at + 1;
   }
 
-  function compareTo(text, id) {
+  function isSpelt(id, text) {
     const start = textStartOf(id);
-    const length = starts[id + 1] - start;
-    for (let at = 0; at < length && at < text.length; at++) {
-      const difference = text.charCodeAt(at) - records[start + at];
-      if (difference !== 0) return difference;
-    }
-    return text.length - length;
+    if (starts[id + 1] - start !== text.length) return false;
+    for (let at = 0; at < text.length; at++) if (records[start + at] !== text.charCodeAt(at)) return false;
+    return true;
   }
 
   /** Like idOf, but quicker, since it looks only among the words that may be offered. */
   function offeredIdOf(text) {
     for (let slot = firstSlotOf(text, slots.length); slots[slot] !== 0; slot = (slot + 1) & (slots.length - 1)) {
-      if (compareTo(text, slots[slot] - 1) === 0) return slots[slot] - 1;
+      if (isSpelt(slots[slot] - 1, text)) return slots[slot] - 1;
     }
     return -1;
   }
@@ -83,20 +82,18 @@ export function openWordTable(sections) {
   function idOf(text) {
     const offeredId = offeredIdOf(text);
     if (offeredId >= 0) return offeredId;
-    for (let low = offeredCount, high = count - 1; low <= high;) {
-      const middle = (low + high) >> 1;
-      const order = compareTo(text, middle);
-      if (order === 0) return middle;
-      if (order < 0) high = middle - 1;
-      else low = middle + 1;
-    }
-    return -1;
+    const index = queryOnly.indexOf(text);
+    return index < 0 ? -1 : offeredCount + index;
   }
 
-  const textOf = (id) => String.fromCharCode.apply(null, records.subarray(textStartOf(id), starts[id + 1]));
+  function textOf(id) {
+    if (id >= offeredCount) return queryOnly.textAt(id - offeredCount);
+    return String.fromCharCode.apply(null, records.subarray(textStartOf(id), starts[id + 1]));
+  }
 
-  /** Views into the file, the usual pronunciation first. Each has exactly one primary stress. */
+  /** The usual pronunciation first. Each has exactly one primary stress. */
   function pronunciationsOf(id) {
+    if (id >= offeredCount) return queryOnly.pronunciationsAt(id - offeredCount);
     const pronunciations = [];
     for (let at = starts[id]; records[at] !== 0; at += records[at] + 1) {
       pronunciations.push(records.subarray(at + 1, at + 1 + records[at]));
@@ -107,7 +104,7 @@ export function openWordTable(sections) {
   const has = (flag) => (id) => (flags[id] & flag) !== 0;
 
   function rowOf(id) {
-    const stress = stressPatternOf(records.subarray(starts[id] + 1, starts[id] + 1 + records[starts[id]]));
+    const stress = stressPatternOf(pronunciationsOf(id)[0]);
     return {
       word: textOf(id),
       syllables: stress.length,

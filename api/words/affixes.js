@@ -38,6 +38,7 @@ export const SUFFIXES = [
   { letters: 'less', add: (stem) => adding('L AH0 S')(weakenY(stem)) },
   { letters: 's', after: /[^s']$/, add: addS, isInflection: true },
   { letters: 'es', after: /(?:[sxzoi]|[cs]h)$/, add: addS, isInflection: true },
+  { letters: 'x', after: /(?:eau|ou)$/, add: addS },
   { letters: 'z', after: /[^sz]$/, add: addS },
   { letters: 'ed', add: addEd, isVerbal: true },
   { letters: 'ing', after: /[^aeiouylrw]l$/, add: (stem) => adding('IH0 NG')(withShortL(stem)), isVerbal: true },
@@ -91,7 +92,7 @@ export const PREFIXES = Object.entries({
 
 /** Words that, at the end of a longer one, are nearly always something else: the 'ate' of 'rebate', not of 'eat'. */
 export const FALSE_ENDINGS =
-  /^(?:a(?:ble|ge|ges|l|lly|nt|nts|te|re|ce|rd)|i(?:on|ons|ce|des?|ll|re|ts)|[dkprstwz]ings?|[bdflrtw]ed|[dlpt]ies|[dghlmr]at(?:e[ds]?|ing)|her|the|ten|ton|tons|sons?|per|tics?|tin|lets?|den|pens?|less|rest|nest|test|lines?|lent|tent|dent|rent|tries|try|ties?|ory|our|ours|one|ones|use|used|tory|city|lion|nation|ration|fully|list|rice|lice|tar|tan|ted|ins|ant|and|end|era|ere|ess|est|[pv]ets?|gent|chant|cure|mine|stable|racy|gists?|rapist|laud)$/;
+  /^(?:a(?:ble|ge|ges|l|lly|nt|nts|te|re|ce|rd)|i(?:on|ons|ce|des?|ll|re|ts)|[dkprstwz]ings?|[dflrtw]ed|[dlpt]ies|[dghlmr]at(?:e[ds]?|ing)|her|the|ten|ton|tons|sons?|per|tics?|tin|lets?|den|pens?|less|rest|nest|test|lines?|lent|tent|dent|rent|tries|try|ties?|ory|our|ours|one|ones|use|used|tory|city|lion|nation|ration|fully|list|rice|lice|tar|tan|ted|ins|ant|and|end|era|ere|ess|est|[pv]ets?|gent|chant|cure|mine|stable|racy|gists?|rapist|laud)$/;
 
 /** The stems that a word may have had before a suffix changed its spelling, likeliest first. */
 export function stemSpellingsOf(base, suffix) {

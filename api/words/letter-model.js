@@ -1,4 +1,4 @@
-import { isPrimary } from './phones.js';
+import { isPrimary, isVowel, PHONE } from './phones.js';
 import { cluesOf, isVowelLetter, scoreReadings } from './vowel-model.js';
 
 /** The model reads these letters. Index 0 stands for the edge of the word. */
@@ -12,6 +12,17 @@ export const COST_STEPS = 12;
 
 const BEAM_SIZE = 12;
 const BEAM_WIDTH = 12 * COST_STEPS;
+
+const SONORANTS = [PHONE.L, PHONE.M, PHONE.N, PHONE.R];
+
+// Where the model drops a vowel it can leave an l, m, n or r with none to lean on: Z L in 'bamboozle', K R in 'lucre'.
+const withNoneStranded = (phones) =>
+  phones.flatMap((code, at) => {
+    const before = phones[at - 1];
+    const isStranded = SONORANTS.includes(code) && !isVowel(before) && !isVowel(phones[at + 1]);
+    if (!isStranded || (code !== PHONE.R && (before === PHONE.R || before === PHONE.L))) return [code];
+    return code === PHONE.R ? [PHONE.ER] : [PHONE.AH, code];
+  });
 
 /**
  * Guesses sounds from letters with an n-gram model over tokens, each a letter with the 0 to 2 phones it stands for.
@@ -83,18 +94,21 @@ export function createLetterModel(sections) {
     return [...bestByState.values()].sort((a, b) => a.cost - b.cost).filter(({ primaries }) => room[primaries]-- > 0);
   }
 
-  /** The likeliest phones for a word of the letters a to z, or undefined if no reading of it has a vowel to stress. */
-  return function guess(word) {
-    let beam = [{ state: startState[0], cost: 0, primaries: 0 }];
-    for (let at = word.length - 1; at >= -1; at--) beam = extend(beam, word, at);
-    const best = beam.find(({ primaries }) => primaries === 1);
-    if (!best) return undefined;
+  function phonesOf(lastReading) {
     const phones = [];
-    for (let reading = best; reading.rest; reading = reading.rest) {
+    for (let reading = lastReading; reading.rest; reading = reading.rest) {
       for (const code of tokenPhones.subarray(2 * reading.token, 2 * reading.token + 2)) {
         if (code !== NO_PHONE && code !== phones[phones.length - 1]) phones.push(code);
       }
     }
     return phones;
+  }
+
+  /** The likeliest phones for a word of the letters a to z, or undefined if no reading of it has a vowel to stress. */
+  return function guess(word) {
+    let beam = [{ state: startState[0], cost: 0, primaries: 0 }];
+    for (let at = word.length - 1; at >= -1; at--) beam = extend(beam, word, at);
+    const best = beam.find(({ primaries }) => primaries === 1);
+    return best && withNoneStranded(phonesOf(best));
   };
 }

@@ -14,12 +14,6 @@ const withoutG = (phones) =>
 const withShortR = (phones) =>
   Array.from(phones, (code, at) => (code === PHONE.ER && isVowel(phones[at + 1]) ? PHONE.R : code));
 
-// The letter model may end 'bamboozle' in Z L, which needs a vowel to be said.
-function withSyllabicL(phones) {
-  const [before, last] = phones.slice(-2);
-  return last === PHONE.L && !isVowel(before) && before !== PHONE.R ? [...phones.slice(0, -1), PHONE.AH, last] : phones;
-}
-
 /** Several words said as one, with the main stress on the last. */
 function joined(parts) {
   if (parts.length === 0 || parts.some(({ pronunciations }) => pronunciations.length === 0)) return UNSAYABLE;
@@ -71,7 +65,7 @@ export function createPronouncerFrom(lookUp, guess) {
     const letters = text.replace(/['-]/g, '').replace(/([a-z])\1{2,}/g, '$1$1');
     if (!/^[a-z]+$/.test(letters)) return UNSAYABLE;
     const phones = /[aeiouy]/.test(letters) ? guess(letters) : undefined;
-    if (phones) return { pronunciations: [withSyllabicL(phones)], isGuess: true };
+    if (phones) return { pronunciations: [phones], isGuess: true };
     return { ...joined([...letters].map((letter) => lookUp(letter) ?? UNSAYABLE)), isGuess: true };
   }
 

@@ -47,7 +47,7 @@ export function cluesOf(word, at, slotCount) {
 
 /**
  * How much the clues speak for each of a vowel letter's `count` readings, whose weights lie side by side.
- * This log-linear model sees the whole word, which an n-gram cannot: -etic takes the stress however long the word is.
+ * This log-linear model sees the whole word, which an n-gram cannot: -ation takes the stress however long the word is.
  */
 export function scoreReadings(clues, count, weights) {
   const scores = new Float64Array(count);

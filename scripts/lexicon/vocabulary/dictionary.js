@@ -44,10 +44,11 @@ function dropCorrectedReadings(dictionary, { cmudict, corrections, sizes }) {
 function withCompoundStress(word, phones, dictionary, sizes) {
   const last = phones.findLastIndex(isVowel);
   if (stressOf(phones[last]) !== UNSTRESSED || WEAK_VOWELS.includes(phones[last])) return phones;
-  const partOf = (text) => (sizes.get(text) <= COMMON_SIZE ? dictionary.get(text)?.[0] : undefined);
+  const partOf = (text) => (sizes.get(text) <= COMMON_SIZE && dictionary.get(text)) || [];
   for (let cut = 3; cut <= word.length - 4; cut++) {
-    const [head, tail] = [partOf(word.slice(0, cut)), partOf(word.slice(cut))];
-    if (head && tail && countSyllables(tail) === 1 && soundOf([...head, ...tail]) === soundOf(phones)) {
+    const [tail] = partOf(word.slice(cut));
+    const isWhole = (head) => soundOf([...head, ...tail]) === soundOf(phones);
+    if (tail && countSyllables(tail) === 1 && partOf(word.slice(0, cut)).some(isWhole)) {
       return phones.with(last, withStress(phones[last], SECONDARY));
     }
   }

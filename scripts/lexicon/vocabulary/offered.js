@@ -1,5 +1,5 @@
 import { countSyllables } from '../../../api/words/phones.js';
-import { estimatedPlaceOf } from './ranking.js';
+import { rarityOf } from './ranking.js';
 import { ORDINARY_SIZE, RAREST_SIZE } from './selection.js';
 import { soundOf } from './tidy-pronunciations.js';
 
@@ -7,6 +7,9 @@ import { soundOf } from './tidy-pronunciations.js';
 const MAX_OFFERED = 65500;
 
 const byPlace = (a, b) => a.place - b.place;
+// The estimate is rough, and words in alphabetical order compress far better.
+const byBandThenSpelling = (a, b) =>
+  Math.round(a.rarity) - Math.round(b.rarity) || (a.entry.word < b.entry.word ? -1 : 1);
 const withSpellings = (entry) => [entry, ...(entry.otherSpellings ?? [])];
 
 /** The entries to offer: `ranked` commonest first, then as many `unranked` as fit. Other spellings follow their word. */
@@ -25,14 +28,14 @@ export function chooseOffered(entries, { sources, dictionary, fitWords }) {
     const isAssured = isProper || sources.addedWords.has(word) || rankedSounds.has(soundOf(pronunciations[0]));
     const isShort = size < RAREST_SIZE && countSyllables(pronunciations[0]) === 1;
     if (isAssured || isShort || size <= ORDINARY_SIZE || dictionary.has(word)) {
-      waiting.push({ entry, isAssured, place: estimatedPlaceOf(entry, sources) });
+      waiting.push({ entry, isAssured, rarity: rarityOf(entry, sources) });
     }
   }
   let room = MAX_OFFERED - ranked.length;
   const unranked = waiting
-    .sort((a, b) => b.isAssured - a.isAssured || byPlace(a, b))
+    .sort((a, b) => b.isAssured - a.isAssured || a.rarity - b.rarity)
     .filter(({ entry }) => (room -= withSpellings(entry).length) >= 0)
-    .sort(byPlace)
+    .sort(byBandThenSpelling)
     .flatMap(({ entry }) => withSpellings(entry));
   return { ranked, unranked };
 }

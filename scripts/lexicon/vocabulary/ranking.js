@@ -23,14 +23,13 @@ export function placeOf(word, sources) {
   return word.length > 3 ? place : Math.max(place * 3, 12000);
 }
 
-/** A place after all ranked words: sooner for a low SCOWL size, a common stem and few syllables. */
-export function estimatedPlaceOf({ word, size = SIZE_OF_UNLISTED, pronunciations }, sources) {
+/** Orders the words that have no place: lower for a low SCOWL size, a common stem and few syllables. */
+export function rarityOf({ word, size = SIZE_OF_UNLISTED, pronunciations }, sources) {
   const stems = suffixSplitsOf(word).filter(({ stem }) => sources.sizes.has(stem));
   const stemPlace = stems.length > 0 ? (placeOf(stems[0].stem, sources) ?? UNRANKED * 2) : UNRANKED / 3;
   const isStacked =
     /(?:ings|nesses)$/.test(word) || (/(?:er|est)$/.test(word) && countSyllables(pronunciations[0]) > 2);
-  const rarity = size / 10 + Math.log(stemPlace) / 2 + 0.8 * countSyllables(pronunciations[0]) + (isStacked ? 2 : 0);
-  return UNRANKED * (INFLATION + rarity);
+  return size / 10 + Math.log(stemPlace) / 2 + 0.8 * countSyllables(pronunciations[0]) + (isStacked ? 2 : 0);
 }
 
 /** About the rank that a real word will have, for judging it as part of another before the ranking is made. */

@@ -7,7 +7,7 @@ const MIN_SUPPORT = 4;
 const TOKEN_LIMIT = 1024;
 
 /** An n-gram stays in the shipped model if it adds this much to the log-likelihood of the examples. */
-export const DEVICE_MIN_GAIN = 3;
+export const DEVICE_MIN_GAIN = 4;
 
 const tokenKeyOf = (letter, first = NO_PHONE, second = NO_PHONE) => (letter << 16) | (first << 8) | second;
 
@@ -120,6 +120,11 @@ function prune(ngrams, minGain) {
 
 const costOf = (probability) => Math.max(0, Math.min(255, Math.round(-Math.log(probability) * COST_STEPS)));
 
+function narrowest(numbers) {
+  const highest = numbers.reduce((a, b) => Math.max(a, b));
+  return (highest < 2 ** 8 ? Uint8Array : highest < 2 ** 16 ? Uint16Array : Uint32Array).from(numbers);
+}
+
 function pack(keptByContext) {
   const contexts = [...keptByContext.keys()];
   const states = new Map(contexts.map((context, state) => [context, state]));
@@ -130,14 +135,13 @@ function pack(keptByContext) {
   for (const { length } of edgesByState) edgeStarts.push(edgeStarts.at(-1) + length);
   const leftOver = (kept, probabilityOf) =>
     Math.max(1e-9, 1 - kept.reduce((sum, edge) => sum + probabilityOf(edge), 0));
-  const StateArray = contexts.length <= 2 ** 16 ? Uint16Array : Uint32Array;
 
   return {
-    edgeStarts: Uint32Array.from(edgeStarts),
-    edgeTokens: Uint16Array.from(edges, ({ token }) => token),
+    edgeStarts: narrowest(edgeStarts),
+    edgeTokens: narrowest(edges.map(({ token }) => token)),
     edgeCosts: Uint8Array.from(edges, ({ p }) => costOf(p)),
-    edgeStates: StateArray.from(edges, stateOf),
-    shorterStates: StateArray.from(contexts, (context) => stateOf(context.shorter ?? context)),
+    edgeStates: narrowest(edges.map(stateOf)),
+    shorterStates: narrowest(contexts.map((context) => stateOf(context.shorter ?? context))),
     shorterCosts: Uint8Array.from(edgesByState, (kept) =>
       costOf(leftOver(kept, ({ p }) => p) / leftOver(kept, ({ shorter }) => shorter.p)),
     ),

@@ -7,6 +7,8 @@ const LEARNING_RATE = 0.1;
 const NEGLIGIBLE_ERROR = 0.005;
 // How much this model counts beside the n-grams.
 const TRUST = 2.5;
+// Coarse weights compress to half the size and guess as well.
+const ROUNDING = 9;
 // A prime stride visits every example, out of alphabetical order.
 const STRIDE = 1000003;
 
@@ -33,5 +35,6 @@ export function trainVowelModel(examples, letterTokenStarts) {
       for (const slot of clues) weights[(slot + reading) % SLOT_COUNT] += rate * error;
     }
   }
-  return Int8Array.from(weights, (weight) => Math.max(-127, Math.min(127, Math.round(weight * TRUST * COST_STEPS))));
+  const rounded = (weight) => ROUNDING * Math.round((weight * TRUST * COST_STEPS) / ROUNDING);
+  return Int8Array.from(weights, (weight) => Math.max(-126, Math.min(126, rounded(weight))));
 }

@@ -1,3 +1,4 @@
+import { BLOCK_SIZE, FIRST_CHARACTER, PRONUNCIATION_BREAK } from '../../../api/lexicon/query-only-words.js';
 import { firstSlotOf, WORD_FLAGS } from '../../../api/lexicon/word-table.js';
 import { countSyllables } from '../../../api/words/phones.js';
 
@@ -12,11 +13,34 @@ const flagsOf = (entry, definedWords) =>
   (entry.isOffered && entry.commonerSpelling ? WORD_FLAGS.respelt : 0) |
   (WORD_FLAGS[entry.variety] ?? 0);
 
+function packSharingPrefixes(items) {
+  const bytes = [];
+  const starts = [];
+  items.forEach((item, index) => {
+    let shared = 0;
+    if (index % BLOCK_SIZE === 0) starts.push(bytes.length);
+    else
+      while (shared < Math.min(item.length, FIRST_CHARACTER - 1) && item[shared] === items[index - 1][shared]) shared++;
+    bytes.push(shared, ...Array.from(item.slice(shared), (character) => character.charCodeAt(0)));
+  });
+  return [Uint8Array.from(bytes), Uint32Array.from(starts)];
+}
+
+function packQueryOnlyWords(entries) {
+  const toCharacters = (phones) => String.fromCharCode(...phones.map((code) => code + FIRST_CHARACTER));
+  const [queryTexts, queryTextStarts] = packSharingPrefixes(entries.map(({ word }) => word));
+  const [querySounds, querySoundStarts] = packSharingPrefixes(
+    entries.map(({ pronunciations }) => pronunciations.map(toCharacters).join(PRONUNCIATION_BREAK)),
+  );
+  return { queryTexts, queryTextStarts, querySounds, querySoundStarts };
+}
+
 /** The arrays that openWordTable reads. */
 export function buildWordSections({ entries, offeredCount }, definedWords = new Set()) {
+  const offered = entries.slice(0, offeredCount);
   const records = [];
   const starts = [];
-  for (const { word, pronunciations } of entries) {
+  for (const { word, pronunciations } of offered) {
     starts.push(records.length);
     for (const phones of pronunciations) records.push(phones.length, ...phones);
     records.push(0);
@@ -24,7 +48,6 @@ export function buildWordSections({ entries, offeredCount }, definedWords = new 
   }
   starts.push(records.length);
 
-  const offered = entries.slice(0, offeredCount);
   const slots = new Uint16Array(SLOT_COUNT);
   offered.forEach(({ word }, id) => {
     let slot = firstSlotOf(word, SLOT_COUNT);
@@ -33,6 +56,7 @@ export function buildWordSections({ entries, offeredCount }, definedWords = new 
   });
 
   return {
+    ...packQueryOnlyWords(entries.slice(offeredCount)),
     wordRecords: Uint8Array.from(records),
     wordStarts: Uint32Array.from(starts),
     wordSlots: slots,

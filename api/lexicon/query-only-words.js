@@ -1,0 +1,44 @@
+/** A list restarts from nothing every this many items, so that any item is a short walk from a stored start. */
+export const BLOCK_SIZE = 16;
+
+/** A byte below this opens an item and says how many bytes it shares with the one before. The rest are its own. */
+export const FIRST_CHARACTER = 32;
+
+/** Parts one pronunciation from the next. Phone codes are stored raised by FIRST_CHARACTER. */
+export const PRONUNCIATION_BREAK = '\xff';
+
+// The items of one block, up to and including the one at `last`.
+function readBlock(bytes, start, last) {
+  const items = [];
+  for (let at = start, item = ''; items.length <= last && at < bytes.length; items.push(item)) {
+    item = item.slice(0, bytes[at++]);
+    while (bytes[at] >= FIRST_CHARACTER) item += String.fromCharCode(bytes[at++]);
+  }
+  return items;
+}
+
+const itemAt = (bytes, starts, index) =>
+  readBlock(bytes, starts[Math.floor(index / BLOCK_SIZE)], index % BLOCK_SIZE).pop();
+
+/** The words that are never offered, from A to Z. They are many and seldom read, so they are packed for size. */
+export function openQueryOnlyWords({ queryTexts, queryTextStarts, querySounds, querySoundStarts }) {
+  const textAt = (index) => itemAt(queryTexts, queryTextStarts, index);
+
+  function indexOf(text) {
+    let low = 0;
+    for (let high = queryTextStarts.length - 1; low < high;) {
+      const middle = (low + high + 1) >> 1;
+      if (text < textAt(middle * BLOCK_SIZE)) high = middle - 1;
+      else low = middle;
+    }
+    const place = readBlock(queryTexts, queryTextStarts[low], BLOCK_SIZE - 1).indexOf(text);
+    return place < 0 ? -1 : low * BLOCK_SIZE + place;
+  }
+
+  const pronunciationsAt = (index) =>
+    itemAt(querySounds, querySoundStarts, index)
+      .split(PRONUNCIATION_BREAK)
+      .map((sounds) => Uint8Array.from(sounds, (character) => character.charCodeAt(0) - FIRST_CHARACTER));
+
+  return { indexOf, textAt, pronunciationsAt };
+}
