@@ -3,21 +3,22 @@ import { linkedSynsets } from './wordnet.js';
 
 const TOPIC_RELATIONS = ['derived', 'pertainsTo', 'attribute', 'entails', 'causes', 'part', 'whole', 'substance'];
 const LINK_WEIGHT = 1.5;
+const BESIDE_WEIGHT = 0.4;
 const RAREST_ASSOCIATE = 20000;
 
 /**
  * `associatesOf(lemma)` gives the words of any class that belong to its topic without being synonyms, closest first
- * (ocean: sea, tide, marine): WordNet's other links, the words of its definitions, and the words defined with it.
+ * (ocean: wave, shore, deep): WordNet's other links, the words of its definitions, the words defined with it, and the
+ * words beside it in those definitions.
  */
 export function createAssociates({ lemmas, sensesIn, synsetsMentioning }) {
   const all = [...lemmas.values()];
   const tally = createTally(all.length);
   // A word that many definitions use says little about any one topic.
-  const appeals = Float64Array.from(all, (lemma) =>
-    lemma.rank < RAREST_ASSOCIATE
-      ? 1 / Math.log(8 + (synsetsMentioning.get(lemma)?.length ?? 0)) / Math.log(lemma.rank + 300) ** 3
-      : 0,
-  );
+  const appeals = Float64Array.from(all, (lemma) => {
+    const mentions = synsetsMentioning.get(lemma)?.length ?? 0;
+    return lemma.rank < RAREST_ASSOCIATE ? (mentions + 40) ** -0.8 / Math.log(lemma.rank + 3000) ** 4 : 0;
+  });
   function creditSynset(synset, amount) {
     if (synset.isOffensive) return;
     for (const { term, weight } of sensesIn.get(synset) ?? [])
@@ -31,8 +32,11 @@ export function createAssociates({ lemmas, sensesIn, synsetsMentioning }) {
       for (const linked of linkedSynsets(synset, ...TOPIC_RELATIONS)) creditSynset(linked, LINK_WEIGHT * share);
       for (const used of synset.glossLemmas) tally.add(used.index, (2 * share) / Math.sqrt(synset.glossLemmas.length));
     }
-    for (const synset of synsetsMentioning.get(lemma) ?? [])
-      creditSynset(synset, 1 / Math.sqrt(synset.glossLemmas.length));
+    for (const synset of synsetsMentioning.get(lemma) ?? []) {
+      const amount = 1 / Math.sqrt(synset.glossLemmas.length);
+      creditSynset(synset, amount);
+      for (const used of synset.glossLemmas) tally.add(used.index, BESIDE_WEIGHT * amount);
+    }
     const scoreOf = (index) => tally.sums[index] * appeals[index];
     const associates = tally.touched
       .filter((index) => appeals[index] && index !== lemma.index)

@@ -3,12 +3,16 @@ import { isExplicit, isSlur } from '../../../api/words/offensive.js';
 import { NOUN } from '../../../api/words/parts-of-speech.js';
 import { antonymsOf } from './exclusions.js';
 import { weightOfSense } from './lemmas.js';
+import { linkedSynsets } from './wordnet.js';
 
 const COMMON_RANK = 15000;
-const SYNONYMS_SHOWN = { common: 5, rare: 2 };
+const SYNONYMS_SHOWN = { common: 4, rare: 2 };
+const RARE_RANK = 25000;
+const RARE_SENSES = 2;
 const ANTONYMS_SHOWN = 3;
 const LONGEST_EXAMPLE = 60;
 const FULL_DEFINITION = 60;
+const LEAST_MAIN_SHARE = 0.32;
 const LEAST_READING_SHARE = 0.03;
 // A word that the project defines keeps a WordNet class only if that is really used: "will" the noun, not "are" the unit.
 const LEAST_WEIGHT_BESIDE_OWN = 4;
@@ -18,6 +22,7 @@ const tidy = (text) =>
   withoutSeparators(text)
     .replace(/`([^`']*)'/g, '"$1"')
     .replaceAll('`', "'")
+    .replaceAll('s.th.', 'something')
     .replace(/\s+/g, ' ')
     .replace(/(?:; ?)+$/, '');
 
@@ -30,11 +35,11 @@ function shortened(definition) {
 /** A synset's examples may use any of its words, and only one that uses this word helps. */
 function exampleFor({ synset, spelling, term }) {
   const spellings = [spelling, ...(term?.forms.flat() ?? [])].map((form) => ` ${form.replaceAll('-', ' ')} `);
-  const mayBeCoarse = isExplicit(spelling);
   return synset.examples.map(tidy).find((example) => {
     const spaced = ` ${example.toLowerCase().replace(/[^a-z]+/g, ' ')} `;
     if (example.length > LONGEST_EXAMPLE || !spellings.some((form) => spaced.includes(form))) return false;
-    return !isSlur(example) && (mayBeCoarse || !isExplicit(example));
+    // Those that name people and nations are dated, and often unkind.
+    return !/ [A-Z][a-z]/.test(example) && !isSlur(example) && !isExplicit(example);
   });
 }
 
@@ -43,7 +48,16 @@ function meaningOf(term, { words }, synonyms) {
   const isCommon = lemma.rank < COMMON_RANK;
   // An insult is defined only where the word means nothing else.
   const polite = term.senses.filter(({ synset }) => !synset.isOffensive);
-  const senses = (polite.length && !isSlur(lemma.text) ? polite : term.senses).slice(0, SENSES_PER_PART);
+  const senses = (polite.length && !isSlur(lemma.text) ? polite : term.senses).slice(
+    0,
+    lemma.familyRank < RARE_RANK || lemma.text.includes(' ') ? SENSES_PER_PART : RARE_SENSES,
+  );
+  // The synonyms should fit the definitions shown, and the main ones: not "toilet" under "can".
+  const main = senses.filter(({ weight }) => weight >= LEAST_MAIN_SHARE * senses[0].weight).map(({ synset }) => synset);
+  const linked = isCommon
+    ? main.flatMap((synset) => linkedSynsets(synset, 'similar', 'seeAlso', 'verbGroup', 'broader', 'narrower'))
+    : [];
+  const nearSynsets = new Set([...main, ...linked]);
   const antonyms = new Set(antonymsOf(term).map(words.listedSpellingOf));
   return {
     part,
@@ -53,7 +67,7 @@ function meaningOf(term, { words }, synonyms) {
       example: isCommon || at === 0 ? exampleFor(sense) : undefined,
     })),
     synonyms: synonyms[term.index]
-      .filter(({ isSameSense, isInBoth }) => isSameSense || (isCommon && isInBoth))
+      .filter((candidate) => candidate.term.senses.some(({ synset }) => nearSynsets.has(synset)))
       .slice(0, SYNONYMS_SHOWN[isCommon ? 'common' : 'rare'])
       .map((candidate) => candidate.term.lemma.text),
     antonyms: [...antonyms].filter((word) => !isSlur(word)).slice(0, ANTONYMS_SHOWN),
@@ -69,14 +83,17 @@ function addNameSenses(meanings, { word, isOffered, isProper }, { sensesOf }) {
   const ownWeight = meanings.reduce((sum, { weight }) => sum + weight, 0);
   const isWanted = ({ synset, count }) =>
     synset.words.includes(capitalised) &&
+    !synset.words.some((name) => name.startsWith('genus ')) &&
     (isProper || (isOffered && !meanings.length) || (isOffered && count > 2 && count > ownWeight / 8));
-  for (const sense of (sensesOf.get(word) ?? []).filter((candidate) => candidate.isName && isWanted(candidate))) {
+  const named = (sensesOf.get(word) ?? []).filter((sense) => sense.isName && isWanted(sense));
+  // After the first, the uncounted ones are small towns and forgotten surnames.
+  for (const sense of named.filter(({ count }, at) => at === 0 || count > 0)) {
     const { synset } = sense;
     let meaning = meanings.find(({ part, senses }) => senses && part === synset.part);
     if (!meaning) meanings.push((meaning = { part: synset.part, weight: 0, senses: [] }));
-    const named = { synset, example: exampleFor({ synset, spelling: word }) };
-    if (weightOfSense(sense) > meaning.weight) meaning.senses.unshift(named);
-    else meaning.senses.splice(meaning.isNamed ? Infinity : SENSES_PER_PART - 1, 0, named);
+    const shown = { synset, example: exampleFor({ synset, spelling: word }) };
+    if (weightOfSense(sense) > meaning.weight) meaning.senses.unshift(shown);
+    else meaning.senses.splice(meaning.isNamed ? Infinity : SENSES_PER_PART - 1, 0, shown);
     Object.assign(meaning, { isNamed: true, weight: meaning.weight + weightOfSense(sense) });
     meaning.senses.length = Math.min(meaning.senses.length, SENSES_PER_PART);
   }
@@ -114,6 +131,11 @@ export function buildEntries(graph, synonyms) {
   for (const entry of words.entries) {
     if ((entry.isOffered || entry.isProper) && !ownEntries.has(entry.word))
       addNameSenses(meaningsOf(entry.word), entry, wordNet);
+  }
+  for (const { word, isOffered } of words.entries) {
+    const stem = word.slice(0, -1);
+    const isPluralOfName = isOffered && word.endsWith('s') && !entries.get(word)?.length && words.isProper(stem);
+    if (isPluralOfName) meaningsOf(word).push({ part: NOUN, lemma: stem });
   }
   for (const meanings of entries.values()) meanings.sort((a, b) => b.weight - a.weight);
 

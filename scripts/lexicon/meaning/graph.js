@@ -76,7 +76,7 @@ function glossLemmasOf({ definition }, lemmas, readingsOf) {
   return [...found];
 }
 
-/** WordNet and Moby joined over the vocabulary. Lemmas and terms are numbered by `index`. */
+/** WordNet and Moby joined over the vocabulary. Lemmas and terms are numbered by `index`; `familyRank` is that of a lemma's commonest form. */
 export function buildGraph(vocabulary) {
   const words = describeWords(vocabulary);
   const wordNet = readWordNet();
@@ -94,6 +94,8 @@ export function buildGraph(vocabulary) {
   const sensesIn = new Map();
   [...lemmas.values()].forEach((lemma, index) => {
     lemma.index = index;
+    const forms = lemma.text.includes(' ') ? [] : lemma.terms.flatMap((term) => term.forms.flat());
+    lemma.familyRank = Math.min(lemma.rank, ...forms.map(words.rankOf));
     // "Laughing" is a common word, but seldom as the adjective.
     const ownShare = (readingsOf.get(lemma.text) ?? []).reduce((left, reading) => left - reading.share, 1);
     for (const term of lemma.terms) {

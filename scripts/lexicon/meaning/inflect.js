@@ -1,13 +1,14 @@
 import lemmatizer from 'wink-lemmatizer';
 import { NOUN, VERB } from '../../../api/words/parts-of-speech.js';
 import {
+  CLASSICAL_PLURALS,
   FALSE_INFLECTIONS,
   IRREGULAR_COMPARISONS,
   IRREGULAR_PLURALS,
   IRREGULAR_THIRD_PERSONS,
   IRREGULAR_VERBS,
-  PLURAL_ENDINGS,
   VERB_PREFIX,
+  VES_PLURAL,
 } from './irregular-forms.js';
 
 const CONSONANT_THEN_Y = /[^aeiou]y$/;
@@ -48,13 +49,14 @@ function irregularPasts(verb, isWord) {
   return undefined;
 }
 
-function plurals(noun) {
+function plurals(noun, isWord) {
   if (IRREGULAR_PLURALS.has(noun)) return IRREGULAR_PLURALS.get(noun)[0];
-  const changed = PLURAL_ENDINGS.map(([ending, plural]) => noun.replace(ending, plural)).filter(
-    (form) => form !== noun && (form.endsWith('men') || lemmatizer.noun(form) === noun),
+  const native = VES_PLURAL.test(noun) ? noun.replace(/fe?$/, 'ves') : noun.replace(/man$/, 'men');
+  const classical = CLASSICAL_PLURALS.map(([ending, plural]) => noun.replace(ending, plural)).filter(
+    (form) => form !== noun && isWord(form) && lemmatizer.noun(form) === noun,
   );
-  // Where both are real, "wolves" and "men" are the plurals, but "mediums" is as good as "media".
-  return /ves$|men$/.test(changed[0]) ? changed : [...withS(noun), ...changed];
+  // "Leafs" and "mans" are verbs, but "mediums" is as good a plural as "media".
+  return native !== noun && isWord(native) ? [native] : [...withS(noun), ...classical];
 }
 
 /**
@@ -63,7 +65,7 @@ function plurals(noun) {
  */
 export function inflect(lemma, part, isWord) {
   const real = (forms) => forms.filter((form) => isWord(form) && !FALSE_INFLECTIONS.has(form));
-  if (part === NOUN) return [real(plurals(lemma))];
+  if (part === NOUN) return [real(plurals(lemma, isWord))];
   if (part === VERB) {
     const [past, participle = past] = irregularPasts(lemma, isWord) ?? [real(withVowelSuffix(lemma, 'ed'))];
     const thirdPerson = IRREGULAR_THIRD_PERSONS.get(lemma)?.[0] ?? real(withS(lemma));

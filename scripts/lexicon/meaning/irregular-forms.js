@@ -41,14 +41,14 @@ export const VERB_PREFIX = /^(?:be|broad|fore|for|gain|in|inter|mis|off|out|over
 export const IRREGULAR_THIRD_PERSONS = table('be is/are/am, have has');
 
 export const IRREGULAR_PLURALS = table(`
-  brother brothers/brethren, child children, corpus corpora, deer deer, die dice, fish fish/fishes, foot feet,
+  brother brothers/brethren, child children, corpus corpora, deer deer, dwarf dwarfs/dwarves, die dice, fish fish/fishes, foot feet,
   genus genera, goose geese, grandchild grandchildren, louse lice, mouse mice, ox oxen, penny pennies/pence,
   person people/persons, quiz quizzes, sheep sheep, tooth teeth`);
 
+export const VES_PLURAL = /(?:calf|elf|half|hoof|knife|leaf|life|loaf|scarf|sheaf|thief|wharf|wife|wolf)$/;
+
 /** Endings that sometimes change in the plural. One counts only where WordNet's exception list agrees. */
-export const PLURAL_ENDINGS = [
-  [/fe?$/, 'ves'],
-  [/man$/, 'men'],
+export const CLASSICAL_PLURALS = [
   [/us$/, 'i'],
   [/(?:um|on)$/, 'a'],
   [/is$/, 'es'],

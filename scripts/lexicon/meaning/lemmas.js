@@ -14,6 +14,7 @@ const INFLECTION_SHARES = {
   superlative: 0.05,
 };
 const RAREST_PHRASE_WORD = 15000;
+const LEAST_PAIR_USES = 4;
 const MARKED_USAGES = ['slang', 'colloquialism', 'archaism', 'obscenity', 'disparagement', 'ethnic slur'];
 // A sense with more words than this is a pile of nicknames.
 const MOST_PLAIN_WORDS = 10;
@@ -44,13 +45,29 @@ function inflectingWordOf(text, part) {
   return part === NOUN && words.length === 2 ? words[1] : undefined;
 }
 
+/** How often WordNet's own text uses each of its two-word entries: the only sign that "ice cream" is an everyday one. */
+function countPairUses({ synsets, sensesOf }) {
+  const uses = new Map();
+  for (const { definition, examples } of synsets) {
+    const words = [definition, ...examples].join(' . ').split(/[^a-z.]+/);
+    for (let at = 1; at < words.length; at++) {
+      if (words[at - 1].length < 3 || words[at].length < 3) continue;
+      const pair = `${words[at - 1]} ${words[at]}`;
+      if (sensesOf.has(pair)) uses.set(pair, (uses.get(pair) ?? 0) + 1);
+    }
+  }
+  return uses;
+}
+
 /**
  * The dictionary forms that the thesaurus and the definitions are built on, each in its listed spelling.
  *
  * A lemma is `{ text, id, rank, terms, weight }`, with `id` set for offered words. A term is a lemma in one word
  * class: `{ lemma, part, senses, weight, forms }`, where `forms` holds the spellings for each of its INFLECTIONS.
  */
-export function buildLemmas(words, { sensesOf }, mobyHeadwords) {
+export function buildLemmas(words, wordNet, mobyHeadwords) {
+  const { sensesOf } = wordNet;
+  const pairUses = countPairUses(wordNet);
   const isPlainPhrase = (text) => text.split(/[ -]/).every((word) => words.rankOf(word) < RAREST_PHRASE_WORD);
   function isWorthKeeping(text, senses) {
     if (!/[ -]/.test(text)) {
@@ -62,12 +79,15 @@ export function buildLemmas(words, { sensesOf }, mobyHeadwords) {
     }
     if (words.isOffered(text)) return true;
     if (!isPlainPhrase(text)) return false;
-    return mobyHeadwords.has(text) || senses.some(({ synset, count }) => count > 1 || synset.part === VERB);
+    if (mobyHeadwords.has(text) || pairUses.get(text) >= LEAST_PAIR_USES) return true;
+    return senses.some(({ synset, count }) => count > 1 || synset.part === VERB);
   }
 
   const lemmas = new Map();
   function termFor(text, part) {
-    if (!lemmas.has(text)) lemmas.set(text, { text, id: words.offeredIdOf(text), rank: words.rankOf(text), terms: [] });
+    if (!lemmas.has(text)) {
+      lemmas.set(text, { text, id: words.offeredIdOf(text), rank: words.rankOf(text), terms: [], weight: 0 });
+    }
     const lemma = lemmas.get(text);
     let term = lemma.terms.find((candidate) => candidate.part === part);
     if (!term) lemma.terms.push((term = { lemma, part, senses: [], weight: 0, forms: [] }));

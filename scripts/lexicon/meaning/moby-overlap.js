@@ -3,9 +3,11 @@ import { PARTS_OF_SPEECH } from '../../../api/words/parts-of-speech.js';
 // Keeps two words with tiny entries from looking identical by chance.
 const NORM_PADDING = 100;
 const LEAST_SHARE = 0.1;
+// A word that neighbours nearly everything says little, and costs the most to count.
+const MOST_NEIGHBOURS = 450;
 
 /**
- * `overlapWith(term)` gives `(index of another term of its class) => 0..1`, valid until the next call: the cosine of their Moby
+ * `overlapWith(term, candidates)` gives `(candidate's index) => 0..1`, valid until the next call: the cosine of their Moby
  * neighbours, counting rare neighbours for more and only those of the same word class.
  */
 export function createMobyOverlap({ lemmas, terms }) {
@@ -14,7 +16,8 @@ export function createMobyOverlap({ lemmas, terms }) {
   const weightsByPart = PARTS_OF_SPEECH.map((_, part) =>
     Float32Array.from(all, (lemma) => {
       const share = lemma.terms.find((term) => term.part === part)?.share ?? 0;
-      return share < LEAST_SHARE ? 0 : share * Math.log(all.length / (lemma.neighbours.length + 5)) ** 2;
+      if (share < LEAST_SHARE || lemma.neighbours.length > MOST_NEIGHBOURS) return 0;
+      return share * Math.log(all.length / (lemma.neighbours.length + 5)) ** 2;
     }),
   );
   const norms = Float32Array.from(terms, ({ lemma, part }) =>
@@ -23,10 +26,11 @@ export function createMobyOverlap({ lemmas, terms }) {
 
   const lemmaIndexes = Int32Array.from(terms, (term) => term.lemma.index);
   const shared = new Float32Array(all.length);
-  return function overlapWith(term) {
+  return function overlapWith(term, candidates) {
     if (!term.lemma.neighbours.length) return () => 0;
     const weights = weightsByPart[term.part];
-    shared.fill(0);
+    // Only the candidates' sums are read, so only they need clearing.
+    for (const candidate of candidates) shared[lemmaIndexes[candidate]] = 0;
     for (const neighbour of neighbourIndexes[term.lemma.index]) {
       const weight = weights[neighbour];
       if (weight === 0) continue;

@@ -2,7 +2,7 @@ import { SHARE_STEPS } from '../../../api/lexicon/term-table.js';
 import { MAX_INFLECTIONS, NOUN } from '../../../api/words/parts-of-speech.js';
 import { createAssociates } from './associates.js';
 import { packTermLists } from './pack-term-lists.js';
-import { wordClassPenaltyOf } from './rank-synonyms.js';
+import { WEIGHTS } from './synonym-weights.js';
 
 /** List lengths by how common the word is: the file is read at every launch, and common words are what people search. */
 const LIST_LIMITS = [
@@ -29,16 +29,13 @@ const NO_LISTS = { synonymList: [], associateList: [] };
 
 const mainTermOf = (lemma) => lemma.terms.reduce((main, term) => (term.weight > main.weight ? term : main));
 
-function limitsOf(lemma, words) {
-  if (lemma.text.includes(' ')) return PHRASE_LIMITS;
-  const rank = Math.min(lemma.rank, ...lemma.terms.flatMap((term) => term.forms.flat().map(words.rankOf)));
-  return LIST_LIMITS.find(({ upToRank }) => rank <= upToRank);
-}
+const limitsOf = ({ text, familyRank }) =>
+  text.includes(' ') ? PHRASE_LIMITS : LIST_LIMITS.find(({ upToRank }) => familyRank <= upToRank);
 
 /** One list for all of a word's classes. A synonym in two classes (a walk, to walk) is in it once for each. */
 function synonymListOf(lemma, synonyms, limit) {
   const mixed = lemma.terms.flatMap((term) => {
-    const penalty = wordClassPenaltyOf(term);
+    const penalty = WEIGHTS.wordClass * Math.log(term.share);
     const isUsed = term.share >= LEAST_CLASS_SHARE;
     const inflects = term.forms.some((spellings) => spellings.length);
     return synonyms[term.index].slice(0, limit).map(({ term: other, score, isSameSense }, position) => ({
@@ -65,7 +62,7 @@ export function packThesaurus(graph, synonyms) {
   const associatesOf = createAssociates(graph);
   const lists = new Map();
   for (const lemma of lemmas.values()) {
-    const limits = limitsOf(lemma, words);
+    const limits = limitsOf(lemma);
     const synonymList = synonymListOf(lemma, synonyms, limits.synonyms);
     const listed = new Set(synonymList.map((term) => term.lemma));
     const associates = limits.associates ? associatesOf(lemma).filter((other) => !listed.has(other)) : [];
