@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { openDictionary } from '../../../api/lexicon/dictionary.js';
 import { readSections } from '../../../api/lexicon/sections.js';
 import { openWordTable } from '../../../api/lexicon/word-table.js';

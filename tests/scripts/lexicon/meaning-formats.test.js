@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { decodeEntry, encodeEntry } from '../../../api/lexicon/entry-format.js';
 import { openTermLists } from '../../../api/lexicon/term-lists.js';
 import { openTextBlocks } from '../../../api/lexicon/text-blocks.js';
