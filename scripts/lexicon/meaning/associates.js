@@ -1,9 +1,15 @@
+import { isIdentity } from './sensitive-terms.js';
 import { createTally } from './tally.js';
 import { linkedSynsets } from './wordnet.js';
 
 const TOPIC_RELATIONS = ['derived', 'pertainsTo', 'attribute', 'entails', 'causes', 'part', 'whole', 'substance'];
 const LINK_WEIGHT = 1.5;
 const BESIDE_WEIGHT = 0.4;
+// These qualify a definition and belong to no topic.
+const MODIFIERS = new Set(
+  `along apparently complete entire extend few great large little main many maximum middle partial principal relative
+  several similar small special total various whole`.split(/\s+/),
+);
 const RAREST_ASSOCIATE = 20000;
 
 /**
@@ -17,7 +23,8 @@ export function createAssociates({ lemmas, sensesIn, synsetsMentioning }) {
   // A word that many definitions use says little about any one topic.
   const appeals = Float64Array.from(all, (lemma) => {
     const mentions = synsetsMentioning.get(lemma)?.length ?? 0;
-    return lemma.rank < RAREST_ASSOCIATE ? (mentions + 40) ** -0.8 / Math.log(lemma.rank + 3000) ** 4 : 0;
+    const isFit = lemma.rank < RAREST_ASSOCIATE && !MODIFIERS.has(lemma.text) && !lemma.terms.some(isIdentity);
+    return isFit ? (mentions + 40) ** -0.8 / Math.log(lemma.rank + 3000) ** 4 : 0;
   });
   function creditSynset(synset, amount) {
     if (synset.isOffensive) return;

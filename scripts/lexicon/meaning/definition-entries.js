@@ -9,6 +9,7 @@ const COMMON_RANK = 15000;
 const SYNONYMS_SHOWN = { common: 4, rare: 2 };
 const RARE_RANK = 25000;
 const RARE_SENSES = 2;
+const SYNONYMS_TRIED = 15;
 const ANTONYMS_SHOWN = 3;
 const LONGEST_EXAMPLE = 60;
 const FULL_DEFINITION = 60;
@@ -67,6 +68,7 @@ function meaningOf(term, { words }, synonyms) {
       example: isCommon || at === 0 ? exampleFor(sense) : undefined,
     })),
     synonyms: synonyms[term.index]
+      .slice(0, SYNONYMS_TRIED)
       .filter((candidate) => candidate.term.senses.some(({ synset }) => nearSynsets.has(synset)))
       .slice(0, SYNONYMS_SHOWN[isCommon ? 'common' : 'rare'])
       .map((candidate) => candidate.term.lemma.text),

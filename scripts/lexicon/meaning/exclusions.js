@@ -2,8 +2,6 @@ import { ENTRY_PARTS } from '../../../api/lexicon/entry-format.js';
 import { ADJECTIVE } from '../../../api/words/parts-of-speech.js';
 import { linkedSynsets } from './wordnet.js';
 
-const SEXUAL_GLOSS =
-  /prostitut|promiscu|adulter|cohabit|extramarital|sexual(?:ly| intercourse| act| favors)|sexy|vulgar|obscene/;
 const GRAMMAR_PARTS = ['pronoun', 'determiner', 'contraction'];
 const LEAST_CONTENT_WEIGHT = 4;
 const NEGATING_PREFIXES = ['un', 'in', 'im', 'il', 'ir', 'dis', 'non', 'mis'];
@@ -63,15 +61,13 @@ export function createExclusions({ lemmas, readingsOf, sensesIn, synsetsMentioni
 
 /** Pronouns and the like have no synonyms, though WordNet knows "it" as a science and "at" as a coin. */
 export function createFunctionWordTest(ownEntries) {
-  return ({ lemma, weight }) => {
+  return ({ lemma, senses, weight }) => {
     const part = ENTRY_PARTS[ownEntries.get(lemma.text)?.[0].part];
     if (!part || weight >= LEAST_CONTENT_WEIGHT) return false;
+    if (part === 'preposition' && !senses.length) return true;
     return lemma.text.length <= 3 ? part !== 'noun' && part !== 'interjection' : GRAMMAR_PARTS.includes(part);
   };
 }
-
-/** Whether a term's main sense is sexual. Such words are not put forward for "woman" or "friend". */
-export const isSexual = (term) => SEXUAL_GLOSS.test(term.senses[0]?.synset.definition ?? '');
 
 /** The words that WordNet opposes to this very word, commonest sense first. */
 export const antonymsOf = (term) =>

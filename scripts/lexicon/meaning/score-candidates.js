@@ -1,7 +1,8 @@
 import { isSlur } from '../../../api/words/offensive.js';
-import { createFunctionWordTest, isSexual } from './exclusions.js';
+import { createFunctionWordTest } from './exclusions.js';
 import { createFieldOverlap } from './field-overlap.js';
 import { createMobyOverlap } from './moby-overlap.js';
+import { isDemeaning, isIdentity, isSexual } from './sensitive-terms.js';
 import { createEvidence } from './synonym-evidence.js';
 import { WEIGHTS } from './synonym-weights.js';
 
@@ -10,6 +11,8 @@ const MOST_USEFUL_RANK = 2000;
 const PHRASE_RANKS = { commonest: 5000, unattested: 40000 };
 const RAREST_SPOKESWORD = 20000;
 const MAIN_SENSE_SHARE = 0.15;
+// WordNet's fields for animals, natural objects, plants and substances.
+const THING_FIELDS = [5, 17, 20, 27];
 const LEAST_SCORE = -1;
 
 const isSpelledOut = (lemma) => lemma.id === undefined;
@@ -37,6 +40,7 @@ export function createCandidateScorer(graph) {
   const fieldOverlapWith = createFieldOverlap(graph);
   const isFunctionWord = createFunctionWordTest(graph.ownEntries);
   const sexual = terms.map(isSexual);
+  const identities = terms.map(isIdentity);
   const appeals = Float64Array.from(terms, (term) => (isFunctionWord(term) ? -Infinity : appealOf(term)));
   const scores = new Float64Array(terms.length);
 
@@ -58,6 +62,8 @@ export function createCandidateScorer(graph) {
     const { candidates, sameSense, linkedSense, inDefinition, inMoby } = evidenceFor(term);
     const mobyOverlapOf = mobyOverlapWith(term, candidates);
     const fieldOverlapOf = fieldOverlapWith(term);
+    // Moby files a thing under its figurative uses: the sky among summits, the ocean among quantities.
+    const mobyOnlyCost = THING_FIELDS.includes(term.senses[0]?.synset.field) ? WEIGHTS.mobyOnlyForThing : 0;
     for (const index of candidates) {
       scores[index] =
         WEIGHTS.sameSense * Math.sqrt(sameSense[index]) +
@@ -66,14 +72,20 @@ export function createCandidateScorer(graph) {
         WEIGHTS.inMoby * inMoby[index] +
         WEIGHTS.mobyOverlap * mobyOverlapOf(index) +
         WEIGHTS.fieldOverlap * Math.log(fieldOverlapOf(index)) +
+        (sameSense[index] + linkedSense[index] + inDefinition[index] > 0 ? 0 : mobyOnlyCost) +
         appeals[index];
     }
     liftSpokeswords(term);
 
-    const isWanted = (index) =>
-      sameSense[index] > 0
-        ? scores[index] > -Infinity
-        : scores[index] > LEAST_SCORE && (sexual[term.index] || !sexual[index]);
+    function isWanted(index) {
+      if (identities[term.index] || identities[index]) {
+        const isAlike =
+          identities[term.index] === identities[index] || terms[index].senses[0]?.synset === term.senses[0]?.synset;
+        return isAlike && sameSense[index] > 0 && scores[index] > -Infinity && !isDemeaning(terms[index]);
+      }
+      if (sameSense[index] > 0) return scores[index] > -Infinity;
+      return scores[index] > LEAST_SCORE && (sexual[term.index] || !sexual[index]);
+    }
     const repeatsQuery = (lemma) => isSpelledOut(lemma) && lemma.text.split(/[ -]/).includes(term.lemma.text);
     return candidates
       .filter(isWanted)

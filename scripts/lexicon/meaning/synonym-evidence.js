@@ -5,9 +5,10 @@ import { linkedSynsets } from './wordnet.js';
 // How strongly a word's commonest sense outweighs its others: 0 not at all, 1 in proportion to their use.
 const SENSE_FOCUS = 0.85;
 // Evidence thins out beyond these: a sense with very many words is mostly nicknames, no one kind stands for a thing
-// with many kinds (animal), and a word that many definitions use is vague.
+// with many kinds (animal), and a class with many links (person) or a word that many definitions use is vague.
 const FEW_WORDS = 5;
 const FEW_KINDS = 12;
+const FEW_LINKS = 50;
 const FEW_MENTIONS = 30;
 
 /**
@@ -37,8 +38,11 @@ export function createEvidence({ lemmas, terms, sensesIn, synsetsMentioning }) {
   function creditSense(synset, amount) {
     const { part, glossLemmas } = synset;
     creditSynset(sameSense, synset, amount);
-    for (const linked of linkedSynsets(synset, 'similar', 'seeAlso', 'verbGroup', 'broader')) {
+    for (const linked of linkedSynsets(synset, 'similar', 'seeAlso', 'verbGroup')) {
       if (linked.part === part) creditSynset(linkedSense, linked, amount);
+    }
+    for (const broader of linkedSynsets(synset, 'broader')) {
+      creditSynset(linkedSense, broader, amount * Math.min(1, FEW_LINKS / broader.links.length));
     }
     const kinds = linkedSynsets(synset, 'narrower');
     for (const kind of kinds) creditSynset(linkedSense, kind, amount * Math.min(1, FEW_KINDS / kinds.length));

@@ -4,6 +4,7 @@ export const WEIGHTS = {
   linkedSense: 1.6,
   inDefinition: 1,
   inMoby: 0.9,
+  mobyOnlyForThing: -0.9,
   mobyOverlap: 1.8,
   fieldOverlap: 0.4,
   wordClass: 0.65,

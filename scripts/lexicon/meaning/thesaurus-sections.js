@@ -2,16 +2,17 @@ import { SHARE_STEPS } from '../../../api/lexicon/term-table.js';
 import { MAX_INFLECTIONS, NOUN } from '../../../api/words/parts-of-speech.js';
 import { createAssociates } from './associates.js';
 import { packTermLists } from './pack-term-lists.js';
+import { isIdentity } from './sensitive-terms.js';
 import { WEIGHTS } from './synonym-weights.js';
 
 /** List lengths by how common the word is: the file is read at every launch, and common words are what people search. */
 const LIST_LIMITS = [
   { upToRank: 4000, synonyms: 100, associates: 20 },
-  { upToRank: 10000, synonyms: 48, associates: 10 },
-  { upToRank: 22000, synonyms: 20, associates: 3 },
-  { upToRank: Infinity, synonyms: 8, associates: 0 },
+  { upToRank: 10000, synonyms: 44, associates: 8 },
+  { upToRank: 20000, synonyms: 18, associates: 2 },
+  { upToRank: Infinity, synonyms: 6, associates: 0 },
 ];
-const PHRASE_LIMITS = { synonyms: 14, associates: 0 };
+const PHRASE_LIMITS = { synonyms: 12, associates: 0 };
 const GOOD_SCORE = 0.5;
 // Weaker candidates may follow a screenful of good ones, but never pad a short list.
 const FAIR_SCORE = -0.7;
@@ -99,12 +100,14 @@ export function packThesaurus(graph, synonyms) {
     }),
   );
 
+  // "Are" is not to be read as a verb like "exists", nor "disabled" as one like "crippled".
+  const standsAlone = (form) => ownEntries.has(form) || lemmas.get(form)?.terms.some(isIdentity);
   const isFoundBySearch = (form, ways) =>
     words.rankOf(form) > RAREST_INDEXED_FORM &&
     !lemmas.has(form) &&
     ways.every(({ term, slot }) => termForms[slot * terms.length + numberOf.get(term)] === words.offeredIdOf(form) + 1);
   const readings = [...readingsOf]
-    .filter(([form, ways]) => words.isOffered(form) && !ownEntries.has(form) && !isFoundBySearch(form, ways))
+    .filter(([form, ways]) => words.isOffered(form) && !standsAlone(form) && !isFoundBySearch(form, ways))
     .flatMap(([form, ways]) => ways.map((reading) => ({ ...reading, id: words.offeredIdOf(form) })))
     .filter(({ term, share }) => share >= LEAST_READING_SHARE && numberOf.has(term))
     .sort((a, b) => a.id - b.id);

@@ -88,6 +88,17 @@ describe('synonymsOf', () => {
     expect(synonymsOf(query)).not.toContain(unwanted);
   });
 
+  test.each([
+    ['lesbian', ['perverted', 'deviant', 'fairy', 'queer']],
+    ['pervert', ['homosexual', 'lesbian', 'gay']],
+    ['autistic', ['heartless', 'selfish']],
+    ['selfish', ['autistic']],
+    ['immigrant', ['intruder']],
+    ['disabled', ['crippled', 'lame']],
+  ])('pairs no insult with an identity: %s', (query, unwanted) => {
+    expect(synonymsOf(query).filter((word) => unwanted.includes(word))).toEqual([]);
+  });
+
   test.each(['it', 'you', 'at', 'are', 'zzxq', '__proto__', "'", ''])('has nothing for "%s"', (query) => {
     expect(synonymsOf(query)).toEqual([]);
   });
@@ -110,7 +121,7 @@ describe('synonymsOf', () => {
 
 describe('relatedTo', () => {
   test.each([
-    ['darkness', ['night', 'midnight', 'twilight'], ['bite', 'polite', 'kite']],
+    ['darkness', ['night', 'midnight', 'twilight'], ['bite', 'polite', 'kite', 'entire']],
     ['sadness', ['pain', 'grief', 'weep'], ['train', 'leaf', 'sheep']],
     ['ocean', ['sea', 'shore', 'wave'], ['tea', 'door', 'shave']],
     ['broken heart', ['sorrow', 'pain'], ['borrow', 'lane']],
