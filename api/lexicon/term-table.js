@@ -92,6 +92,7 @@ export function openTermTable(sections, words) {
       while (termWords[term - 1] === termWords[term]) term--;
       return term;
     },
+    synonymCountOf: (first) => termSynonymCounts[first],
     synonymsOf: (first, limit = Infinity) => sliceOfList(first, 0, Math.min(limit, termSynonymCounts[first])),
     associatesOf: (first, limit = Infinity) =>
       sliceOfList(first, termSynonymCounts[first], termSynonymCounts[first] + limit),

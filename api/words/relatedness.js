@@ -7,7 +7,7 @@ const LENDERS = 24;
 const LENT = 30;
 const NEIGHBOUR = 0.9;
 const ONE_SIDED = 0.45;
-const SECOND_HAND = 0.45;
+const SECOND_HAND = 0.65;
 const LENT_ASSOCIATE = 0.5;
 // An inflection of the topic's neighbour is a little further off than the neighbour itself.
 const INFLECTED = 0.9;
@@ -28,11 +28,14 @@ function tiesOf(terms, firsts) {
     for (const neighbours of listsOf(first)) {
       neighbours.forEach((neighbour, position) => {
         // Darkness is an "area", but an area does not bring darkness to mind, so its neighbours are off the topic.
-        const lent = position < LENDERS ? listsOf(terms.firstTermBeside(neighbour), LENT) : [];
+        const lender = position < LENDERS ? terms.firstTermBeside(neighbour) : -1;
+        const lent = lender < 0 ? [] : listsOf(lender, LENT);
         const isMutual = lent.some((list) => list.some(isTopic));
         tie(neighbour, (isMutual ? NEIGHBOUR : ONE_SIDED) * byPosition(position));
         if (!isMutual) return;
-        const strength = SECOND_HAND * byPosition(position);
+        // A word with a long list has many senses, most of them off the topic.
+        const focus = Math.min(1, LENT / terms.synonymCountOf(lender));
+        const strength = SECOND_HAND * byPosition(position) * focus;
         const [synonyms, associates] = lent;
         synonyms.forEach((term, at) => tie(term, strength * byPosition(2 * at)));
         associates.forEach((term, at) => tie(term, strength * LENT_ASSOCIATE * byPosition(2 * at)));

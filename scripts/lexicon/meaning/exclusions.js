@@ -3,6 +3,7 @@ import { ADJECTIVE } from '../../../api/words/parts-of-speech.js';
 import { linkedSynsets } from './wordnet.js';
 
 const GRAMMAR_PARTS = ['pronoun', 'determiner', 'contraction'];
+const OPEN_PARTS = ['noun', 'adjective', 'interjection'];
 const LEAST_CONTENT_WEIGHT = 4;
 const NEGATING_PREFIXES = ['un', 'in', 'im', 'il', 'ir', 'dis', 'non', 'mis'];
 
@@ -65,7 +66,7 @@ export function createFunctionWordTest(ownEntries) {
     const part = ENTRY_PARTS[ownEntries.get(lemma.text)?.[0].part];
     if (!part || weight >= LEAST_CONTENT_WEIGHT) return false;
     if (part === 'preposition' && !senses.length) return true;
-    return lemma.text.length <= 3 ? part !== 'noun' && part !== 'interjection' : GRAMMAR_PARTS.includes(part);
+    return lemma.text.length <= 3 ? !OPEN_PARTS.includes(part) : GRAMMAR_PARTS.includes(part);
   };
 }
 

@@ -21,7 +21,7 @@ const SCREENFUL = 18;
 const ALWAYS_KEPT = 5;
 // A minor class keeps this many, for its inflections: "lit" needs the verbs of "light".
 const KEPT_PER_CLASS = 18;
-const LEAST_CLASS_SHARE = 0.04;
+const LEAST_CLASS_SHARE = 0.07;
 const LEAST_READING_SHARE = 0.06;
 // The reader finds a plain inflection rarer than this by a slower search, which keeps the file small.
 const RAREST_INDEXED_FORM = 10000;
