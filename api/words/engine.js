@@ -54,7 +54,7 @@ export function createEngine(bytes) {
     /** `{ readings, isGuess }`, with a reading for each really different sound of the query and a word that rhymes with it. */
     analyse(query) {
       const { sound } = searchFor(query, current?.text === query ? current.reading : undefined);
-      return { readings: sounds.readingsOf(sound), isGuess: sound.isGuess };
+      return { readings: sounds.readingsOf(sound.sound), isGuess: sound.isGuess };
     },
 
     /** The best rows of one type that pass `accepts`, for one reading of the query or for all. */

@@ -53,7 +53,25 @@ const VOWEL_PATHS = {
   OY: [0.8, 2, 1.7, 0.2],
 };
 // Vowels that whole regions say alike: cot and caught.
-const ACCENT_VOWELS = ['AA AO'];
+const MERGED_VOWELS = ['AA AO'];
+// Vowels that share a spelling, and once often rhymed: good and food, breath and beneath, come and home.
+const KINDRED_VOWELS = [
+  'AH UH',
+  'AH UW',
+  'UH UW',
+  'AH OW',
+  'AH AO',
+  'AA AH',
+  'AO OW',
+  'AA OW',
+  'AW OW',
+  'EH IY',
+  'EH EY',
+  'EH IH',
+  'IH IY',
+  'AE EY',
+  'AY OY',
+];
 // What a weak vowel turns into when it is sung on a beat (innocent, sent).
 const SUNG_SCHWA = ['AH', 'IH', 'EH'];
 
@@ -80,10 +98,11 @@ function consonantCost(a, b) {
 
 function vowelCost(a, b) {
   if (a === b) return 0;
-  if (ACCENT_VOWELS.includes(pairName(a, b))) return SOUND_COSTS.accentVowel;
+  if (MERGED_VOWELS.includes(pairName(a, b))) return SOUND_COSTS.mergedVowel;
   const [from, to] = [VOWEL_PATHS[a], VOWEL_PATHS[b]];
   const steps = Math.hypot(from[0] - to[0], from[1] - to[1]) + Math.hypot(from[2] - to[2], from[3] - to[3]);
-  return SOUND_COSTS.vowelChange + SOUND_COSTS.vowelStep * steps;
+  const change = KINDRED_VOWELS.includes(pairName(a, b)) ? SOUND_COSTS.kindredVowel : SOUND_COSTS.vowelChange;
+  return change + SOUND_COSTS.vowelStep * steps;
 }
 
 function schwaCost(vowel) {
@@ -92,7 +111,7 @@ function schwaCost(vowel) {
   return vowel === 'ER' ? SOUND_COSTS.weakVowel * 1.3 : SOUND_COSTS.weakVowel * 2.3;
 }
 
-const isVowelSound = (sound) => sound < VOWELS.length || sound === SCHWA_ROW;
+export const isVowelSound = (sound) => sound < VOWELS.length || sound === SCHWA_ROW;
 const UNSWAPPABLE = 2000;
 
 function swapCost(a, b) {
@@ -104,7 +123,6 @@ function swapCost(a, b) {
 
 const SUFFIX_SOUNDS = [PHONE.S, PHONE.Z, PHONE.T, PHONE.D];
 const FAINT_SOUNDS = [PHONE.HH, PHONE.Y, PHONE.W];
-const R_DROPPING_VOWELS = [PHONE.AO, PHONE.AA].map(phoneIndexOf);
 
 /** Cost tables, each row worked out when first needed. */
 export function createDistance() {
@@ -112,50 +130,47 @@ export function createDistance() {
   const gaps = new Int16Array(SOUND_COUNT).fill(SOUND_COSTS.gap);
   for (const code of [...SUFFIX_SOUNDS, ...FAINT_SOUNDS]) gaps[phoneIndexOf(code)] = SOUND_COSTS.suffixGap;
   gaps.fill(SOUND_COSTS.gap + SOUND_COSTS.vowelChange, 0, phoneIndexOf(FIRST_CONSONANT));
-  // Saw and sore are one sound in England and Australia.
-  const gapsWithSilentR = gaps.slice();
-  gapsWithSilentR[phoneIndexOf(PHONE.R)] = SOUND_COSTS.accentGap;
 
   return {
     /** By sound, the cost of hearing it in place of `sound`. */
     swapsFor: (sound) => (swapRows[sound] ??= gaps.map((_, other) => swapCost(sound, other))),
-    /** By sound, the cost of adding or dropping it after `vowel`. */
-    gapsAfter: (vowel) => (R_DROPPING_VOWELS.includes(vowel) ? gapsWithSilentR : gaps),
+    /** By sound, the cost of adding or dropping it. */
     gaps,
   };
 }
 
 /**
- * Aligns candidates with `sounds` one sound at a time, so that candidates which start alike share the work.
- * `extend(depth, sound)` sets the candidate's sound at `depth` (from 0) and returns the least that any candidate
- * starting this way can cost. `costAt(length)` is the cost of the candidate's first `length` sounds as a whole.
+ * Aligns candidates with `sounds` one sound at a time, so that candidates which start alike share the work. Each
+ * candidate so far has a row, and row 0 is the empty one. `swaps` holds a row of the cost tables for each of `sounds`.
  */
-export function createAligner(sounds, distance, gaps, maxLength) {
+export function createAlignment(sounds, swaps, gaps, rowCount) {
   const width = sounds.length + 1;
-  const swaps = sounds.map(distance.swapsFor);
   const drops = sounds.map((sound) => gaps[sound]);
-  const table = new Int16Array(width * (maxLength + 1));
+  const table = new Int16Array(width * rowCount);
   for (let at = 1; at < width; at++) table[at] = table[at - 1] + drops[at - 1];
-
-  function extend(depth, sound) {
-    const addition = gaps[sound];
-    let above = depth * width;
-    let diagonal = table[above];
-    let left = diagonal + addition;
-    let least = left;
-    table[above + width] = left;
-    for (let at = 0; at < width - 1; at++) {
-      const up = table[++above];
-      const swapped = diagonal + swaps[at][sound];
-      left += drops[at];
-      if (swapped < left) left = swapped;
-      if (up + addition < left) left = up + addition;
-      if (left < least) least = left;
-      table[above + width] = left;
-      diagonal = up;
-    }
-    return least;
-  }
-
-  return { extend, costAt: (length) => table[length * width + width - 1] };
+  return { width, swaps, drops, gaps, table };
 }
+
+/** Fills row `to` with row `from` plus one sound. Returns the least that any candidate starting this way can cost. */
+export function extend({ width, swaps, drops, gaps, table }, from, to, sound) {
+  const addition = gaps[sound];
+  let above = from * width;
+  let here = to * width;
+  let diagonal = table[above];
+  let cost = diagonal + addition;
+  let least = cost;
+  table[here] = cost;
+  for (let at = 0, end = width - 1; at < end; at++) {
+    const swapped = diagonal + swaps[at][sound];
+    diagonal = table[++above];
+    cost += drops[at];
+    if (swapped < cost) cost = swapped;
+    if (diagonal + addition < cost) cost = diagonal + addition;
+    if (cost < least) least = cost;
+    table[++here] = cost;
+  }
+  return least;
+}
+
+/** The cost of a row's candidate as a whole. */
+export const costOfRow = ({ width, table }, row) => table[row * width + width - 1];

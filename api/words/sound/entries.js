@@ -14,6 +14,6 @@ export function createEntries({ phraseWords, phraseStarts, wordStems }, words) {
     textOf: (entry) => (isPhrase(entry) ? Array.from(wordsIn(entry), words.textOf).join(' ') : words.textOf(entry)),
     /** A phrase counts as a form of its first word, so that "trust me" and "trust you" are kept apart in a list. */
     stemOf: (entry) => stemOfWord(isPhrase(entry) ? phraseWords[phraseStarts[entry - FIRST_PHRASE]] : entry),
-    wordsIn,
+    hasStem: (phrase, stem) => wordsIn(phrase).some((id) => stemOfWord(id) === stem),
   };
 }

@@ -11,67 +11,66 @@ import { isStressedBeat } from './tails.js';
 
 const HINT_CHOICES = 12;
 
+// Past this cost a near rhyme is both remote and obscure.
+const CEILINGS = { near: 1300 };
+
 const soundsTheSame = (query, other) =>
-  other.ways.some((way) => query.spoken.some((phones) => isSameSound(phones, way.phones)));
+  other.ways.some((way) => query.ways.some((own) => isSameSound(own.phones, way.phones)));
+
+const sharesTail = (query, tail) =>
+  query.tails.some((own) => isStressedBeat(own.tail.beat) && own.tail.key === tail.key);
 
 const rhymesPerfectly = (query, other) =>
   other.ways.some((way) =>
-    [...way.long, ...way.short].some(
-      (tail) =>
-        isStressedBeat(tail.beat) && query.tails.some((own) => isStressedBeat(own.beat) && own.key === tail.key),
-    ),
+    [...way.long, ...way.short].some((tail) => isStressedBeat(tail.beat) && sharesTail(query, tail)),
   );
 
 export function createSoundSearch(sections, words, { listenTo }) {
   const index = openRhymeIndex(sections);
   const distance = createDistance();
   const entries = createEntries(index, words);
-  const rhymer = createRhymer(index, words, distance);
+  const ranking = createRanking(entries.stemOf);
+  const rhymer = createRhymer(index, words, distance, ranking);
   const offerers = {
     perfect: rhymer.offerPerfect,
     near: rhymer.offerNear,
-    soundAlike: createSoundAlikeFinder(index, words, distance),
+    soundAlike: createSoundAlikeFinder(index, words, distance, ranking),
   };
 
-  function ranked(offer, query, size) {
-    const ranking = createRanking(size);
-    offer(query, ranking);
-    return { best: ranking.best(entries.stemOf), hasMore: ranking.isCut };
-  }
-
-  function homophonesOf(query) {
-    query.homophones ??= Array.from(ranked(rhymer.offerIdentical, query, Infinity).best).filter(
-      (id) =>
-        query.syllableCounts.some((count) => Math.abs(count - words.syllables[id]) <= 1) &&
-        soundsTheSame(query, listenTo(words.textOf(id))),
-    );
-    return query.homophones;
-  }
-
-  /** Whether an entry only repeats the query: "times" is no near rhyme for time, nor "trust you" for "trust me". */
-  function createRepeatTest(query, type) {
-    const ownId = words.offeredIdOf(query.beatWord);
-    if (ownId < 0) return () => false;
-    const stem = entries.stemOf(ownId);
-    return (entry) => {
-      if (entries.isPhrase(entry)) return entries.wordsIn(entry).some((id) => entries.stemOf(id) === stem);
-      return type !== 'perfect' && entries.stemOf(entry) === stem && words.textOf(entry)[0] === query.beatWord[0];
-    };
+  function findHomophones(query) {
+    // Hearing a word in full is slow, and most are told apart by their length.
+    const couldMatch = (phones) => query.ways.some((way) => Math.abs(way.phones.length - phones.length) <= 1);
+    return rhymer
+      .identicalRhymesOf(query)
+      .filter((id) => words.pronunciationsOf(id).some(couldMatch) && soundsTheSame(query, listenTo(words.textOf(id))))
+      .sort((a, b) => index.wordCosts[a] - index.wordCosts[b] || a - b);
   }
 
   /** `{ candidates, hasMore }`: about `size` word ids and phrases, best first. */
   function rank(query, type, size) {
-    const homophones = homophonesOf(query);
-    if (type === 'homophone') return { candidates: homophones, hasMore: false };
-    const { best, hasMore } = ranked(offerers[type], query, size);
-    const isRepeat = createRepeatTest(query, type);
+    query.homophones ??= findHomophones(query);
+    if (type === 'homophone') return { candidates: query.homophones, hasMore: false };
+    const ownId = words.offeredIdOf(query.beatWord);
+    const ownStem = ownId < 0 ? -1 : entries.stemOf(ownId);
+    ranking.start(size, CEILINGS[type]);
+    query.homophones.forEach(ranking.exclude);
+    offerers[type](query);
+    const best = ranking.best(ownStem);
     const candidates = [];
+    // Leaves out what only repeats the query: "times" is no near rhyme for time, nor "trust you" for "trust me".
     for (let at = 0; at < best.length; at++) {
       const entry = best[at];
-      if (homophones.includes(entry) || isRepeat(entry)) continue;
-      candidates.push(entries.isPhrase(entry) ? entries.textOf(entry) : entry);
+      if (entries.isPhrase(entry)) {
+        if (!entries.hasStem(entry, ownStem)) candidates.push(entries.textOf(entry));
+      } else if (
+        type === 'perfect' ||
+        entries.stemOf(entry) !== ownStem ||
+        words.textOf(entry)[0] !== query.beatWord[0]
+      ) {
+        candidates.push(entry);
+      }
     }
-    return { candidates, hasMore };
+    return { candidates, hasMore: ranking.isCut };
   }
 
   /** A plain word that rhymes with one reading and has no other: "air" for tear. */

@@ -8,6 +8,7 @@ import {
   parsePhones,
   stressOf,
   withStress,
+  withoutStress,
 } from '../phones.js';
 import { BEAT, tailFrom, tailsOf } from './tails.js';
 
@@ -67,12 +68,19 @@ export function beatWordOf(words) {
   return at;
 }
 
+// Words that take no beat before another one: my HEART, in LOVE.
+const UNSTRESSED_OPENERS = /^(?:i|i'm|my|your|our|their|its|on|by|from|but|so|if|that|are|am|can|will)$/;
+
+/** Whether a word goes unstressed inside a phrase. */
+export const isWeakWord = (word) => isLeaningWord(word) || UNSTRESSED_OPENERS.test(word);
+
+function soundBeforeBeat(word, phones) {
+  if (isLeaningWord(word)) return leaningSoundsOf(word)[0];
+  return isWeakWord(word) ? phones.map(withoutStress) : withoutMainStress(phones);
+}
+
 const runTogether = (words, sounds, end) =>
-  sounds
-    .slice(0, end)
-    .flatMap((phones, at) =>
-      isLeaningWord(words[at]) && at > 0 ? leaningSoundsOf(words[at])[0] : withoutMainStress(phones),
-    );
+  sounds.slice(0, end).flatMap((phones, at) => soundBeforeBeat(words[at], phones));
 
 /**
  * A phrase's tails, from one heard pronunciation of each word: `short` are the last word's own, and `long` start in
@@ -82,17 +90,17 @@ export function phraseTailsOf(words, sounds) {
   const last = words.length - 1;
   const before = runTogether(words, sounds, last);
   const whole = [...before, ...sounds[last]];
-  const short = tailsOf(whole);
+  const short = tailsOf(whole, words[last]);
   const beatWord = beatWordOf(words);
   if (beatWord < last) {
     const start = [...runTogether(words, sounds, beatWord), ...sounds[beatWord]];
     const middle = words.slice(beatWord + 1, last).flatMap((word) => leaningSoundsOf(word)[0]);
-    const long = leaningSoundsOf(words[last]).flatMap((ending) => tailsOf([...start, ...middle, ...ending]));
+    const long = leaningSoundsOf(words[last]).flatMap((ending) => tailsOf([...start, ...middle, ...ending], ''));
     return { short, long: long.filter((tail) => tail.syllables.length > 1) };
   }
   const vowelsBefore = before.filter(isVowel);
   let earlierBeat = vowelsBefore.length - 1;
-  while (earlierBeat > 0 && stressOf(vowelsBefore[earlierBeat]) === UNSTRESSED) earlierBeat--;
+  while (earlierBeat >= 0 && stressOf(vowelsBefore[earlierBeat]) === UNSTRESSED) earlierBeat--;
   const isWithinReach = earlierBeat >= 0 && countSyllables(whole) - earlierBeat <= 3;
-  return { short, long: isWithinReach ? [tailFrom(whole, earlierBeat, BEAT.primary)] : [] };
+  return { short, long: isWithinReach ? [tailFrom(whole, earlierBeat, BEAT.primary, true)] : [] };
 }

@@ -1,5 +1,5 @@
 // Works out once how a word or phrase sounds, for every kind of search.
-import { PHONE, countSyllables, isPrimary, isVowel, phoneIndexOf } from '../phones.js';
+import { PHONE, isPrimary, isVowel, phoneIndexOf } from '../phones.js';
 import { asHeard } from './as-heard.js';
 import { beatWordOf, phraseTailsOf, withoutMainStress } from './phrases.js';
 import { tailsOf } from './tails.js';
@@ -30,12 +30,12 @@ export function createListener(words, pronounce) {
       .map((word) => ({ word, ...pronounce(word) }))
       .filter(({ pronunciations }) => pronunciations.length > 0);
 
-  function waysOfWord(heard) {
+  function waysOfWord(word, heard) {
     return heard.map(({ phones, isUsual }) => ({
       phones,
       isUsual,
       beatPhones: phones,
-      short: tailsOf(phones),
+      short: tailsOf(phones, word),
       long: [],
     }));
   }
@@ -58,7 +58,7 @@ export function createListener(words, pronounce) {
     const texts = parts.map(({ word }) => word);
     const heard = parts.map(({ word, pronunciations }) => asHeard(word, pronunciations, isWord));
     const beatWord = beatWordOf(texts);
-    const ways = parts.length > 1 ? waysOfPhrase(texts, heard, beatWord) : waysOfWord(heard[0] ?? []);
+    const ways = parts.length > 1 ? waysOfPhrase(texts, heard, beatWord) : waysOfWord(texts[0], heard[0] ?? []);
     const keys = ways.map(({ beatPhones }) => readingKeyOf(beatPhones));
     const readingKeys = [...new Set(keys)];
     ways.forEach((way, at) => (way.reading = readingKeys.indexOf(keys[at])));
@@ -78,22 +78,25 @@ export function createListener(words, pronounce) {
 
 /**
  * What is searched for: the text as heard in one reading, or in all of them if `reading` names none. `spoken` lists its
- * pronunciations, and `tails` its distinct tails, each with the `cost` of rhyming on it.
+ * pronunciations, and `tails` its distinct tails, each with the `cost` of rhyming on it. Only the first pronunciation of
+ * each reading `isMain`: the others differ too little to have near rhymes or sound-alikes of their own.
  */
 export function queryFor(sound, reading) {
   const chosen = sound.ways.filter((way) => way.reading === reading);
   const ways = chosen.length > 0 ? chosen : sound.ways;
+  const mainWays = ways.filter((way) => way === ways.find((other) => other.reading === way.reading));
   const tails = [];
   for (const way of ways) {
-    const opensReading = way === ways.find((other) => other.reading === way.reading);
-    const wayCost = way.isUsual || opensReading ? 0 : PAIR_COSTS.rarerPronunciation;
+    const isMain = mainWays.includes(way);
+    const wayCost =
+      way.isUsual || way === ways[0] ? 0 : isMain ? PAIR_COSTS.otherReading : PAIR_COSTS.rarerPronunciation;
     const add = (tail, cost) => {
-      if (tails.some(({ key, beat }) => key === tail.key && beat <= tail.beat)) return;
-      tails.push({ ...tail, cost, reading: way.reading, syllableCount: countSyllables(way.beatPhones) });
+      if (!tails.some((own) => own.tail.key === tail.key && own.tail.beat <= tail.beat))
+        tails.push({ tail, cost, isMain, number: undefined });
     };
     for (const tail of way.long) add(tail, wayCost + PAIR_COSTS.longerMatch);
     for (const tail of way.short) add(tail, wayCost);
   }
-  const spoken = ways.map(({ phones }) => phones);
-  return { ...sound, spoken, syllableCounts: spoken.map(countSyllables), tails, homophones: undefined };
+  const { lastWord, beatWord, isPhrase, isGuess, readingCount } = sound;
+  return { sound, lastWord, beatWord, isPhrase, isGuess, readingCount, ways, mainWays, tails, homophones: undefined };
 }

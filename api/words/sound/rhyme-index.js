@@ -15,8 +15,8 @@ export const vowelSlotOf = (sound) => Math.min(sound, VOWEL_SLOTS - 1);
 /** Tails with the same first vowel and the same number of syllables share a shelf. */
 export const shelfOf = (vowelSlot, length) => (length - 1) * VOWEL_SLOTS + vowelSlot;
 
-/** Bits of a listing's `traits`. The lowest two hold its BEAT. */
-export const TRAITS = { beat: 3, rarerPronunciation: 4, phrase: 8, lastWordOnly: 16 };
+/** Bits of a listing's `traits`. The lowest three hold its BEAT. */
+export const TRAITS = { beat: 7, rarerPronunciation: 8, phrase: 16, lastWordOnly: 32 };
 
 /** Usability is stored in a byte, in steps of this many points. */
 export const USABILITY_STEP = 5;
@@ -35,28 +35,21 @@ export function firstNotBefore(low, high, isBefore) {
 }
 
 /**
- * Reads the rhyme index in place. Clusters (runs of consonants) are numbered in sorted order. Tails are sorted
- * within their shelf, and each has its listings: the words and phrases that end in it, the most usable first.
+ * Reads the rhyme index in place. A cluster (a run of consonants) is a shorter cluster plus one sound; they are
+ * numbered in order of that pair, and 0 is the empty one. Tails are sorted within their shelf, and each has its
+ * listings: the words and phrases that end in it, the most usable first.
  */
 export function openRhymeIndex(sections) {
-  const { clusterSounds, clusterStarts, shelfTails, shelfSyllables, tailSyllables } = sections;
-
-  function compareCluster(cluster, consonants) {
-    const start = clusterStarts[cluster];
-    const length = clusterStarts[cluster + 1] - start;
-    for (let at = 0; at < length && at < consonants.length; at++) {
-      if (clusterSounds[start + at] !== consonants[at]) return clusterSounds[start + at] - consonants[at];
-    }
-    return length - consonants.length;
-  }
-
-  const clusterCount = clusterStarts.length - 1;
+  const { clusterParents, clusterSounds, shelfTails, shelfSyllables, tailSyllables } = sections;
+  const clusterCount = clusterParents.length;
 
   /** The number of a run of consonants, or -1 if no tail has it. */
-  function clusterOf(consonants) {
-    const cluster = firstNotBefore(0, clusterCount, (other) => compareCluster(other, consonants) < 0);
-    return cluster < clusterCount && compareCluster(cluster, consonants) === 0 ? cluster : -1;
-  }
+  const clusterOf = (consonants) =>
+    consonants.reduce((parent, sound) => {
+      const compare = (cluster) => clusterParents[cluster] - parent || clusterSounds[cluster] - sound;
+      const cluster = firstNotBefore(1, clusterCount, (other) => compare(other) < 0);
+      return compare(cluster) === 0 ? cluster : -1;
+    }, 0);
 
   /** `[first, end]` of the shelf's tails that start with these packed syllables. */
   function tailsStartingWith(shelf, length, packed) {

@@ -1,104 +1,131 @@
 // Scores the words and phrases listed under a query's tails, and under the tails close to them.
-import { visitNearTails } from './near-tails.js';
+import { offerNearTails } from './near-tails.js';
+import { KIND } from './ranking.js';
 import { FIRST_PHRASE, TRAITS, USABILITY_STEP } from './rhyme-index.js';
 import { BEAT, NO_LEAD, isStressedBeat } from './tails.js';
-import { PAIR_COSTS } from './weights.js';
+import { PAIR_COSTS, SOUND_COSTS, TAIL_SHARES } from './weights.js';
 
-/** Tails further apart than this do not rhyme, however few others there are. */
-const FURTHEST_RHYME = 720;
-const EYE_RHYME_LETTERS = 3;
+const { beat: BEAT_BITS, phrase: PHRASE, lastWordOnly: LAST_WORD_ONLY, rarerPronunciation: RARER } = TRAITS;
+const VOWEL_LETTERS = Array.from('aeiou', (letter) => letter.charCodeAt(0));
 
-/** What starting on each BEAT costs. */
-const beatCosts = () => [0, PAIR_COSTS.secondaryStress, PAIR_COSTS.lightEnding, PAIR_COSTS.weakEnding];
+/** The letters of a word's last `length` syllables, from the vowel on: "oved" in loved, "even" in seven. */
+function spellingOfTail(word, length) {
+  const syllables = word.match(/[aeiouy]+(?:[^aeiouy]+e[sd]?$|[^aeiouy]*)/g) ?? [word];
+  return Array.from(syllables.slice(-length).join(''), (letter) => letter.charCodeAt(0));
+}
 
-export function createRhymer(index, words, distance) {
-  const { tailListings, listingIds, listingTraits, listingOnsets, listingLeads, wordCosts, phraseCosts } = index;
-  const { records, starts, syllables: syllableCounts } = words;
-
-  function endsLike(id, text) {
-    for (let back = 1; back <= EYE_RHYME_LETTERS; back++) {
-      if (records[starts[id + 1] - back] !== text.charCodeAt(text.length - back)) return false;
-    }
-    return true;
-  }
-
-  /** Returns `offerListings(tail, cost, isSameVowel)`, which scores a tail's listings against the query's `own` tail. */
-  function createScorer(query, own, ranking, lastBeat, skipped) {
-    const { repeatedOnset, syllableDifference, eyeRhyme, rarerPronunciation } = PAIR_COSTS;
-    const costsByBeat = beatCosts();
-    const ownCost = own.cost + costsByBeat[own.beat];
-    const leadReward = own.lead === NO_LEAD ? 0 : PAIR_COSTS.leadVowel * (query.isPhrase ? 2 : 1);
-    const { onset, lead, syllableCount } = own;
-    const isMultisyllabic = own.syllables.length > 1;
-
-    function offerListings(tail, tailCost, isSameVowel) {
-      const baseCost = ownCost + tailCost;
-      const leastCost = baseCost + leadReward + (isSameVowel ? 0 : eyeRhyme);
-      for (let at = tailListings[tail], end = tailListings[tail + 1]; at < end; at++) {
-        const id = listingIds[at];
-        const traits = listingTraits[at];
-        const isPhrase = (traits & TRAITS.phrase) !== 0;
-        let cost = (isPhrase ? phraseCosts[id] : wordCosts[id]) * USABILITY_STEP;
-        if (leastCost + cost > ranking.ceiling) break;
-        const entry = isPhrase ? FIRST_PHRASE + id : id;
-        if ((traits & TRAITS.beat) > lastBeat || skipped.has(entry)) continue;
-        const isSameLead = leadReward !== 0 && listingLeads[at] === lead;
-        if (isPhrase) {
-          // A phrase has to match on more than one syllable to be worth its extra words.
-          if (!isSameVowel || !(traits & TRAITS.lastWordOnly ? isSameLead : isMultisyllabic)) continue;
-        } else {
-          cost += Math.abs(syllableCounts[id] - syllableCount) * syllableDifference;
-          if (!isSameVowel && endsLike(id, query.lastWord)) cost += eyeRhyme;
-        }
-        cost += baseCost + costsByBeat[traits & TRAITS.beat];
-        if (traits & TRAITS.rarerPronunciation) cost += rarerPronunciation;
-        if (listingOnsets[at] === onset) cost += repeatedOnset;
-        ranking.offer(entry, isSameLead ? cost + leadReward : cost);
-      }
-    }
-
-    return { offerListings, reach: () => Math.min(FURTHEST_RHYME, ranking.ceiling - ownCost - leadReward) };
-  }
-
-  const stressedTailsOf = (query) => query.tails.filter(({ beat }) => isStressedBeat(beat));
-
-  /** Calls `visit(entry, listing, own)` for everything that shares one of the query's stressed tails. */
-  function visitPerfect(query, visit) {
-    for (const own of stressedTailsOf(query)) {
-      const tail = index.findTail(own.syllables);
-      if (tail < 0) continue;
-      for (let at = tailListings[tail]; at < tailListings[tail + 1]; at++) {
-        if (!isStressedBeat(listingTraits[at] & TRAITS.beat)) continue;
-        visit(listingIds[at] + (listingTraits[at] & TRAITS.phrase ? FIRST_PHRASE : 0), at, own);
-      }
-    }
-  }
-
+/** What one of the query's tails asks of a listing. Beats past `lastBeat` are not taken. */
+function aimFor(query, { tail, cost }, lastBeat) {
+  const { secondaryStress, otherAccent, lightEnding, weakEnding, sameEnding } = PAIR_COSTS;
+  const beatCosts = [0, secondaryStress, otherAccent, lightEnding, weakEnding];
+  const ownCost = cost + beatCosts[tail.beat];
+  const isUnstressed = tail.beat >= BEAT.light;
+  if (isUnstressed) beatCosts[tail.beat] = sameEnding;
+  const leadReward = query.isPhrase ? PAIR_COSTS.phraseLeadVowel : PAIR_COSTS.leadVowel;
   return {
-    offerPerfect(query, ranking) {
-      for (const own of stressedTailsOf(query)) {
-        const tail = index.findTail(own.syllables);
-        if (tail >= 0) createScorer(query, own, ranking, BEAT.secondary, new Set()).offerListings(tail, 0, true);
-      }
-    },
-
-    offerNear(query, ranking) {
-      const perfect = new Set();
-      visitPerfect(query, (entry) => perfect.add(entry));
-      for (const own of query.tails) {
-        // Two weak endings (baby, city) are no rhyme at all.
-        const lastBeat = own.beat === BEAT.weak ? BEAT.light : BEAT.weak;
-        const { offerListings, reach } = createScorer(query, own, ranking, lastBeat, perfect);
-        if (reach() >= 0) visitNearTails(index, distance, own.syllables, reach, offerListings);
-      }
-    },
-
-    /** Offers the words whose stressed syllable opens like the query's too. Every homophone is among them. */
-    offerIdentical(query, ranking) {
-      visitPerfect(query, (entry, at, own) => {
-        const isAlike = listingOnsets[at] === own.onset && listingLeads[at] === own.lead;
-        if (isAlike && entry < FIRST_PHRASE) ranking.offer(entry, wordCosts[entry] * USABILITY_STEP);
-      });
-    },
+    ownCost,
+    beatCosts,
+    lastBeat,
+    isUnstressed,
+    isLong: tail.syllables.length > 1,
+    onset: tail.onset,
+    lead: tail.lead === NO_LEAD ? -1 : tail.lead,
+    leadReward: tail.lead === NO_LEAD ? 0 : leadReward,
+    spelling: spellingOfTail(query.lastWord, tail.syllables.length),
   };
+}
+
+const spellingRewardFor = (vowelCost) => (((TAIL_SHARES.eyeRhyme - 100) * vowelCost) / 100) | 0;
+
+export function createRhymer(index, words, distance, ranking) {
+  const { tailListings, listingIds, listingTraits, listingOnsets, listingLeads, wordCosts, phraseCosts } = index;
+  const { records, starts } = words;
+  const { repeatedOnset, rarerPronunciation, sameSpelling } = PAIR_COSTS;
+  let aim;
+
+  function isSpeltAlike(id, spelling) {
+    let at = starts[id + 1];
+    for (let letter = spelling.length - 1; letter >= 0; letter--) if (records[--at] !== spelling[letter]) return false;
+    return !VOWEL_LETTERS.includes(records[at - 1]);
+  }
+
+  /** Offers a tail's listings. `vowelCost` is the part of `tailCost` that its first vowel accounts for. */
+  function offerListings(tail, tailCost, vowelCost) {
+    const { beatCosts, lastBeat, onset, lead, leadReward } = aim;
+    const baseCost = aim.ownCost + tailCost;
+    const spellingReward = tailCost === 0 ? sameSpelling : spellingRewardFor(vowelCost);
+    const room = ranking.ceiling - baseCost - leadReward - spellingReward;
+    const vowelKind = vowelCost > SOUND_COSTS.mergedVowel ? KIND.consonantRhyme : KIND.plain;
+    const tailKind = aim.isUnstressed ? KIND.unstressedEnding : vowelKind;
+    for (let at = tailListings[tail], end = tailListings[tail + 1]; at < end; at++) {
+      const id = listingIds[at];
+      const traits = listingTraits[at];
+      const beat = traits & BEAT_BITS;
+      let cost = (traits & PHRASE ? phraseCosts[id] : wordCosts[id]) * USABILITY_STEP;
+      if (cost > room) break;
+      cost += beatCosts[beat];
+      if (cost > room || beat > lastBeat) continue;
+      const isSameLead = listingLeads[at] === lead;
+      cost += isSameLead ? baseCost + leadReward : baseCost;
+      if (traits & RARER) cost += rarerPronunciation;
+      if (listingOnsets[at] === onset) cost += repeatedOnset;
+      if ((traits & PHRASE) === 0) {
+        if (spellingReward !== 0 && isSpeltAlike(id, aim.spelling)) cost += spellingReward;
+        ranking.offer(id, cost, beat >= BEAT.light ? KIND.unstressedEnding : tailKind);
+      } else if (tailKind === KIND.plain && (traits & LAST_WORD_ONLY ? isSameLead : aim.isLong)) {
+        // A phrase has to match on more than one syllable to be worth its extra words.
+        ranking.offer(FIRST_PHRASE + id, cost, KIND.phrase);
+      }
+    }
+  }
+
+  /** The most that a tail's distance and a word's usability may cost together and still be placed. */
+  const roomFor = (vowelCost) => ranking.ceiling - aim.ownCost - aim.leadReward - spellingRewardFor(vowelCost);
+  const scorer = { roomFor, offerListings };
+
+  /** Calls `visit(number, own)` for each of the query's stressed tails that the index holds. */
+  function visitOwnTails(query, visit) {
+    for (const own of query.tails) {
+      if (!isStressedBeat(own.tail.beat)) continue;
+      own.number ??= index.findTail(own.tail.syllables);
+      if (own.number >= 0) visit(own.number, own);
+    }
+  }
+
+  function offerPerfect(query) {
+    visitOwnTails(query, (tail, own) => {
+      aim = aimFor(query, own, BEAT.secondary);
+      offerListings(tail, 0, 0);
+    });
+  }
+
+  function offerNear(query) {
+    visitOwnTails(query, (tail) => {
+      for (let at = tailListings[tail]; at < tailListings[tail + 1]; at++) {
+        const traits = listingTraits[at];
+        if (isStressedBeat(traits & BEAT_BITS)) ranking.exclude(listingIds[at] + (traits & PHRASE ? FIRST_PHRASE : 0));
+      }
+    });
+    for (const own of query.tails) {
+      if (!own.isMain) continue;
+      aim = aimFor(query, own, BEAT.weak);
+      if (roomFor(0) > 0) offerNearTails(index, distance, own.tail, scorer);
+    }
+  }
+
+  /** The ids of the words that match the query from the vowel before their main stress on. Every homophone is one. */
+  function identicalRhymesOf(query) {
+    const tails = query.ways.flatMap(({ long, short }) => [...long, ...short]);
+    const openings = tails.map(({ onset, lead }) => onset * 256 + lead);
+    const ids = new Set();
+    visitOwnTails(query, (tail) => {
+      for (let at = tailListings[tail]; at < tailListings[tail + 1]; at++) {
+        if (listingTraits[at] & (BEAT_BITS | PHRASE)) continue;
+        if (openings.includes(listingOnsets[at] * 256 + listingLeads[at])) ids.add(listingIds[at]);
+      }
+    });
+    return [...ids];
+  }
+
+  return { offerPerfect, offerNear, identicalRhymesOf };
 }

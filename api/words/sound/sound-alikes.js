@@ -1,41 +1,51 @@
 // Compares whole words. The index lists words in order of their sounds, so it is walked like a tree of prefixes.
-import { createAligner, soundOf } from './distance.js';
+import { costOfRow, createAlignment, extend, isVowelSound, soundOf } from './distance.js';
+import { KIND } from './ranking.js';
 import { USABILITY_STEP } from './rhyme-index.js';
 
-const REACH = { base: 250, perSound: 25, most: 520 };
-// A word that opens differently is heard as a rhyme sooner than as the same word.
-const OTHER_OPENING = 100;
+// How far a word may have strayed after each of its sounds. One that opens differently is heard as a rhyme instead.
+const REACH_BY_SOUND = [130, 230, 290, 360, 430, 490, 540, 580];
+const LONGEST_WORD = 16;
 const MOST_EXTRA_SOUNDS = 3;
-// Here closeness matters more than how usable a word is.
+// Consonants give a word its shape (light, late), and closeness matters more here than how usable a word is.
+const VOWEL_SHARE = 0.4;
 const CLOSENESS_WEIGHT = 3;
 
-export function createSoundAlikeFinder(index, words, distance) {
+export function createSoundAlikeFinder(index, words, distance, ranking) {
   const { soundOrder, soundShared, soundSkips, wordCosts } = index;
   const { records, starts } = words;
+  const swapRows = [];
 
-  function offerCloseTo(phones, ranking) {
-    const sounds = Array.from(phones, soundOf);
+  function swapsFor(sound) {
+    const swaps = distance.swapsFor(sound);
+    return isVowelSound(sound) ? (swapRows[sound] ??= swaps.map((cost) => cost * VOWEL_SHARE)) : swaps;
+  }
+
+  function offerCloseTo(phones) {
+    const sounds = phones.map(soundOf);
     const maxLength = sounds.length + MOST_EXTRA_SOUNDS;
-    const { extend, costAt } = createAligner(sounds, distance, distance.gaps, maxLength);
-    const reach = Math.min(REACH.base + REACH.perSound * sounds.length, REACH.most);
-    let openingCost = 0;
-    for (let place = 0; place < soundOrder.length;) {
+    const alignment = createAlignment(sounds, sounds.map(swapsFor), distance.gaps, maxLength + 1);
+    const reaches = Array.from(
+      { length: maxLength },
+      (_, at) => REACH_BY_SOUND[Math.min(at, sounds.length - 1, REACH_BY_SOUND.length - 1)],
+    );
+    for (let place = 0, end = soundOrder.length; place < end;) {
       const id = soundOrder[place];
       const start = starts[id] + 1;
       const length = records[start - 1];
+      const deepest = length < maxLength ? length : maxLength;
       let depth = soundShared[place++];
-      if (depth === 0) openingCost = soundOf(records[start]) === sounds[0] ? 0 : OTHER_OPENING;
-      const limit = reach - openingCost;
-      while (depth < length && depth < maxLength && extend(depth, soundOf(records[start + depth])) <= limit) depth++;
+      while (depth < deepest && extend(alignment, depth, depth + 1, soundOf(records[start + depth])) <= reaches[depth])
+        depth++;
       if (depth < length) {
-        while (soundShared[place] > depth) place += soundSkips[place];
-      } else if (costAt(length) <= limit) {
-        ranking.offer(id, (costAt(length) + openingCost) * CLOSENESS_WEIGHT + wordCosts[id] * USABILITY_STEP);
+        while (place < end && soundShared[place] > depth) place += soundSkips[place];
+      } else if (costOfRow(alignment, length) <= reaches[maxLength - 1]) {
+        ranking.offer(id, costOfRow(alignment, length) * CLOSENESS_WEIGHT + wordCosts[id] * USABILITY_STEP, KIND.plain);
       }
     }
   }
 
-  return function offerSoundAlikes(query, ranking) {
-    for (const phones of query.spoken) offerCloseTo(phones, ranking);
+  return function offerSoundAlikes(query) {
+    for (const { phones } of query.mainWays) if (phones.length <= LONGEST_WORD) offerCloseTo(phones);
   };
 }

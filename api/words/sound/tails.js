@@ -3,19 +3,26 @@ import {
   CONSONANTS,
   FIRST_CONSONANT,
   PHONE,
+  PRIMARY,
+  SECONDARY,
+  withoutStress,
   UNSTRESSED,
   isPrimary,
   isVowel,
   phoneIndexOf,
   stressOf,
 } from '../phones.js';
+import { SCHWA } from './as-heard.js';
 import { soundOf } from './distance.js';
+
+const { AA, AE, AH, AO, EH, EY, IH, IY, L, M, N, NG, OW, R, UH, Z } = PHONE;
 
 /**
  * What a tail starts on. The first two make perfect rhymes: the main stress (LIGHT) and a later one (midNIGHT).
- * An unstressed last syllable makes near rhymes: it is light if a line can lean on it (memoRY), else weak (baBY).
+ * The rest make near rhymes: a stressed syllable as another accent says it (saw, SORE), and an unstressed last syllable,
+ * which is light if a line can lean on it (memoRY), else weak (baBY).
  */
-export const BEAT = { primary: 0, secondary: 1, light: 2, weak: 3 };
+export const BEAT = { primary: 0, secondary: 1, accent: 2, light: 3, weak: 4 };
 
 export const isStressedBeat = (beat) => beat <= BEAT.secondary;
 
@@ -45,8 +52,9 @@ export function vowelsIn(phones) {
  * The tail from syllable number `first` on: `{ beat, syllables: [{ vowel, isStressed, consonants }], key, onset, lead }`.
  * A syllable's consonants are all those up to the next vowel, `key` is equal for tails that rhyme perfectly, and
  * `lead` is the vowel before the tail. All sounds are rows of the cost tables.
+ * `endsOnBeat` marks a phrase's tail whose last vowel has to rhyme as well as its first (TOP SPOT).
  */
-export function tailFrom(phones, first, beat) {
+export function tailFrom(phones, first, beat, endsOnBeat = false) {
   const vowels = vowelsIn(phones);
   const syllables = vowels.slice(first).map((at, place) => ({
     vowel: soundOf(phones[at]),
@@ -55,6 +63,7 @@ export function tailFrom(phones, first, beat) {
   }));
   return {
     beat,
+    endsOnBeat,
     syllables,
     key: String.fromCharCode(...phones.slice(vowels[first]).map(soundOf)),
     onset: onsetBefore(phones, vowels[first]),
@@ -62,17 +71,64 @@ export function tailFrom(phones, first, beat) {
   };
 }
 
-/** Every tail that a heard pronunciation can rhyme on, the longest first. */
-export function tailsOf(phones) {
+// A line that leans on a weak vowel sings it as it is spelt: loveliNESS rhymes with guess, and festiVAL with call.
+const SUNG_VOWELS = [
+  [/als?$/, AO],
+  [/fuls?$/, UH],
+  [/a[gt]e[sd]?$/, EY],
+  [/a[^aeiou]+(?:e[sd]?)?$/, AE],
+  [/(?:ou|u|io)[^aeiou]+(?:e[sd]?)?$|ion(?:s|ed)?$/, AH],
+  [/[iy][^aeiou]+e?$/, IH],
+  [/o[^aeiou]+$/, AA],
+  [/e(?:[^aeiou]+|nce[sd]?)$/, EH],
+  [/as?$/, AA],
+];
+
+function asSung(phones, word) {
+  const at = vowelsIn(phones).pop();
+  const sung = phones[at] === SCHWA ? SUNG_VOWELS.find(([spelling]) => spelling.test(word)) : undefined;
+  return sung ? phones.map((code, place) => (place === at ? sung[1] + SECONDARY : code)) : phones;
+}
+
+// How other accents say a stressed vowel `before` certain consonants. An R then falls silent, in some only at the end.
+const ACCENT_SHIFTS = [
+  { vowel: AO, before: [R], becomes: AO, dropsR: true }, // sort, sought
+  { vowel: AA, before: [R], becomes: AA, dropsR: true, isFinal: true }, // spar, spa
+  { vowel: AO, before: [R], becomes: OW, dropsR: true, isFinal: true }, // door, dough
+  { vowel: UH, before: [R], becomes: AO }, // sure, shore
+  { vowel: EH, before: [N, M], becomes: IH }, // pen, pin
+  { vowel: IY, before: [L], becomes: IH }, // steel, still
+  { vowel: AE, before: [NG], becomes: EY }, // gang, gain
+  { vowel: IH, before: [NG], becomes: IY }, // king, keen
+];
+
+function accentTailsOf(phones, syllable) {
+  const at = vowelsIn(phones)[syllable];
+  const applies = ({ vowel, before, dropsR, isFinal }) =>
+    withoutStress(phones[at]) === vowel &&
+    before.includes(phones[at + 1]) &&
+    !(dropsR && isVowel(phones[at + 2])) &&
+    !(isFinal && at + 2 < phones.length && phones[at + 2] !== Z);
+  return ACCENT_SHIFTS.filter(applies).map(({ becomes, dropsR }) =>
+    tailFrom(
+      [...phones.slice(0, at), becomes + PRIMARY, ...phones.slice(at + (dropsR ? 2 : 1))],
+      syllable,
+      BEAT.accent,
+    ),
+  );
+}
+
+/** Every tail that a heard pronunciation of `word` can rhyme on, the longest first. */
+export function tailsOf(phones, word) {
   const vowels = phones.filter(isVowel);
   const main = vowels.findIndex(isPrimary);
   const last = vowels.length - 1;
   const tails = [tailFrom(phones, main, BEAT.primary)];
   for (let at = main + 1; at <= last; at++) {
     if (stressOf(vowels[at]) !== UNSTRESSED) tails.push(tailFrom(phones, at, BEAT.secondary));
-    else if (at === last) {
-      tails.push(tailFrom(phones, at, stressOf(vowels[at - 1]) === UNSTRESSED ? BEAT.light : BEAT.weak));
-    }
   }
-  return tails;
+  tails.push(...accentTailsOf(phones, main));
+  if (stressOf(vowels[last]) !== UNSTRESSED) return tails;
+  const beat = stressOf(vowels[last - 1]) === UNSTRESSED ? BEAT.light : BEAT.weak;
+  return [...tails, tailFrom(asSung(phones, word), last, beat)];
 }

@@ -15,12 +15,16 @@ const readCliches = () =>
  */
 export function gatherEvidence(wordNet) {
   const breadth = new Map();
-  for (const [, related] of readMoby()) for (const text of related) count(breadth, text);
+  const headwords = new Set();
+  for (const [headword, related] of readMoby()) {
+    headwords.add(headword);
+    for (const text of related) count(breadth, text);
+  }
   const cliches = readCliches();
   const endings = new Map();
   for (const text of [...wordNet.synsets.flatMap(({ examples }) => examples), ...breadth.keys(), ...cliches]) {
     const lastSpace = text.lastIndexOf(' ');
     if (lastSpace > 0) count(endings, text.slice(lastSpace + 1).replace(/[.?!]+$/, ''));
   }
-  return { breadth, endings, cliches };
+  return { breadth, headwords, endings, cliches };
 }

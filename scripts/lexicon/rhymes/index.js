@@ -2,26 +2,26 @@ import { isExplicit, isSlur } from '../../../api/words/offensive.js';
 import { countSyllables } from '../../../api/words/phones.js';
 import { asHeard } from '../../../api/words/sound/as-heard.js';
 import { isLeaningWord, phraseTailsOf } from '../../../api/words/sound/phrases.js';
-import { TRAITS, USABILITY_STEP } from '../../../api/words/sound/rhyme-index.js';
-import { BEAT, isStressedBeat, tailsOf } from '../../../api/words/sound/tails.js';
+import { TRAITS } from '../../../api/words/sound/rhyme-index.js';
+import { BEAT, tailsOf } from '../../../api/words/sound/tails.js';
 import { readWordNet } from '../meaning/wordnet.js';
 import { gatherEvidence } from './evidence.js';
 import { gatherPhrases } from './phrases.js';
 import { buildSoundOrder } from './sound-order.js';
 import { findLemmas, stemOf } from './stems.js';
-import { buildTailSections, startsOf } from './tail-sections.js';
+import { buildTailSections, startsOf, toSteps } from './tail-sections.js';
 import { usabilityCostOf } from './usability.js';
 
 // Thousands of words end in -ing or -y, so only the more usable are listed under an unstressed ending.
-const MOST_COST = { [BEAT.light]: 620, [BEAT.weak]: 400 };
+const MOST_COST = { [BEAT.accent]: 600, [BEAT.light]: 640, [BEAT.weak]: 360 };
+// A sound-alike is only of use if it is a word that people know.
+const MOST_SOUND_ALIKE_COST = 640;
 
-const toSteps = (cost) => Math.max(0, Math.min(255, Math.round(cost / USABILITY_STEP)));
-
-function wordListings({ id, cost, ways }) {
+function wordListings({ id, word, cost, ways }) {
   const listings = [];
   for (const { phones, isUsual } of ways) {
-    for (const tail of tailsOf(phones)) {
-      if (!isStressedBeat(tail.beat) && cost > MOST_COST[tail.beat]) continue;
+    for (const tail of tailsOf(phones, word)) {
+      if (cost > MOST_COST[tail.beat]) continue;
       if (listings.some((other) => other.tail.key === tail.key && other.tail.beat <= tail.beat)) continue;
       listings.push({ id, cost, tail, traits: isUsual ? 0 : TRAITS.rarerPronunciation });
     }
@@ -66,7 +66,11 @@ export function buildRhymeSections({ entries, offeredCount, idOf }) {
 
   return {
     ...buildTailSections([...listed.flatMap(wordListings), ...phrases.flatMap(phraseListings)]),
-    ...buildSoundOrder(listed.map(({ id, pronunciations }) => ({ id, phones: pronunciations[0] }))),
+    ...buildSoundOrder(
+      listed
+        .filter(({ cost }) => cost <= MOST_SOUND_ALIKE_COST)
+        .map(({ id, pronunciations }) => ({ id, phones: pronunciations[0] })),
+    ),
     wordCosts: Uint8Array.from(words, ({ cost }) => toSteps(cost)),
     wordStems: Uint16Array.from(words, ({ word, id }) => {
       const stemId = idOf.get(stemOf(word, lemmaOf, wordOf));

@@ -13,6 +13,10 @@ const OBJECTS = [
 const PREPOSITIONS = 'about above after around behind beside for from in near on over through to under with without';
 const UNSINGABLE_VERBS = /^(?:be|rape|molest|abort|sodomi[sz]e|castrate|lynch|grope|screw|blow|bang|lay|mount|finger)$/;
 
+// Fine of oneself (it kills me), but nothing to suggest doing to someone else.
+const VIOLENT_VERBS =
+  /^(?:kill|murder|beat|hit|stab|shoot|strangle|choke|slap|smack|punch|kick|fight|whip|torture|abuse|assault|kidnap|drown|hang|execute|poison|drug)$/;
+
 const RAREST_RANK = { verb: 6000, inflectedVerb: 1200, setPhrase: 6000, part: 20000 };
 const COSTS = { pronoun: 60, inflected: 70, setPhrase: 330, cliche: 170, part: 200, perHalving: 45 };
 const LEAST_BREADTH = 12;
@@ -35,6 +39,7 @@ function* verbPhrases({ sensesOf }, rankOf) {
       const [, [past], , [participle]] = inflect(verb, VERB, (form) => rankOf(form) <= RAREST_RANK.verb);
       const inflected = rankOf(verb) <= RAREST_RANK.inflectedVerb ? [past, participle].filter(Boolean) : [];
       for (const [pronoun, pronounCost] of Object.entries(pronouns)) {
+        if (VIOLENT_VERBS.test(verb) && !/^(?:me|it)$/.test(pronoun)) continue;
         yield { text: `${verb} ${pronoun}`, cost: cost + pronounCost };
         if (pronounCost > 50) continue;
         for (const form of inflected) yield { text: `${form} ${pronoun}`, cost: cost + pronounCost + COSTS.inflected };
