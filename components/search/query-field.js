@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
@@ -9,11 +9,12 @@ import { Chip } from '../ui/chip';
 import { ChipStrip } from '../ui/chip-strip';
 import { TextField } from '../ui/text-field';
 import { useSearchRequest, useSubmitSearch } from './search-request';
+import { SearchTools } from './search-tools';
 
 const NO_QUERIES = [];
 
-/** The field, and under it either recent searches or `tools`. They share a line, so typing never moves the results. */
-export function QueryField({ tools }) {
+/** The field, and under it either recent searches or the tools. They share a line, so typing never moves the results. */
+export const QueryField = memo(function QueryField() {
   const { t } = useTranslation();
   const request = useSearchRequest();
   const submit = useSubmitSearch();
@@ -56,7 +57,7 @@ export function QueryField({ tools }) {
         style={styles.field}
       />
       {recent.length === 0 ? (
-        tools
+        <SearchTools />
       ) : (
         <ChipStrip role="group" aria-label={t('search:recent')}>
           {recent.map((query) => (
@@ -72,7 +73,7 @@ export function QueryField({ tools }) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: { marginHorizontal: SPACE.lg, marginTop: SPACE.md, marginBottom: SPACE.xs },

@@ -1,5 +1,6 @@
-import { useSelector } from 'react-redux';
+import { memo } from 'react';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { selectIsFavourite } from '../../api/store/favourites.js';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
@@ -7,10 +8,10 @@ import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
-import { MARGIN_WIDTH } from './result-lines';
+import { marginWidthAt } from './result-lines';
 
 /** One word: its syllable count in the margin, the word, its star, and a button that searches it. */
-export function ResultCell({ row, columns, scale, actions }) {
+export function ResultCell({ row, scale, actions }) {
   const styles = useStyles();
   const isFavourite = useSelector((state) => selectIsFavourite(state, row.word, row.type));
 
@@ -20,7 +21,7 @@ export function ResultCell({ row, columns, scale, actions }) {
   }
 
   return (
-    <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+    <>
       <Pressable
         label={actions.describe(row, isFavourite)}
         accessibilityActions={actions.list(isFavourite)}
@@ -30,32 +31,37 @@ export function ResultCell({ row, columns, scale, actions }) {
         onContextMenu={openMenuInBrowser}
         style={styles.target}
       >
-        <View style={[styles.margin, { width: MARGIN_WIDTH * Math.sqrt(scale) }]}>
-          <Text variant="caption" tone="muted">
-            {row.syllables}
-          </Text>
-        </View>
-        <Text variant="word" lang="en" style={styles.word}>
+        <Margin syllables={row.syllables} scale={scale} />
+        <Text variant="word" style={styles.word}>
           {row.isUnchecked ? `${row.word} ?` : row.word}
         </Text>
         {isFavourite && <Icon name="star" size={12} tone="accent" style={styles.star} />}
       </Pressable>
       <IconButton icon="search" size={15} label={actions.describeSearch(row)} onPress={() => actions.search(row)} />
-    </View>
+    </>
   );
 }
 
+const Margin = memo(function Margin({ syllables, scale }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.margin, { width: marginWidthAt(scale) }]}>
+      <Text variant="caption" tone="muted">
+        {syllables}
+      </Text>
+    </View>
+  );
+});
+
 const useStyles = createStyles(({ colours }) => ({
-  cell: { flexDirection: 'row' },
-  target: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
   margin: {
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    marginRight: SPACE.sm,
     borderRightWidth: 1,
     borderColor: colours.margin,
   },
-  word: { flexShrink: 1, paddingTop: 3 },
+  target: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
+  word: { flexShrink: 1, marginLeft: SPACE.sm, paddingTop: 3 },
   star: { marginLeft: SPACE.xs },
 }));

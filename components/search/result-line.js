@@ -16,8 +16,11 @@ export const ResultLine = memo(function ResultLine({ line, scale, actions }) {
       {line.kind === 'heading' && <GroupHeading {...line} />}
       {line.kind === 'empty' && <EmptyGroup />}
       {line.rows?.map((row, column) => (
-        <ResultCell key={column} row={row} columns={line.columns} scale={scale} actions={actions} />
+        <ResultCell key={column} row={row} scale={scale} actions={actions} />
       ))}
+      {line.rows?.length < line.columns && (
+        <View style={{ width: `${100 - (100 * line.rows.length) / line.columns}%` }} />
+      )}
     </View>
   );
 });

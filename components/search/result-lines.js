@@ -1,12 +1,12 @@
 import { RESULT_TYPES } from '../../api/words/result-types.js';
 import { SPACE, TARGET, TYPE } from '../theme/tokens';
 
-export const MARGIN_WIDTH = 26;
-export const STAR_WIDTH = 16;
-
+const STAR_WIDTH = 16;
 const SHORTEST_COLUMN_EMS = 4.2;
 const NARROW_LETTERS = "fijlrt' -";
 const WIDE_LETTERS = 'mw';
+
+export const marginWidthAt = (scale) => 26 * Math.sqrt(scale);
 
 // Lines are laid out before they are drawn, so that the list can jump to any group. These widths of the
 // serif's letters err on the wide side.
@@ -23,7 +23,7 @@ function widthInEms(word) {
 export function layOutLines(groups, { width, scale }) {
   const fontSize = TYPE.word.fontSize * scale;
   const lineHeight = TYPE.word.lineHeight * scale;
-  const furniture = MARGIN_WIDTH * Math.sqrt(scale) + SPACE.sm + STAR_WIDTH + TARGET;
+  const furniture = marginWidthAt(scale) + SPACE.sm + STAR_WIDTH + TARGET;
   const columns = Math.max(1, Math.min(3, Math.floor(width / (furniture + SHORTEST_COLUMN_EMS * fontSize))));
   const heightOf = (textLines) => Math.max(TARGET, Math.ceil(textLines * lineHeight + SPACE.md));
 

@@ -10,7 +10,6 @@ import { QueryField } from './query-field';
 import { Results } from './results';
 import { SearchNotices } from './search-notices';
 import { useSearchRequest } from './search-request';
-import { SearchTools } from './search-tools';
 import { useSearch } from './use-search';
 import { Welcome } from './welcome';
 
@@ -29,7 +28,7 @@ export function SearchScreen() {
 
   return (
     <Screen title={t('common:appName')} isTitleHidden>
-      <QueryField tools={<SearchTools />} />
+      <QueryField />
       {groups && (
         <PronunciationBar
           readings={search.readings}
@@ -38,7 +37,7 @@ export function SearchScreen() {
           onChange={(chosen) => setChoice({ runId, reading: chosen })}
         />
       )}
-      <Results query={query} groups={groups} listKey={`${runId} ${reading}`} onTouched={search.markTouched}>
+      <Results query={query} groups={groups} runId={runId} view={search.view} onTouched={search.markTouched}>
         {query ? <EmptyState title={t('search:searching')} /> : <Welcome />}
       </Results>
       <SearchNotices search={search} />

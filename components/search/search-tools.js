@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePlan } from '../plan/use-plan';
@@ -8,12 +8,13 @@ import { ChipStrip } from '../ui/chip-strip';
 import { ChoiceGroup } from '../ui/choice-group';
 import { FilterSheet } from './filter-sheet';
 
-export function SearchTools() {
+export const SearchTools = memo(function SearchTools() {
   const { t } = useTranslation('search');
   const plan = usePlan();
   const [sortMode, setSortMode] = useSettingState('sortMode');
   const filterCount = Object.values(useSetting('filters')).filter(Boolean).length;
   const [isFiltering, setIsFiltering] = useState(false);
+  const closeFilters = useCallback(() => setIsFiltering(false), []);
 
   return (
     <>
@@ -35,9 +36,9 @@ export function SearchTools() {
           onPress={() => setIsFiltering(true)}
         />
       </ChipStrip>
-      {isFiltering && <FilterSheet onClose={() => setIsFiltering(false)} />}
+      {isFiltering && <FilterSheet onClose={closeFilters} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ tools: { justifyContent: 'space-between' } });

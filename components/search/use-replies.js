@@ -4,9 +4,11 @@ import { useEffect, useMemo, useState } from 'react';
 import { ONLINE_PROVIDERS } from '../../api/providers/index.js';
 import { askProvider, failuresOf, readCachedReply } from '../../api/search/gather.js';
 import { useCaches } from '../store/store-provider.js';
+import { useAfterPaint } from '../ui/use-after-paint.js';
 import { ALL_SOURCES, useSourcesOff } from './use-sources-off.js';
 
 const REPLIES = 'replies';
+const NOT_YET_ASKED = { replies: {}, isWaiting: true, failedSources: [], isOffline: false };
 
 /** The providers that a run may ask. One switched on meanwhile waits for the next search. */
 function useProvidersFor(run) {
@@ -26,9 +28,16 @@ async function readCachedReplies(query, cache) {
 
 /**
  * Asks each online source that is on, once per run. `replies` holds each one's answer so far, its cached reply standing
- * in until a new one comes.
+ * in until a new one comes. Stopping the last run and starting this one wait until the on-device rows are painted.
  */
 export function useReplies(query, runId) {
+  const wanted = useMemo(() => ({ query, runId }), [query, runId]);
+  const started = useAfterPaint(wanted, wanted);
+  const online = useRun(started);
+  return started === wanted ? online : { ...online, ...NOT_YET_ASKED };
+}
+
+function useRun({ query, runId }) {
   const client = useQueryClient();
   const cache = useCaches().replies;
   const run = `${runId}:${query}`;
@@ -55,10 +64,10 @@ export function useReplies(query, runId) {
     if (query) client.removeQueries({ queryKey: [REPLIES], predicate: (old) => old.getObserversCount() === 0 });
   }, [client, query, run]);
 
-  const replies = useMemo(
-    () => Object.fromEntries(outcomes.map(({ id, reply }) => [id, reply ?? cached?.[id]]).filter(([, reply]) => reply)),
-    [outcomes, cached],
-  );
+  const replies = useMemo(() => {
+    const answered = outcomes.map(({ id, reply }) => [id, reply ?? cached?.[id]]).filter(([, reply]) => reply);
+    return answered.length > 0 ? Object.fromEntries(answered) : NOT_YET_ASKED.replies;
+  }, [outcomes, cached]);
 
   const isWaiting = outcomes.some(({ reply, failure }) => !reply && !failure) || (outcomes.length > 0 && !cached);
   // Until one source has answered or all have failed, it is not known which of the two notices is true.

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCopyWithToast } from '../word/use-copy';
@@ -22,6 +23,11 @@ export function useResultActions(fromQuery) {
     const whenPlain = readerActions(t('word:addFavourite'));
     const whenFavourite = readerActions(t('word:removeFavourite'));
 
+    // Translating is the dearest part of drawing a row, and most rows say the same things.
+    const say = memoize((key) => t(key));
+    const saySyllables = memoize((count) => t('common:syllables', { count }));
+    const [beforeWord, afterWord] = t('search:searchFor', { word: '\n' }).split('\n');
+
     return {
       openDetail: (row) => showSheet('detail', { ...row, fromQuery }),
       openMenu: (row) => showSheet('menu', { ...row, fromQuery }),
@@ -29,14 +35,14 @@ export function useResultActions(fromQuery) {
       favourite: (row) => toggleFavourite({ ...row, fromQuery }),
       search: (row) => submit(row.word),
       list: (isFavourite) => (isFavourite ? whenFavourite : whenPlain),
-      describeSearch: ({ word }) => t('search:searchFor', { word }),
+      describeSearch: ({ word }) => beforeWord + word + afterWord,
       describe: ({ word, type, syllables, isUnchecked }, isFavourite) =>
         [
           word,
-          t(`common:types.${type}`),
-          syllables && t('common:syllables', { count: syllables }),
-          isFavourite && t('search:favourite'),
-          isUnchecked && t('search:unchecked'),
+          say(`common:types.${type}`),
+          syllables && saySyllables(syllables),
+          isFavourite && say('search:favourite'),
+          isUnchecked && say('search:unchecked'),
         ]
           .filter(Boolean)
           .join(', '),

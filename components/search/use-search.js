@@ -55,6 +55,7 @@ export function useSearch(query, { reading, runId, isFiltered = true } = {}) {
   const hasNoAnswerYet = lexicon.isBroken && online.isWaiting && Object.keys(online.replies).length === 0;
 
   return {
+    view,
     groups: hasNoAnswerYet ? null : groups,
     ...analysis,
     ...updates,

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectEffectiveSettings, settingsChanged } from '../../api/store/settings.js';
 
@@ -7,5 +8,5 @@ export const useSetting = (name) => useSelector((state) => selectEffectiveSettin
 /** The same, with a function that changes it. */
 export function useSettingState(name) {
   const dispatch = useDispatch();
-  return [useSetting(name), (value) => dispatch(settingsChanged({ [name]: value }))];
+  return [useSetting(name), useCallback((value) => dispatch(settingsChanged({ [name]: value })), [dispatch, name])];
 }

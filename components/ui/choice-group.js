@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme/tokens';
 import { Chip } from './chip';
@@ -6,19 +7,21 @@ import { Chip } from './chip';
 export function ChoiceGroup({ label, options, value, onChange, isDisabled, style }) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
-      {options.map(({ value: option, ...chip }) => (
-        <Chip
-          key={String(option)}
-          {...chip}
-          role="radio"
-          aria-checked={option === value}
-          isSelected={option === value}
+      {options.map((option) => (
+        <Choice
+          key={String(option.value)}
+          {...option}
+          isSelected={option.value === value}
           isDisabled={isDisabled}
-          onPress={() => onChange(option)}
+          onChange={onChange}
         />
       ))}
     </View>
   );
 }
+
+const Choice = memo(function Choice({ value, onChange, ...chip }) {
+  return <Chip {...chip} role="radio" aria-checked={chip.isSelected} onPress={() => onChange(value)} />;
+});
 
 const styles = StyleSheet.create({ group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm } });

@@ -1,8 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { useTheme } from '../theme/theme-context';
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ name, size = 20, tone = 'text', style }) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'text', style }) {
   const { colours } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colours[tone]} style={style} />;
-}
+});

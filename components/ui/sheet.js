@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
@@ -11,57 +11,65 @@ import { Text } from './text';
 import { useIsMotionReduced } from './use-is-motion-reduced';
 
 /**
- * A sheet that is open while it is mounted. It asks to be closed when dismissed, and when the app goes to another
- * screen, as a home shortcut does. iOS shows one at a time, so change a sheet's content instead of opening a second.
+ * A sheet that is open while it is mounted; one that opens often is quicker if kept mounted and given `isOpen`.
+ * It asks to be closed when dismissed, and when the app goes to another screen, as a home shortcut does.
+ * iOS shows one at a time, so change a sheet's content instead of opening a second.
  */
-export function Sheet({ title, footer, onClose, children }) {
+export function Sheet({ isOpen = true, onClose, ...content }) {
   const styles = useStyles();
-  const { t } = useTranslation();
   const sheet = useRef(null);
   const isMotionReduced = useIsMotionReduced();
-  const pathname = usePathname();
-  const [openedOn] = useState(pathname);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    sheet.current.show();
-  }, []);
-
-  useEffect(() => {
-    if (pathname !== openedOn) onClose();
-  }, [pathname, openedOn, onClose]);
+  useLayoutEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      sheet.current.show();
+    } else if (sheet.current.isOpen()) sheet.current.hide();
+  }, [isOpen]);
 
   return (
     <ActionSheet
       ref={sheet}
       gestureEnabled
-      animated={!isMotionReduced}
+      animated={isOpen && !isMotionReduced}
+      initialTranslateFactor={0.8}
       onClose={onClose}
       defaultOverlayOpacity={0.45}
       backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
       containerStyle={styles.sheet}
       indicatorStyle={styles.handle}
     >
+      {isOpen && <SheetContent {...content} onClose={onClose} onDismiss={() => sheet.current.hide()} />}
+    </ActionSheet>
+  );
+}
+
+function SheetContent({ title, footer, onClose, onDismiss, children }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const heading = useRef(null);
+  const pathname = usePathname();
+  const [openedOn] = useState(pathname);
+
+  useEffect(() => focusSheetTitle(heading.current, title), [title]);
+
+  useEffect(() => {
+    if (pathname !== openedOn) onClose();
+  }, [pathname, openedOn, onClose]);
+
+  return (
+    <>
       <View style={styles.header}>
-        <SheetTitle title={title} />
-        <IconButton icon="close" size={22} label={t('common:close')} onPress={() => sheet.current.hide()} />
+        <Text ref={heading} variant="title" level={2} style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" size={22} label={t('common:close')} onPress={onDismiss} />
       </View>
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.scroller}>
         <View style={styles.content}>{children}</View>
       </ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
-    </ActionSheet>
-  );
-}
-
-function SheetTitle({ title }) {
-  const styles = useStyles();
-  const heading = useRef(null);
-  useEffect(() => focusSheetTitle(heading.current, title), [title]);
-  return (
-    <Text ref={heading} variant="title" level={2} style={styles.title}>
-      {title}
-    </Text>
+    </>
   );
 }
 

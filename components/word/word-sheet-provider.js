@@ -21,13 +21,14 @@ export function WordSheetProvider({ children }) {
   return (
     <WordSheetContext value={showSheet}>
       {children}
-      {shown && <WordSheet {...shown} onClose={close} />}
+      <WordSheet {...shown} onClose={close} />
     </WordSheetContext>
   );
 }
 
 function WordSheet({ view, target, onClose }) {
   const { t } = useTranslation();
+  if (!view) return <Sheet isOpen={false} onClose={onClose} />;
   const { Body, Footer, titleKey } = VIEWS[view];
   return (
     <Sheet
