@@ -26,6 +26,31 @@ const RECORDS = {
     { word: 'naïve', type: 'near', fromQuery: 'believe', createdAt: '2027-01-05T13:00:00.000Z' },
     { word: 'night', type: 'perfect', fromQuery: 'light', createdAt: '2027-01-05T06:00:00.000Z' },
   ],
+  drafts: [
+    {
+      title: 'Harbour “lights”',
+      form: 'lyrics',
+      body: '[Verse]\nThe café’s shut, the tide is out 🌊\n\n\tand I’m still here',
+      pinned: true,
+      updatedAt: '2027-01-05T10:00:00.000Z',
+    },
+    {
+      title: 'Harbour “lights”',
+      form: 'poem',
+      body: 'The café’s shut',
+      pinned: false,
+      updatedAt: '2027-01-05T11:00:00.000Z',
+      copyOf: 'V1StGXR8_Z5jdHi6B-myT',
+    },
+    {
+      title: '',
+      form: 'haiku',
+      body: 'first frost on the rail\nthe night bus empty and lit\nsomeone’s glove waves on\n',
+      pinned: false,
+      updatedAt: '2027-01-02T07:05:00.000Z',
+    },
+    { title: 'Notes', form: 'free', body: '', pinned: false, updatedAt: '2027-01-01T07:00:00.000Z' },
+  ],
 };
 
 const SETTINGS = {

@@ -1,0 +1,26 @@
+import { selectShortcutDrafts } from '../store/drafts.js';
+import { selectIsEntitlementKnown, selectPlan } from '../store/entitlement.js';
+import { selectLoadStatus } from '../store/status.js';
+import { titleOf } from './draft.js';
+import { shorten, shortenKeepingEnd } from './shorten.js';
+
+/** Android's advice for a shortcut's long label, and about what iOS fits on a line. */
+export const MAX_SHORTCUT_TITLE = 25;
+
+/**
+ * The `{ id, title, subtitle, form }` shortcuts that the system should show, or null while the plan or the drafts are
+ * unknown and it must keep those it has. `words` is `{ untitled, nameOfForm(form) }`, in the interface language.
+ */
+export function deriveShortcuts(state, words) {
+  if (!selectIsEntitlementKnown(state)) return null;
+  if (selectPlan(state).shortcuts > 0 && selectLoadStatus(state, 'drafts') !== 'loaded') return null;
+
+  const chosen = selectShortcutDrafts(state);
+  const titles = chosen.map((draft) => titleOf(draft) || words.untitled);
+  const labels = titles.map((title) => shorten(title, MAX_SHORTCUT_TITLE));
+  return chosen.map(({ id, form }, index) => {
+    const isAmbiguous = labels.some((label, other) => label === labels[index] && titles[other] !== titles[index]);
+    const title = isAmbiguous ? shortenKeepingEnd(titles[index], MAX_SHORTCUT_TITLE) : labels[index];
+    return { id, title, subtitle: words.nameOfForm(form), form };
+  });
+}
