@@ -10,6 +10,7 @@ import { StoreProvider } from '../store/store-provider';
 import { ThemeProvider } from '../theme/theme-provider';
 import { ToastProvider } from '../ui/toast';
 import { WordSheetProvider } from '../word/word-sheet-provider';
+import { DraftsProvider } from '../workspace/drafts-provider';
 import { Launch } from './launch';
 import { RootStack } from './root-stack';
 
@@ -26,7 +27,9 @@ export function AppShell() {
                     <ToastProvider>
                       <SearchRequestProvider>
                         <WordSheetProvider>
-                          <RootStack />
+                          <DraftsProvider>
+                            <RootStack />
+                          </DraftsProvider>
                         </WordSheetProvider>
                       </SearchRequestProvider>
                     </ToastProvider>

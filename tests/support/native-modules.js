@@ -24,3 +24,8 @@ jest.mock('react-native-reanimated/mock', () => {
 jest.mock('../../api/lexicon/read-lexicon-file', () => ({
   readLexiconFile: jest.fn(async (name) => require('./lexicon.js').readLexiconFileSync(name)),
 }));
+
+jest.mock('expo-quick-actions', () => require('./home-screen.js').quickActions);
+
+// The presets' text field lacks this method of the real one.
+require('react-native').TextInput.prototype.setSelection = jest.fn();

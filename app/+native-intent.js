@@ -1,0 +1,1 @@
+export { startAtLaunchShortcut as redirectSystemPath } from '../components/workspace/use-shortcuts';

@@ -1,0 +1,1 @@
+export { MalformedLink as default } from '../../components/workspace/draft-screen';

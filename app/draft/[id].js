@@ -1,0 +1,1 @@
+export { DraftScreen as default } from '../../components/workspace/draft-screen';

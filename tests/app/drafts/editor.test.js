@@ -1,0 +1,233 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { saveJsonFile } from '../../../api/device/files';
+import { makeDraft } from '../../support/drafts.js';
+import { changeAppState, find, findText, launchApp, press, setPlan } from '../../support/render-app.js';
+import { standIn } from '../../support/stand-in/jest.js';
+import {
+  expectBody,
+  expectPath,
+  forceQuitAndLaunch,
+  launchWithDrafts,
+  listedDrafts,
+  pass,
+  select,
+  storedDraft,
+  type,
+} from '../../support/workspace.js';
+
+jest.mock('../../../api/device/files', () => ({ pickTextFile: jest.fn(), saveJsonFile: jest.fn() }));
+
+// Lets a test make the editor fail as it draws.
+jest.mock('../../../api/drafts/lines.js', () => {
+  const lines = jest.requireActual('../../../api/drafts/lines.js');
+  const filledLines = (text) => {
+    if (text.endsWith('💥')) throw new TypeError('Cannot draw');
+    return lines.filledLines(text);
+  };
+  return { ...lines, filledLines };
+});
+
+const HAIKU = 'first frost on the rail\nthe night bus empty and lit\n\na glove waves it on';
+const SONG = makeDraft('song', { title: 'Song', body: 'A secret in the light\nI wait all' });
+
+async function openSong(fields) {
+  await launchWithDrafts([{ ...SONG, ...fields }], { url: '/draft/song' });
+  return find('Text');
+}
+
+const storedBody = async () => (await storedDraft('song')).body;
+
+describe('the Workspace', () => {
+  test('shows Free the upgrade panel and no way to start a draft', async () => {
+    await launchApp({ url: '/workspace' });
+    await findText('Write where the rhymes are');
+    expect(screen.queryByLabelText('New draft')).toBeNull();
+    await press('Upgrade to Pro');
+    await expectPath('/upgrade');
+  });
+
+  test('keeps no draft that was left empty', async () => {
+    await launchApp({ plan: 'pro', url: '/workspace' });
+    await press('New draft');
+    await type(' \n');
+    await press('Back');
+    await findText('No drafts yet');
+    expect(screen.queryByText('Draft was deleted')).toBeNull();
+  });
+
+  test('says that there is no cloud backup, with the date of the last backup file', async () => {
+    await launchWithDrafts([SONG]);
+    await findText('Drafts have no cloud backup. No backup file yet.');
+    jest.setSystemTime(new Date(2027, 2, 9, 12));
+    await press('Back up');
+    await findText('Drafts have no cloud backup. Last backup file: March 9, 2027.');
+    expect(JSON.parse(saveJsonFile.mock.lastCall[1]).drafts).toEqual([SONG]);
+  });
+
+  test('deletes a draft only after a confirmation', async () => {
+    await openSong();
+    await press('Delete draft');
+    await press('Cancel');
+    expect(await storedBody()).toBe(SONG.body);
+    await type(' night');
+    await press('Delete draft');
+    await press('Delete');
+    await findText('Draft was deleted');
+    await forceQuitAndLaunch({ url: '/workspace' });
+    await findText('No drafts yet');
+  });
+
+  test.each(['pro', 'expired'])('copies a whole draft without attribution on %s', async (plan) => {
+    await launchWithDrafts([SONG], { plan });
+    await press(/^Song, Lyrics/);
+    await press('Copy draft');
+    await findText('Copied');
+    expect(setStringAsync).toHaveBeenLastCalledWith(`Song\n\n${SONG.body}`);
+  });
+});
+
+describe('saving', () => {
+  test.each([
+    ['after the pause', 1000],
+    ['straight after the last key', 0],
+  ])('acceptance 9: a haiku survives a force-quit %s', async (name, ms) => {
+    await launchApp({ plan: 'pro', url: '/workspace' });
+    await press('New draft');
+    await press('Haiku');
+    await type(HAIKU);
+    await pass(ms);
+    await forceQuitAndLaunch({ url: '/workspace' });
+    await press(/^first frost on the rail, Haiku/);
+    await expectBody(HAIKU);
+    expect(screen.getByText('3 lines')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['blur', () => act(async () => fireEvent(screen.getByLabelText('Text'), 'blur'))],
+    ['leaving', () => press('Back')],
+    ['backgrounding', () => changeAppState('background')],
+  ])('happens at once on %s', async (name, leave) => {
+    await openSong();
+    // From here the clock stands still, so the pause cannot be what saves.
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    await type(' night');
+    expect(await storedBody()).toBe(SONG.body);
+    await leave();
+    expect(await storedBody()).toBe(`${SONG.body} night`);
+  });
+
+  test('keeps text typed just before Pro ends', async () => {
+    await openSong();
+    await AsyncStorage.setItem('testStore', 'expired');
+    const changing = changeAppState('active');
+    fireEvent.changeText(screen.getByLabelText('Text'), 'Last words');
+    await changing;
+    await findText('Read-only without Pro');
+    await findText('Last words');
+    expect(await storedBody()).toBe('Last words');
+    await setPlan('pro');
+    await expectBody('Last words');
+  });
+
+  test('keeps text typed just before the screen crashes', async () => {
+    const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+    await openSong({ form: 'haiku' });
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Text'), 'Last words 💥'));
+    await findText('Something went wrong');
+    expect(await storedBody()).toBe('Last words 💥');
+    log.mockRestore();
+  });
+
+  test('says “Not saved” while storage fails, and loses nothing', async () => {
+    await openSong();
+    await AsyncStorage.multiSet.withImplementation(
+      () => Promise.reject(new Error('database or disk is full')),
+      async () => {
+        await type(' night');
+        await findText(/^Not saved/);
+      },
+    );
+    await pass(60000);
+    expect([await storedBody(), screen.queryByText(/^Not saved/)]).toEqual([`${SONG.body} night`, null]);
+  });
+
+  test.each([
+    ['Text', 50000, 'Not added: a draft holds up to 50,000 characters.'],
+    ['Title', 80, 'Not added: a title holds up to 80 characters.'],
+  ])('refuses too long a paste in %s, with a message', async (label, limit, message) => {
+    await openSong();
+    const before = screen.getByLabelText(label).props.value;
+    fireEvent.changeText(screen.getByLabelText(label), 'a'.repeat(limit + 1));
+    await findText(message);
+    expect(screen.getByLabelText(label).props.value).toBe(before);
+    fireEvent.changeText(screen.getByLabelText(label), 'a'.repeat(limit));
+    expect(screen.getByLabelText(label).props.value).toHaveLength(limit);
+  });
+});
+
+describe('the look-up', () => {
+  test('sends one word, only on the tap, keeps it while the writer goes on, and leaves History alone', async () => {
+    await openSong();
+    await type(' the');
+    select(2, 8);
+    select(36);
+    await pass(3000);
+    expect(standIn.requests).toEqual([]);
+
+    await press('Find rhymes');
+    await press(/^Insert night, perfect rhyme/);
+    await expectBody(`${SONG.body} the night`);
+    await type('\nfor the rain\n');
+    await pass(300);
+    expect(screen.getByLabelText('Results for light')).toBeOnTheScreen();
+    await find(/^Insert bright/);
+    expect(standIn.requests.filter(({ url }) => !url.includes('light') || /secret|wait|rain/.test(url))).toEqual([]);
+
+    await press('Find rhymes');
+    await find(/^Insert pain/);
+    expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('history/'))).toEqual([]);
+    await press('Back');
+    expect(listedDrafts()).toHaveLength(1);
+  });
+
+  test('inserts where the caret was before the word was selected, or has been put since', async () => {
+    const field = await openSong();
+    fireEvent(field, 'pressIn');
+    select(18);
+    select(16, 21);
+    await press('Find rhymes');
+    await press(/^Insert night/);
+    await expectBody(`${SONG.body} night`);
+    expect(field.props.selection).toEqual({ start: 38, end: 38 });
+
+    fireEvent(field, 'pressIn');
+    select(2);
+    await press(/^Insert bright/);
+    await expectBody('A bright secret in the light\nI wait all night');
+  });
+
+  test('says what to do when there is no word', async () => {
+    await openSong({ body: 'Only one line' });
+    await press('Find rhymes');
+    await findText('Select a word, or start a new line to rhyme with the one above.');
+    expect(standIn.requests).toEqual([]);
+  });
+
+  test('takes the title’s room on a small screen with the keyboard up, and gives it back', async () => {
+    await useKeyboardState.withImplementation(
+      (pick) => pick({ isVisible: true }),
+      async () => {
+        await openSong();
+        fireEvent(screen.getByTestId('editor'), 'layout', { nativeEvent: { layout: { height: 700 } } });
+        await press('Find rhymes');
+        await find(/^Insert night/);
+        expect(screen.queryByLabelText('Title')).toBeNull();
+        await press('Close results');
+        expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+      },
+    );
+  });
+});
