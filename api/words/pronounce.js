@@ -1,6 +1,6 @@
 import { createLetterModel } from './letter-model.js';
 import { intendedSpellingsOf, withFinalG, withoutAccents } from './letters.js';
-import { countSyllables, demoted, isVowel, parsePhones, PHONE, PRIMARY, withStress } from './phones.js';
+import { demoted, isVowel, parsePhones, PHONE, PRIMARY, withStress } from './phones.js';
 import { createWordSplitter } from './word-parts.js';
 
 const UNSAYABLE = { pronunciations: [], isGuess: true };
@@ -47,8 +47,8 @@ export function createPronouncerFrom(lookUp, guess) {
       .map((letter) => lookUp(word.replace("'", letter)))
       .find((full) => full?.rank < Infinity);
     if (!found) return undefined;
-    const { pronunciations } = word.includes("'r") ? changing(found, withShortR) : found;
-    return { ...found, pronunciations: [...pronunciations].sort((a, b) => countSyllables(a) - countSyllables(b)) };
+    const [usual] = found.pronunciations;
+    return { ...found, pronunciations: [word.includes("'r") ? withShortR(usual) : usual] };
   }
 
   function asFrench(word) {
@@ -62,7 +62,10 @@ export function createPronouncerFrom(lookUp, guess) {
   }
 
   function fromLetters(text) {
-    const letters = text.replace(/['-]/g, '').replace(/([a-z])\1{2,}/g, '$1$1');
+    const letters = text
+      .replace(/['-]/g, '')
+      .replace(/([a-z])\1{2,}/g, '$1$1')
+      .replace(/^([^aeiouy]+)(rr[^aeiouy]*)$/, '$1u$2'); // In 'grr' and 'skrrt' the r is the vowel.
     if (!/^[a-z]+$/.test(letters)) return UNSAYABLE;
     const phones = /[aeiouy]/.test(letters) ? guess(letters) : undefined;
     if (phones) return { pronunciations: [phones], isGuess: true };

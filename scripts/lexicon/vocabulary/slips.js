@@ -1,4 +1,4 @@
-import { countSyllables, isPrimary, isVowel, nameOf, toArpabet } from '../../../api/words/phones.js';
+import { isPrimary, isVowel, nameOf, stressOf, toArpabet, UNSTRESSED } from '../../../api/words/phones.js';
 import { inflectionOf } from './dictionary.js';
 
 // A letter must make a sound in this many words before that counts as one way to read it.
@@ -15,15 +15,17 @@ const ENDINGS = [
   [/(?:a|[^r]o)$/, (name) => name !== 'ER' && name !== 'R'],
 ];
 
-const mainVowelOf = (phones) => nameOf(phones.find(isPrimary)).replace('AO', 'AA');
-
-// An inflection that is stressed on the same syllable as its stem has the same vowel there.
+// An inflection has its stem's vowels, so far as both stress them.
 function agreesWithStem(phones, stems) {
-  const beatOf = (some) => some.filter(isVowel).findIndex(isPrimary);
-  const alike = stems.filter(
-    (stem) => beatOf(stem) === beatOf(phones) && countSyllables(stem) <= countSyllables(phones),
-  );
-  return alike.length === 0 || alike.some((stem) => mainVowelOf(stem) === mainVowelOf(phones));
+  const vowels = phones.filter(isVowel);
+  const beatOf = (some) => some.findIndex(isPrimary);
+  const heardAs = (code) => nameOf(code).replace('AO', 'AA');
+  const clashes = (code, at) =>
+    stressOf(code) !== UNSTRESSED && stressOf(vowels[at]) !== UNSTRESSED && heardAs(code) !== heardAs(vowels[at]);
+  const alike = stems
+    .map((stem) => stem.filter(isVowel))
+    .filter((stem) => beatOf(stem) === beatOf(vowels) && stem.length <= vowels.length);
+  return alike.length === 0 || alike.some((stem) => !stem.some(clashes));
 }
 
 /**

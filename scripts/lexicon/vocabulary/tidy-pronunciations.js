@@ -31,7 +31,7 @@ function withWeakEnding(word, phones) {
   const at = phones.length - (word.endsWith('s') ? 2 : 1);
   const isWeak =
     (phones[at] === PHONE.IY + SECONDARY && /(?:y|ie|i)s?$/.test(word) && !/keys?$/.test(word)) ||
-    (phones[at] === PHONE.OW + SECONDARY && /os?$/.test(word));
+    (phones[at] === PHONE.OW + SECONDARY && /(?:o|(?:rr|ll|nn|d)ow|rough)s?$/.test(word));
   return isWeak ? phones.with(at, withoutStress(phones[at])) : phones;
 }
 

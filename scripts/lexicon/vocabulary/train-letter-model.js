@@ -7,7 +7,7 @@ const MIN_SUPPORT = 4;
 const TOKEN_LIMIT = 1024;
 
 /** An n-gram stays in the shipped model if it adds this much to the log-likelihood of the examples. */
-export const DEVICE_MIN_GAIN = 4;
+export const DEVICE_MIN_GAIN = 3;
 
 const tokenKeyOf = (letter, first = NO_PHONE, second = NO_PHONE) => (letter << 16) | (first << 8) | second;
 

@@ -102,5 +102,7 @@ describe('pronunciations', () => {
   test('keep a secondary stress for compounds, not for weak endings', () => {
     expect(soundsOf('earpiece')[0]).toMatch(/P IY2 S$/);
     expect(soundsOf('potato')[0]).toMatch(/OW0$/);
+    expect(soundsOf('swallow')[0]).toMatch(/OW0$/);
+    expect(soundsOf('rainbow')[0]).toMatch(/OW2$/);
   });
 });
