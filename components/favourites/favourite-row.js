@@ -20,7 +20,7 @@ export const FavouriteRow = memo(function FavouriteRow({ favourite, startsSource
   return (
     <>
       {startsSource && fromQuery !== '' && <ListHeading>{t('sourceHeading', { query: fromQuery })}</ListHeading>}
-      <SwipeToRemove onRemove={remove}>
+      <SwipeToRemove id={favourite.id} onRemove={remove}>
         {(isSwiping) => (
           <View style={styles.row}>
             <Pressable

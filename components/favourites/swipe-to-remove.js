@@ -1,12 +1,11 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
 import { Icon } from '../ui/icon';
-import { useIsMotionReduced } from '../ui/use-is-motion-reduced';
 
 const STARTING_DISTANCE = 12;
 const REMOVING_DISTANCE = 96;
@@ -16,9 +15,8 @@ const RETURN_MS = 180;
  * Removes its row when swiped to the left. `children(isSwiping)` must ignore presses meanwhile, since a browser ends a
  * drag with a click. One gesture and one animated view mount far faster than ReanimatedSwipeable's two and six.
  */
-export function SwipeToRemove({ onRemove, children }) {
+export function SwipeToRemove({ id, onRemove, children }) {
   const styles = useStyles();
-  const duration = useIsMotionReduced() ? 0 : RETURN_MS;
   const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -26,16 +24,17 @@ export function SwipeToRemove({ onRemove, children }) {
   const pan = useMemo(() => {
     const endSwipe = () => setTimeout(() => setIsSwiping(false), RETURN_MS);
     return Gesture.Pan()
+      .withTestId(`swipe ${id}`)
       .activeOffsetX(-STARTING_DISTANCE)
       .failOffsetY([-STARTING_DISTANCE, STARTING_DISTANCE])
       .onStart(() => scheduleOnRN(setIsSwiping, true))
       .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
       .onEnd(({ translationX }, isCompleted) => {
         if (isCompleted && translationX < -REMOVING_DISTANCE) return scheduleOnRN(onRemove);
-        offset.set(withTiming(0, { duration }));
+        offset.set(withTiming(0, { duration: RETURN_MS, reduceMotion: ReduceMotion.System }));
         scheduleOnRN(endSwipe);
       });
-  }, [duration, offset, onRemove]);
+  }, [id, offset, onRemove]);
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">

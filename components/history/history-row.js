@@ -15,7 +15,6 @@ export const HistoryRow = memo(function HistoryRow({ entry, startsDay, calendar,
   const { query, counts, createdAt } = entry;
   const time = calendar.formatTime(createdAt);
   const spokenCounts = RESULT_TYPES.map((type) => `${t(`common:groups.${type}`)} ${counts[type]}`);
-  const shownCounts = RESULT_TYPES.map((type) => `${t(`common:shortGroups.${type}`)}\u00A0${counts[type]}`);
 
   return (
     <>
@@ -36,9 +35,13 @@ export const HistoryRow = memo(function HistoryRow({ entry, startsDay, calendar,
               {time}
             </Text>
           </View>
-          <Text variant="caption" tone="muted">
-            {shownCounts.join('\u00A0· ')}
-          </Text>
+          <View style={styles.counts}>
+            {RESULT_TYPES.map((type) => (
+              <Text key={type} variant="caption" tone="muted">
+                {`${counts[type]}\n${t(`common:shortGroups.${type}`)}`}
+              </Text>
+            ))}
+          </View>
         </Pressable>
         <IconButton icon="close" size={18} label={t('delete', { query })} onPress={() => onDelete(entry)} />
       </View>
@@ -57,4 +60,5 @@ const useStyles = createStyles(({ colours }) => ({
     columnGap: SPACE.md,
   },
   query: { flexShrink: 1 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, rowGap: SPACE.xs },
 }));

@@ -27,7 +27,11 @@ export function useCalendar() {
 
   return useMemo(() => {
     const hourCycle = typeof uses24hourClock === 'boolean' ? (uses24hourClock ? 'h23' : 'h12') : undefined;
-    const clock = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', hourCycle });
+    const clock = new Intl.DateTimeFormat(locale, {
+      hour: uses24hourClock ? '2-digit' : 'numeric',
+      minute: '2-digit',
+      hourCycle,
+    });
     const day = { weekday: 'long', day: 'numeric', month: 'long' };
     const thisYear = new Intl.DateTimeFormat(locale, day);
     const otherYear = new Intl.DateTimeFormat(locale, { ...day, year: 'numeric' });

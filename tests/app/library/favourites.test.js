@@ -1,0 +1,84 @@
+import { setStringAsync } from 'expo-clipboard';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { expectRows, fillStorage } from '../../support/library-screens.js';
+import { find, launchApp, press, relaunchApp, resultLabel, search } from '../../support/render-app.js';
+
+const SAVED = [
+  { word: 'mine', type: 'near', fromQuery: 'time' },
+  { word: 'pain', type: 'perfect', fromQuery: 'rain' },
+  { word: 'chime', type: 'perfect', fromQuery: 'time' },
+];
+
+const expectFavourites = (words) => expectRows('favourite', words);
+
+async function openSaved(plan) {
+  await fillStorage({ starred: SAVED });
+  await launchApp({ plan, url: '/favourites' });
+  await expectFavourites(['mine', 'pain', 'chime']);
+}
+
+test('acceptance 4: a fourth star on Free shows the upgrade prompt and saves nothing', async () => {
+  await fillStorage({ starred: SAVED });
+  await launchApp({ plan: 'free' });
+  await search('light');
+  await press(resultLabel('night'));
+  await press('Add to favourites');
+  await screen.findByText('Favourites are full');
+
+  await relaunchApp({ url: '/favourites' });
+  await expectFavourites(['mine', 'pain', 'chime']);
+});
+
+test('a starred result is marked, listed with its search, and opens Word Detail', async () => {
+  await launchApp({ plan: 'free', url: '/favourites' });
+  await screen.findByText(/tap the star/);
+  await press('Search');
+  await search('light');
+  await press(resultLabel('night'));
+  await press('Add to favourites');
+  await press('Close');
+  await find(/^night, perfect rhyme, .*favourite/);
+
+  await press('Favourites');
+  await press('night, perfect rhyme, from “light”');
+  await find('Remove from favourites');
+});
+
+test('the list is ordered, narrowed and copied as shown', async () => {
+  await openSaved('pro');
+  await press('A–Z');
+  await expectFavourites(['chime', 'mine', 'pain']);
+  await press('By search');
+  await expectFavourites(['pain', 'chime', 'mine']);
+  expect(screen.getAllByText(/^From /)).toHaveLength(2);
+  await press('Perfect');
+  await press('Copy list');
+  expect(setStringAsync).toHaveBeenLastCalledWith('pain\nchime');
+
+  fireEvent.changeText(await find('Find in favourites'), 'time');
+  await expectFavourites(['chime']);
+});
+
+test('a list copied on Free carries the attribution', async () => {
+  await openSaved('free');
+  await press('Copy list');
+  expect(setStringAsync).toHaveBeenLastCalledWith('mine\npain\nchime\nFound with Rhyme Search');
+});
+
+test('a swipe or the button removes a favourite, and Undo puts it back', async () => {
+  const swipe = (translationX) =>
+    act(async () =>
+      fireGestureHandler(getByGestureTestId('swipe perfect:pain'), [{ translationX: 0 }, { translationX }]),
+    );
+  await openSaved('free');
+  await swipe(-30);
+  await expectFavourites(['mine', 'pain', 'chime']);
+  await swipe(-200);
+  await expectFavourites(['mine', 'chime']);
+  await press('Undo');
+  await press('Remove mine, near rhyme');
+
+  await relaunchApp({ url: '/favourites' });
+  await expectFavourites(['pain', 'chime']);
+});
