@@ -8,7 +8,7 @@ const NATIVE_INPUTS = [
   'api/billing',
   'app.config.js',
   'app.json',
-  'assets/icons',
+  'assets/icons', 'assets/shortcuts',
   'firebase.json',
   'package.json',
   'react-native.config.js',

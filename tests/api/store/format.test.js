@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { COLLECTIONS } from '../../../api/store/collections.js';
 import { selectSavedEntitlement } from '../../../api/store/entitlement.js';
 import { migrate } from '../../../api/store/persistence/format.js';
+import { selectPickedImageUri } from '../../../api/store/pictures.js';
 import { selectSettings } from '../../../api/store/settings.js';
 import { selectSetAsideCount } from '../../../api/store/status.js';
 import { closeApps, launch } from '../../support/library.js';
@@ -57,8 +58,8 @@ const SETTINGS = {
   uiLanguage: 'nl',
   themeId: 'winter',
   backgroundMode: 'static',
-  staticImageId: 'coast',
-  accentId: 'plum',
+  staticImageId: 'coast-2',
+  accentId: 'violet',
   textScale: 1.3,
   sortMode: 'alpha',
   filters: { withDefinitionOnly: true, commonOnly: true, syllables: 2, stress: '01', about: 'sea' },
@@ -79,6 +80,7 @@ test('storage of format 1 opens whole', async () => {
   expectWhole(app);
   expect(app.select(selectSettings).lastBackupAt).toBe('2027-01-06T02:58:00.000Z');
   expect(app.select(selectSavedEntitlement)).toMatchObject({ tier: 'free', storeId: 'test' });
+  expect(app.select(selectPickedImageUri)).toBe('data:image/jpeg;base64,/9j/2Q==');
   expect(app.select(selectSetAsideCount)).toBe(0);
 });
 

@@ -11,8 +11,8 @@ import { closeApps, launch, restart } from '../../support/library.js';
 const PRO_CHOICES = {
   themeId: 'winter',
   backgroundMode: 'static',
-  staticImageId: 'coast',
-  accentId: 'plum',
+  staticImageId: 'coast-2',
+  accentId: 'violet',
   textScale: 1.5,
   sortMode: 'alpha',
   filters: { withDefinitionOnly: true, commonOnly: true, syllables: 2, stress: '01', about: 'sea' },
