@@ -1,3 +1,4 @@
+import { memo, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RESULT_TYPES } from '../../api/words/result-types.js';
@@ -10,34 +11,47 @@ import { Text } from '../ui/text';
 export function TypeChips({ groups, currentType, onChoose }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  // Behind a ref, so that only the chips that look different are drawn again.
+  const choose = useRef(null);
+  useImperativeHandle(choose, () => onChoose);
   return (
     <View style={styles.bar}>
       <ChipStrip role="group" aria-label={t('search:groups')} tabIndex={groups ? -1 : 0} contentStyle={styles.chips}>
-        {RESULT_TYPES.map((type) => {
-          const count = groups?.[type].rows.length;
-          const isCurrent = Boolean(groups) && type === currentType;
-          const group = t(`common:groups.${type}`);
-          return (
-            <Pressable
-              key={type}
-              label={groups ? t('search:jumpTo', { group, count }) : group}
-              isDisabled={!groups}
-              onPress={() => onChoose(type)}
-              style={[styles.chip, isCurrent && styles.current]}
-            >
-              <Text variant="label" tone={isCurrent ? 'accent' : 'text'}>
-                {count ?? '–'}
-              </Text>
-              <Text variant="caption" tone={isCurrent ? 'accent' : 'muted'}>
-                {t(`common:shortGroups.${type}`)}
-              </Text>
-            </Pressable>
-          );
-        })}
+        {RESULT_TYPES.map((type) => (
+          <TypeChip
+            key={type}
+            type={type}
+            count={groups?.[type].rows.length}
+            isCurrent={Boolean(groups) && type === currentType}
+            choose={choose}
+          />
+        ))}
       </ChipStrip>
     </View>
   );
 }
+
+const TypeChip = memo(function TypeChip({ type, count, isCurrent, choose }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const group = t(`common:groups.${type}`);
+  const isWaiting = count === undefined;
+  return (
+    <Pressable
+      label={isWaiting ? group : t('search:jumpTo', { group, count })}
+      isDisabled={isWaiting}
+      onPress={() => choose.current(type)}
+      style={[styles.chip, isCurrent && styles.current]}
+    >
+      <Text variant="label" tone={isCurrent ? 'accent' : 'text'}>
+        {count ?? '–'}
+      </Text>
+      <Text variant="caption" tone={isCurrent ? 'accent' : 'muted'}>
+        {t(`common:shortGroups.${type}`)}
+      </Text>
+    </Pressable>
+  );
+});
 
 const useStyles = createStyles(({ colours }) => ({
   bar: { borderBottomWidth: 1, borderColor: colours.rule },

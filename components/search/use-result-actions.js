@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize';
-import { useMemo } from 'react';
+import { useImperativeHandle, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCopyWithToast } from '../word/use-copy';
 import { useWordSheet } from '../word/word-sheet-context';
@@ -7,14 +7,18 @@ import { useToggleFavourite } from '../word/use-toggle-favourite';
 import { useSubmitSearch } from './search-request';
 
 /** What every result row can do and says, made once for the whole list. */
-export function useResultActions(fromQuery) {
+export function useResultActions(query) {
   const { t } = useTranslation();
   const showSheet = useWordSheet();
   const copy = useCopyWithToast();
   const toggleFavourite = useToggleFavourite();
   const submit = useSubmitSearch();
+  // Behind a ref, so that a new search does not draw rows again before their turn.
+  const fromQuery = useRef(null);
+  useImperativeHandle(fromQuery, () => query, [query]);
 
   return useMemo(() => {
+    const withQuery = (row) => ({ ...row, fromQuery: fromQuery.current });
     const readerActions = (favouriteLabel) => [
       { name: 'copy', label: t('common:copy') },
       { name: 'favourite', label: favouriteLabel },
@@ -29,10 +33,10 @@ export function useResultActions(fromQuery) {
     const [beforeWord, afterWord] = t('search:searchFor', { word: '\n' }).split('\n');
 
     return {
-      openDetail: (row) => showSheet('detail', { ...row, fromQuery }),
-      openMenu: (row) => showSheet('menu', { ...row, fromQuery }),
+      openDetail: (row) => showSheet('detail', withQuery(row)),
+      openMenu: (row) => showSheet('menu', withQuery(row)),
       copy: (row) => copy(row.word),
-      favourite: (row) => toggleFavourite({ ...row, fromQuery }),
+      favourite: (row) => toggleFavourite(withQuery(row)),
       search: (row) => submit(row.word),
       list: (isFavourite) => (isFavourite ? whenFavourite : whenPlain),
       describeSearch: ({ word }) => beforeWord + word + afterWord,
@@ -47,5 +51,5 @@ export function useResultActions(fromQuery) {
           .filter(Boolean)
           .join(', '),
     };
-  }, [t, showSheet, copy, toggleFavourite, submit, fromQuery]);
+  }, [t, showSheet, copy, toggleFavourite, submit]);
 }

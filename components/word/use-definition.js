@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import isEqual from 'lodash/isEqual.js';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -7,7 +6,6 @@ import { composeDefinition } from '../../api/definitions/compose-definition.js';
 import { dictionariesOn, getDefinition, getRecording } from '../../api/definitions/get-definition.js';
 import { cleanQuery } from '../../api/search/clean-query.js';
 import { selectPlan } from '../../api/store/entitlement.js';
-import { PLANS } from '../../api/store/plans.js';
 import { selectSettings } from '../../api/store/settings.js';
 import { useDictionary } from '../search/use-dictionary.js';
 import { useEngine } from '../search/use-engine.js';
@@ -46,9 +44,7 @@ export function useDefinition(text) {
       online: dictionary || isBroken ? online.data : null,
       recording: recording.data,
     };
-    const forPlan = composeDefinition(parts, plan, showExplicit);
-    const forPro = composeDefinition(parts, PLANS.pro, showExplicit);
-    return { ...forPlan, hasMoreOnPro: !isEqual(forPlan.definition.meanings, forPro.definition.meanings) };
+    return composeDefinition(parts, plan, showExplicit);
   }, [word, dictionary, isBroken, engine, online.data, recording.data, plan, showExplicit]);
 
   function statusOf() {

@@ -1,0 +1,80 @@
+import clamp from 'lodash/clamp';
+import range from 'lodash/range';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
+import sumBy from 'lodash/sumBy';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useAfterPaint } from '../ui/use-after-paint';
+
+const FIRST_LINES = 8;
+const REDRAW_AFTER_POINTS = 120;
+
+const indexAt = (lines, offset) => Math.max(0, sortedLastIndexBy(lines, { offset }, 'offset') - 1);
+
+/** The slots that hold lines from a screen above `top` to a screen below the viewport. Slot n shows line n + shift. */
+function slotsOf({ lines, top, shift }, viewport) {
+  const indexes = range(indexAt(lines, top - viewport), indexAt(lines, top + 2 * viewport) + 1);
+  return indexes.map((index) => ({ key: index - shift, line: lines[index] }));
+}
+
+/** The same, with only the first lines on screen brought up to date. */
+function firstSlotsOf({ lines, top, shift, before }, viewport) {
+  const first = indexAt(lines, top);
+  const fresh = lines.slice(first, first + FIRST_LINES).map((line, at) => ({ key: first + at - shift, line }));
+  const stale = before ? slotsOf(before, viewport) : [];
+  const above = stale.filter(({ key }) => key < fresh[0].key);
+  const below = stale.filter(({ key }) => key > fresh.at(-1).key && key + shift < lines.length);
+  return { slots: [...above, ...fresh, ...below], offset: lines[first].offset - sumBy(above, 'line.height') };
+}
+
+/**
+ * Scrolls `{ offset, height }` lines, with three screens of them mounted in reading order. A new `start` (`{ offset }`)
+ * goes there by refilling the lines that are already mounted, the top ones first. FlatList would unmount and remount
+ * them, which takes twice as long, and FlashList's recycling scrambles the order that a screen reader follows.
+ */
+export function LineWindow({ lines, start, renderLine, onScrolledTo }) {
+  const scroller = useRef(null);
+  const [viewport, setViewport] = useState(useWindowDimensions().height);
+  const height = lines.at(-1).offset + lines.at(-1).height;
+  const startTop = clamp(start.offset, 0, Math.max(0, height - viewport));
+  const [place, setPlace] = useState({ start, lines, top: startTop, shift: 0 });
+
+  if (place.start !== start) {
+    const shift = place.shift + indexAt(lines, startTop) - indexAt(place.lines, place.top);
+    setPlace({ start, lines, top: startTop, shift, before: { ...place, before: null } });
+  } else if (place.lines !== lines) setPlace({ ...place, lines });
+
+  const scroll = useRef({ top: 0, isByApp: false });
+  useLayoutEffect(() => {
+    if (start.offset === scroll.current.top) return;
+    scroll.current.isByApp = true;
+    scroller.current.scrollTo({ y: start.offset, animated: false });
+  }, [start]);
+
+  function follow({ nativeEvent: { contentOffset } }) {
+    const top = contentOffset.y;
+    const isByWriter = Math.abs(top - (scroll.current.isByApp ? startTop : scroll.current.top)) >= 1;
+    scroll.current = { top, isByApp: false };
+    if (!isByWriter) return;
+    onScrolledTo(lines[indexAt(lines, top + 1)]);
+    if (Math.abs(top - place.top) > REDRAW_AFTER_POINTS) setPlace({ ...place, top });
+  }
+
+  const isPainted = useAfterPaint(start) === start;
+  const whole = slotsOf(place, viewport);
+  const { slots, offset } = isPainted ? { slots: whole, offset: whole[0].line.offset } : firstSlotsOf(place, viewport);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      testID="results"
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={follow}
+      onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout.height)}
+      contentContainerStyle={{ height, overflow: 'hidden' }}
+    >
+      <View style={{ marginTop: offset }}>{slots.map(({ key, line }) => renderLine(line, key))}</View>
+    </ScrollView>
+  );
+}
