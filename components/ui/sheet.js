@@ -32,7 +32,8 @@ export function Sheet({ isOpen = true, onClose, ...content }) {
       ref={sheet}
       gestureEnabled
       animated={isOpen && !isMotionReduced}
-      initialTranslateFactor={0.8}
+      initialTranslateFactor={0.9}
+      disableElevation
       onClose={onClose}
       defaultOverlayOpacity={0.45}
       backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}

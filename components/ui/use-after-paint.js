@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 /** Follows `value` one painted frame behind, so that work nobody can see yet never delays what they can. */
 export function useAfterPaint(value, initial) {
@@ -6,7 +6,7 @@ export function useAfterPaint(value, initial) {
   useEffect(() => {
     let timer;
     const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => setPainted(value));
+      timer = setTimeout(() => startTransition(() => setPainted(value)));
     });
     return () => {
       cancelAnimationFrame(frame);

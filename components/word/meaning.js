@@ -14,7 +14,7 @@ export function Meaning({ partOfSpeech, definitions, synonyms, antonyms }) {
           <Text variant="prose" tone="muted">
             {index + 1}
           </Text>
-          <View lang="en" style={styles.words}>
+          <View style={styles.words}>
             <Text variant="prose">{text}</Text>
             {example ? (
               <Text variant="quote" tone="muted">

@@ -86,6 +86,36 @@ test('a chip jumps to its group, and a row searches its word in one tap', async 
   await expect(page.getByRole('heading', { name: 'Perfect rhymes' })).toBeInViewport();
 });
 
+test('scrolling passes every row in order, with few mounted', async ({ app, page }) => {
+  await app.setPlan('pro');
+  await expect(app.button('Filters')).toBeVisible();
+  await page.route('**/stand-in/**', (route) => route.abort());
+  await app.search('light');
+  const everyWord = Object.values(await app.readGroups()).flat();
+  const list = page.getByTestId('results');
+  const rows = list.getByRole('button', { name: /, \d syllable/ });
+  await expect.poll(() => rows.count()).toBeLessThan(100);
+
+  const seen = new Set();
+  await expect(async () => {
+    for (const label of await rows.evaluateAll((all) => all.map((row) => row.ariaLabel))) seen.add(label);
+    await list.evaluate((element) => element.scrollBy(0, 400));
+    expect([...seen].map((label) => label.split(', ')[0])).toEqual(everyWord);
+  }).toPass({ intervals: [100], timeout: 60_000 });
+  expect(await rows.count()).toBeLessThan(100);
+});
+
+test('another sort keeps the group being read, and a new search starts at the top', async ({ app, page }) => {
+  const heading = (name) => page.getByRole('heading', { name });
+  await app.setPlan('pro');
+  await app.search('light');
+  await page.getByRole('button', { name: /^Synonyms, / }).click();
+  await page.getByRole('radio', { name: 'A–Z', exact: true }).click();
+  await expect(heading('Synonyms')).toBeInViewport();
+  await app.search('rain');
+  await expect(heading('Perfect rhymes')).toBeInViewport();
+});
+
 test('a chip narrows a word to one of its pronunciations', async ({ app, page }) => {
   await app.search('tear');
   const heard = [];

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { RESULT_TYPES } from '../../../api/words/result-types.js';
 import {
+  eventually,
   find,
   findText,
   launchApp,
@@ -14,10 +14,13 @@ import {
 import { RAIN_EXTRAS } from '../../support/stand-in/index.js';
 import { standIn } from '../../support/stand-in/jest.js';
 
-/** Counts what the list holds, since only a screenful of it is mounted. */
-function rowsPerGroup() {
-  const rows = screen.getByTestId('results').props.data.flatMap((line) => line.rows ?? []);
-  return RESULT_TYPES.map((type) => rows.filter((row) => row.type === type).length);
+const ROW_TYPES = ['perfect rhyme', 'near rhyme', 'synonym', 'sound-alike', 'homophone'];
+
+/** Counts each group's rows, on a screen tall enough to mount them all. */
+async function rowsPerGroup() {
+  fireEvent(screen.getByTestId('results'), 'layout', { nativeEvent: { layout: { height: 20000 } } });
+  await eventually(() => screen.getByRole('heading', { name: 'Homophones' }));
+  return ROW_TYPES.map((type) => screen.queryAllByLabelText(resultLabel('[^,]+', type)).length);
 }
 
 /** On a slow machine an online row comes late, and waits behind the update button. */
@@ -36,14 +39,14 @@ const actOn = async (label, event, ...details) => {
 test('acceptance 1: Free shows five groups of at most 18 rows', async () => {
   await launchApp();
   await search('light');
-  expect(Math.min(...rowsPerGroup())).toBeGreaterThan(0);
-  expect(Math.max(...rowsPerGroup())).toBe(18);
+  expect(Math.min(...(await rowsPerGroup()))).toBeGreaterThan(0);
+  expect(Math.max(...(await rowsPerGroup()))).toBe(18);
 });
 
 test('acceptance 2: Pro shows more than 18 rows and at most 96', async () => {
   await launchApp({ plan: 'pro' });
   await search('light');
-  expect(Math.max(...rowsPerGroup())).toBe(96);
+  expect(Math.max(...(await rowsPerGroup()))).toBe(96);
 });
 
 test('acceptance 5: a copy carries the attribution on Free, and not on Pro', async () => {
