@@ -21,9 +21,6 @@ const phoneProject = (platform) => ({
   moduleNameMapper: {
     // The presets have no working XMLHttpRequest, so requests reach the stand-in through Node's HTTP client.
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
-    // The compiled copy raises a false "some callbacks are worklets" error.
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
 });
 

@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import sumBy from 'lodash/sumBy';
 import { useLayoutEffect, useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAfterPaint } from '../ui/use-after-paint';
 
 const FIRST_LINES = 8;
@@ -72,9 +72,12 @@ export function LineWindow({ lines, start, renderLine, onScrolledTo }) {
       scrollEventThrottle={16}
       onScroll={follow}
       onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout.height)}
-      contentContainerStyle={{ height, overflow: 'hidden' }}
+      contentContainerStyle={[styles.content, { height }]}
     >
       <View style={{ marginTop: offset }}>{slots.map(({ key, line }) => renderLine(line, key))}</View>
     </ScrollView>
   );
 }
+
+// A browser would otherwise scroll to follow a line that is refilled and moved.
+const styles = StyleSheet.create({ content: { overflow: 'hidden', overflowAnchor: 'none' } });

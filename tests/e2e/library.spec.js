@@ -49,7 +49,7 @@ test('acceptance 3: History on Free shows five entries, and the first search is 
   for (const query of ['light', 'rain', 'heart', 'fire', 'home', 'blue']) await app.search(query);
   await app.openTab('History');
   await expectWords(searches(page), ['blue', 'home', 'fire', 'heart', 'rain']);
-  await expect(searches(page).first()).toContainText(/Perfect\s18/);
+  await expect(searches(page).first()).toHaveAccessibleName(/Perfect rhymes 18/);
   await expectAccessible(page);
 
   await app.setPlan('pro');

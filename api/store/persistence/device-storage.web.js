@@ -1,7 +1,12 @@
 import { openDB } from 'idb';
+import once from 'lodash/once.js';
 
 const DATABASE = 'rhyme-search';
 const STORE = 'values';
+
+// Otherwise a browser may clear the database when space is short. Firefox asks the writer, so it waits for their work.
+const askToKeep = once(() => navigator.storage?.persist?.().catch(() => {}));
+const isWritersWork = (key) => !/^(cache|entitlement)\//.test(key);
 
 /** The same interface as on phones, over IndexedDB: localStorage stops at 5 MB, and has no transactions. */
 export function createDeviceStorage() {
@@ -46,6 +51,7 @@ export function createDeviceStorage() {
         return writes.map(([key]) => key);
       });
       channel.postMessage(writtenKeys);
+      if (writtenKeys.some(isWritersWork)) askToKeep();
     },
 
     onChangeElsewhere(listener) {
