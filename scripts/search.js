@@ -1,5 +1,4 @@
 #!/usr/bin/env node
-import { createInterface } from 'node:readline';
 import { createDeviceCheck } from '../api/search/check-definitions.js';
 import { cleanQuery } from '../api/search/clean-query.js';
 import { missingEngine } from '../api/search/missing-engine.js';
@@ -35,6 +34,11 @@ async function print(text) {
   if (!process.stdout.write(text)) await new Promise((resolve) => process.stdout.once('drain', resolve));
 }
 
+async function readLines() {
+  const { createInterface } = await import('node:readline');
+  return createInterface({ input: process.stdin, crlfDelay: Infinity })[Symbol.asyncIterator]();
+}
+
 async function run({ phrase, isJson, isOnline, options: asked }) {
   const engine = openLexiconFile('words', createEngine) ?? missingEngine;
   if (engine.isMissing && !isOnline) return;
@@ -46,7 +50,7 @@ async function run({ phrase, isJson, isOnline, options: asked }) {
     ? (query) => online.searchOnline(engine, query, options, complain)
     : (query) => startSearch(engine, query, options)();
 
-  const lines = phrase === null ? createInterface({ input: process.stdin, crlfDelay: Infinity }) : [phrase];
+  const lines = phrase === null ? await readLines() : [phrase];
   for await (const typed of lines) {
     const { query, error } = cleanQuery(typed);
     if (!error) {

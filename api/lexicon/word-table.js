@@ -27,14 +27,19 @@ const FREQUENCY_CURVE = [
   [65536, 0.03],
 ];
 
+const STRETCHES = FREQUENCY_CURVE.slice(1).map(([lastRank, lastUses], at) => {
+  const [rank, uses] = FREQUENCY_CURVE[at];
+  const slope = Math.log(lastUses / uses) / Math.log(lastRank / rank);
+  return { lastRank, slope, scale: (1e5 * uses) / rank ** slope };
+});
+
 function frequencyAt(rank) {
-  let step = 1;
-  while (FREQUENCY_CURVE[step][0] < rank) step++;
-  const from = FREQUENCY_CURVE[step - 1];
-  const to = FREQUENCY_CURVE[step];
-  const frequency = from[1] * (to[1] / from[1]) ** (Math.log(rank / from[0]) / Math.log(to[0] / from[0]));
-  return Math.round(frequency * 1e5) / 1e5;
+  let at = 0;
+  while (STRETCHES[at].lastRank < rank) at++;
+  return Math.round(STRETCHES[at].scale * rank ** STRETCHES[at].slope) / 1e5;
 }
+
+const LATIN_1 = Array.from({ length: 256 }, (_, code) => String.fromCharCode(code));
 
 /** Where the search for a word starts in a table of `slotCount` slots, a power of two (FNV-1a). */
 export function firstSlotOf(text, slotCount) {
@@ -57,6 +62,8 @@ export function openWordTable(sections) {
   const count = flags.length;
   const offeredCount = syllables.length;
   const rankedCount = sections.wordRankedCount[0];
+
+  const frequencies = new Float64Array(rankedCount);
 
   function textStartOf(id) {
     let at = starts[id];
@@ -88,7 +95,9 @@ export function openWordTable(sections) {
 
   function textOf(id) {
     if (id >= offeredCount) return queryOnly.textAt(id - offeredCount);
-    return String.fromCharCode.apply(null, records.subarray(textStartOf(id), starts[id + 1]));
+    let text = '';
+    for (let at = textStartOf(id), end = starts[id + 1]; at < end; at++) text += LATIN_1[records[at]];
+    return text;
   }
 
   /** The usual pronunciation first. Each has exactly one primary stress. */
@@ -103,17 +112,28 @@ export function openWordTable(sections) {
 
   const has = (flag) => (id) => (flags[id] & flag) !== 0;
 
-  function rowOf(id) {
-    const stress = stressPatternOf(pronunciationsOf(id)[0]);
+  /** A word's row without its text or frequency, which filters do not need and which cost the most. */
+  function traitsOf(id) {
+    const stress =
+      id < offeredCount
+        ? stressPatternOf(records, starts[id] + 1, starts[id] + 1 + records[starts[id]])
+        : stressPatternOf(pronunciationsOf(id)[0]);
     return {
-      word: textOf(id),
+      word: undefined,
       syllables: stress.length,
       stress,
-      frequency: id < rankedCount ? frequencyAt(id + 1) : undefined,
+      frequency: undefined,
       isCommon: id < COMMON_COUNT,
       isExplicit: (flags[id] & WORD_FLAGS.explicit) !== 0,
       hasDefinition: flags[id] & WORD_FLAGS.defined ? true : undefined,
     };
+  }
+
+  function rowOf(id) {
+    const row = traitsOf(id);
+    row.word = textOf(id);
+    if (id < rankedCount) row.frequency = frequencies[id] ||= frequencyAt(id + 1);
+    return row;
   }
 
   return {
@@ -124,6 +144,7 @@ export function openWordTable(sections) {
     offeredIdOf,
     textOf,
     pronunciationsOf,
+    traitsOf,
     rowOf,
     isOffered: (id) => id >= 0 && id < offeredCount,
     isExplicit: has(WORD_FLAGS.explicit),

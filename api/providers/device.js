@@ -3,7 +3,7 @@ import { DEVICE_SOURCE_ID } from './sources.js';
 
 /**
  * The lexicon as a provider. It answers at once rather than with a promise, and takes the search's filter
- * (`{ reading, accepts, limit }`), since it has thousands of rows to choose from where a service sends a fixed list.
+ * (`{ reading, accepts, isStrict, limit }`), since it has thousands of rows to choose from where a service sends a fixed list.
  */
 export const createDeviceProvider = (engine, findOptions) => ({
   id: DEVICE_SOURCE_ID,

@@ -37,7 +37,9 @@ export function startSearch(engine, query, options, isDefined = new Map()) {
   const about = cleanQuery(filters.about ?? '').query;
   const relatedness = about && engine.relatedTo(about);
 
-  const device = createDeviceProvider(engine, { reading, accepts, limit: about ? ABOUT_DEPTH : GROUP_LIMIT });
+  const limit = about ? ABOUT_DEPTH : GROUP_LIMIT;
+  const isStrict = Boolean(filters.syllables || filters.stress || filters.commonOnly);
+  const device = createDeviceProvider(engine, { reading, accepts, isStrict, limit });
   const deviceRows = byType((type) => device.fetchType(query, type));
 
   function resultOf({ row, score, sources }, type) {

@@ -22,29 +22,43 @@ export function createEngine(bytes) {
   const sounds = createSoundSearch(sections, words, listener);
   const thesaurus = createThesaurus(sections, words);
 
+  function keyOf(text) {
+    const id = words.offeredIdOf(text);
+    return id < 0 ? text : id;
+  }
+
   // One search asks about the same query for each type and for each online row.
   let current;
   function searchFor(text, reading) {
     if (current?.text !== text || current.reading !== reading) {
       const sound = sounds.hear(text, reading);
       const ownForms = new Set([text, sound.lastWord].flatMap(spellings.formsOf));
-      current = { text, reading, sound, ownForms, variety: spellings.varietyOf(text) };
+      current = {
+        text,
+        reading,
+        sound,
+        ownForms,
+        ownKeys: [...ownForms].map(keyOf),
+        variety: spellings.varietyOf(text),
+      };
     }
     return current;
   }
 
   /** The first `limit` acceptable rows for a list of word ids and texts. */
-  function rowsFor(candidates, { ownForms, variety }, accepts, limit) {
+  function rowsFor(candidates, { ownKeys, variety }, accepts, limit) {
     const rows = [];
-    const seen = new Set(ownForms);
+    // Words are told apart by id, which is far quicker than by text.
+    const seen = new Set(ownKeys);
     for (let at = 0; at < candidates.length && rows.length < limit; at++) {
       const candidate = candidates[at];
-      const row =
-        typeof candidate === 'number'
-          ? words.rowOf(spellings.listedIdOf(candidate, variety))
-          : rowOf(variety ? spellings.listedSpellingOf(candidate, variety) : candidate);
-      if (seen.has(row.word)) continue;
-      seen.add(row.word);
+      const isWord = typeof candidate === 'number';
+      const key = isWord
+        ? spellings.listedIdOf(candidate, variety)
+        : keyOf(variety ? spellings.listedSpellingOf(candidate, variety) : candidate);
+      if (seen.has(key)) continue;
+      seen.add(key);
+      const row = typeof key === 'number' ? words.rowOf(key) : rowOf(key);
       if (accepts(row)) rows.push(row);
     }
     return rows;
@@ -58,12 +72,14 @@ export function createEngine(bytes) {
     },
 
     /** The best rows of one type that pass `accepts`, for one reading of the query or for all. */
-    find(query, type, { reading, accepts = acceptsAll, limit = GROUP_LIMIT } = {}) {
+    find(query, type, { reading, accepts = acceptsAll, isStrict, limit = GROUP_LIMIT } = {}) {
       const search = searchFor(query, reading);
       if (type === 'synonym') return rowsFor(thesaurus.synonymsOf(query), search, accepts, limit);
-      // A few candidates are always dropped. A strict filter drops most, and then the search is widened.
+      // A filter that `isStrict` would drop most of the best, so it chooses among the candidates as they are found.
+      const admits = isStrict && ((found) => accepts(typeof found === 'number' ? words.traitsOf(found) : rowOf(found)));
+      // A few candidates are always dropped. If too many are, the search is widened.
       for (let size = Math.ceil(limit * 1.2) + 40; ; size *= 10) {
-        const { candidates, hasMore } = sounds.rank(search.sound, type, size);
+        const { candidates, hasMore } = sounds.rank(search.sound, type, size, admits);
         const rows = rowsFor(candidates, search, accepts, limit);
         if (rows.length === limit || !hasMore) return rows;
       }

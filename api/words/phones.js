@@ -44,9 +44,9 @@ export function countSyllables(phones) {
 }
 
 /** A digit per syllable, 1 for the main beat: 'tonight' is '01' and 'midnight' is '10'. */
-export function stressPatternOf(phones) {
+export function stressPatternOf(phones, start = 0, end = phones.length) {
   let pattern = '';
-  for (let at = 0; at < phones.length; at++) {
+  for (let at = start; at < end; at++) {
     if (phones[at] < FIRST_CONSONANT) pattern += (phones[at] & 3) === PRIMARY ? '1' : '0';
   }
   return pattern;

@@ -9,9 +9,17 @@ export function createEntries({ phraseWords, phraseStarts, wordStems }, words) {
   /** The id of the word that a word is built on: mind for minded, night for midnight. */
   const stemOfWord = (id) => (wordStems[id] ? wordStems[id] - 1 : id);
 
+  function textOfPhrase(entry) {
+    const start = phraseStarts[entry - FIRST_PHRASE];
+    let text = words.textOf(phraseWords[start]);
+    for (let at = start + 1; at < phraseStarts[entry - FIRST_PHRASE + 1]; at++)
+      text += ` ${words.textOf(phraseWords[at])}`;
+    return text;
+  }
+
   return {
     isPhrase,
-    textOf: (entry) => (isPhrase(entry) ? Array.from(wordsIn(entry), words.textOf).join(' ') : words.textOf(entry)),
+    textOfPhrase,
     /** A phrase counts as a form of its first word, so that "trust me" and "trust you" are kept apart in a list. */
     stemOf: (entry) => stemOfWord(isPhrase(entry) ? phraseWords[phraseStarts[entry - FIRST_PHRASE]] : entry),
     hasStem: (phrase, stem) => wordsIn(phrase).some((id) => stemOfWord(id) === stem),

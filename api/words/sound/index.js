@@ -25,6 +25,11 @@ const rhymesPerfectly = (query, other) =>
     [...way.long, ...way.short].some((tail) => isStressedBeat(tail.beat) && sharesTail(query, tail)),
   );
 
+const vowelsOf = ({ ways }) => ways.flatMap(({ short }) => short.map(({ syllables }) => syllables[0].vowel));
+
+const mayShareVowel = (query, other) =>
+  other.ways.length === 0 || vowelsOf(other).some((vowel) => vowelsOf(query).includes(vowel));
+
 export function createSoundSearch(sections, words, { listenTo }) {
   const index = openRhymeIndex(sections);
   const distance = createDistance();
@@ -46,13 +51,14 @@ export function createSoundSearch(sections, words, { listenTo }) {
       .sort((a, b) => index.wordCosts[a] - index.wordCosts[b] || a - b);
   }
 
-  /** `{ candidates, hasMore }`: about `size` word ids and phrases, best first. */
-  function rank(query, type, size) {
+  /** `{ candidates, hasMore }`: about `size` word ids and phrases, best first, from those that pass `admits`. */
+  function rank(query, type, size, admits) {
     query.homophones ??= findHomophones(query);
     if (type === 'homophone') return { candidates: query.homophones, hasMore: false };
     const ownId = words.offeredIdOf(query.beatWord);
     const ownStem = ownId < 0 ? -1 : entries.stemOf(ownId);
-    ranking.start(size, CEILINGS[type]);
+    const test = admits && ((entry) => admits(entries.isPhrase(entry) ? entries.textOfPhrase(entry) : entry));
+    ranking.start(size, CEILINGS[type], test);
     query.homophones.forEach(ranking.exclude);
     offerers[type](query);
     const best = ranking.best(ownStem);
@@ -61,7 +67,7 @@ export function createSoundSearch(sections, words, { listenTo }) {
     for (let at = 0; at < best.length; at++) {
       const entry = best[at];
       if (entries.isPhrase(entry)) {
-        if (!entries.hasStem(entry, ownStem)) candidates.push(entries.textOf(entry));
+        if (!entries.hasStem(entry, ownStem)) candidates.push(entries.textOfPhrase(entry));
       } else if (
         type === 'perfect' ||
         entries.stemOf(entry) !== ownStem ||
@@ -97,9 +103,11 @@ export function createSoundSearch(sections, words, { listenTo }) {
     const isHomophone = soundsTheSame(query, other);
     if (type === 'soundAlike') return isHomophone ? 'homophone' : type;
     if (isHomophone) return 'homophone';
-    if (query.isGuess || other.isGuess) return type === 'near' && rhymesPerfectly(query, other) ? 'perfect' : type;
-    if (rhymesPerfectly(query, other)) return 'perfect';
-    return 'near';
+    const isPerfect = rhymesPerfectly(query, other);
+    // A guess is trusted only as far as its stressed vowel: enough to tell that fribble is no perfect rhyme for double.
+    const isUnsure = query.isGuess || (other.isGuess && (type !== 'perfect' || mayShareVowel(query, other)));
+    if (isUnsure && type !== 'near') return type;
+    return isPerfect ? 'perfect' : 'near';
   }
 
   return { hear: (text, reading) => queryFor(listenTo(text), reading), rank, readingsOf, groupOf };

@@ -1,9 +1,11 @@
 // Finds the indexed tails that sound close to a query's tail.
-import { costOfRow, createAlignment, extend } from './distance.js';
+import { PHONE } from '../phones.js';
+import { costOfRow, createAlignment, extend, soundOf } from './distance.js';
 import { LONGEST_TAIL, SOUND_BY_VOWEL_SLOT, USABILITY_STEP, VOWEL_SLOTS, shelfOf } from './rhyme-index.js';
 import { SOUND_COSTS, TAIL_COSTS, TAIL_SHARES } from './weights.js';
 
 const UNKNOWN = -1;
+const R = soundOf(PHONE.R);
 
 const share = (cost, percent) => ((cost * percent) / 100) | 0;
 
@@ -12,7 +14,9 @@ function costsForSyllable(index, distance, { syllables, endsOnBeat }, at) {
   const { vowel, consonants, isStressed } = syllables[at];
   const isLast = at === syllables.length - 1;
   const isFull = at === 0 || isStressed;
-  const swaps = distance.swapsFor(vowel);
+  // Accents that merge two vowels (cot, caught) keep them apart before R (heart, short).
+  const keepApart = (cost) => (cost === SOUND_COSTS.mergedVowel ? SOUND_COSTS.beforeR : cost);
+  const swaps = consonants[0] === R ? distance.swapsFor(vowel).map(keepApart) : distance.swapsFor(vowel);
   const vowelCostOf = (sound) =>
     isLast && endsOnBeat && swaps[sound] > SOUND_COSTS.mergedVowel
       ? TAIL_COSTS.furthest + 1

@@ -20,7 +20,7 @@ export function createRanking(stemOf) {
   const isSettled = new Uint8Array(ENTRY_MASK + 1);
   const stemCounts = new Uint8Array(FIRST_PHRASE);
   let keys = new Int32Array(4096);
-  let keyCount, keptCount, topBand, size;
+  let keyCount, keptCount, topBand, size, admits;
 
   const ranking = {
     /** An entry that costs more than this need not be offered. It falls as the ranking fills. */
@@ -28,8 +28,9 @@ export function createRanking(stemOf) {
     /** Whether any entry may have been turned away for lack of room. */
     isCut: false,
 
-    /** Starts afresh, to keep about the `wanted` cheapest entries that cost no more than `ceiling`. */
-    start(wanted, ceiling = HIGHEST_COST) {
+    /** Starts afresh, to keep about the `wanted` cheapest entries that cost no more than `ceiling` and pass `test`. */
+    start(wanted, ceiling = HIGHEST_COST, test = undefined) {
+      admits = test;
       bandCounts.fill(0);
       isSettled.fill(0);
       keyCount = keptCount = 0;
@@ -45,6 +46,10 @@ export function createRanking(stemOf) {
 
     offer(entry, cost, kind) {
       if (cost > ranking.ceiling || isSettled[entry]) return;
+      if (admits && !admits(entry)) {
+        isSettled[entry] = 1;
+        return;
+      }
       if (keyCount === keys.length) {
         const full = keys;
         keys = new Int32Array(keyCount * 2);

@@ -12,6 +12,7 @@ export const SOUND_COSTS = {
   kindredVowel: 150,
   vowelStep: 70,
   mergedVowel: 100,
+  beforeR: 300,
   weakVowel: 110,
 };
 
