@@ -1,5 +1,5 @@
 import { isExplicit, isSlur } from '../../../api/words/offensive.js';
-import { countSyllables } from '../../../api/words/phones.js';
+import { countSyllables, isVowel, PHONE } from '../../../api/words/phones.js';
 import { asHeard } from '../../../api/words/sound/as-heard.js';
 import { isLeaningWord, phraseTailsOf } from '../../../api/words/sound/phrases.js';
 import { TRAITS } from '../../../api/words/sound/rhyme-index.js';
@@ -29,13 +29,28 @@ function wordListings({ id, word, cost, ways }) {
   return listings;
 }
 
+/** Words as they run together in song: an H goes after a consonant (door 'inge), and a T or D between two (trus' me). */
+function slurred(sounds) {
+  const isConsonant = (phone) => phone !== undefined && !isVowel(phone);
+  return sounds.map((phones, at) => {
+    const dropsFirst = phones[0] === PHONE.HH && isConsonant(sounds[at - 1]?.at(-1));
+    const endsInStop = [PHONE.T, PHONE.D].includes(phones.at(-1)) && isConsonant(phones.at(-2));
+    return phones.slice(dropsFirst ? 1 : 0, endsInStop && isConsonant(sounds[at + 1]?.[0]) ? -1 : undefined);
+  });
+}
+
 function phraseListings({ parts, cost }, id) {
   const texts = parts.map(({ word }) => word);
   const sounds = parts.map(({ ways }) => ways[0].phones);
   const { short, long } = phraseTailsOf(texts, sounds);
   const endsOnBeat = !isLeaningWord(texts.at(-1)) && countSyllables(sounds.at(-1)) === 1;
+  const exact = long.filter(({ beat }) => beat === BEAT.primary);
+  // Listed as another accent's, so that slurring makes near rhymes but never perfect ones.
+  const loose = phraseTailsOf(texts, slurred(sounds))
+    .long.filter(({ beat, key }) => beat === BEAT.primary && !exact.some((tail) => tail.key === key))
+    .map((tail) => ({ ...tail, beat: BEAT.accent }));
   return [
-    ...long.filter(({ beat }) => beat === BEAT.primary).map((tail) => ({ id, cost, tail, traits: TRAITS.phrase })),
+    ...[...exact, ...loose].map((tail) => ({ id, cost, tail, traits: TRAITS.phrase })),
     ...(endsOnBeat ? [{ id, cost, tail: short[0], traits: TRAITS.phrase | TRAITS.lastWordOnly }] : []),
   ];
 }

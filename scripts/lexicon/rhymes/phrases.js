@@ -10,6 +10,10 @@ const OBJECTS = [
   { frames: [8, 11], pronouns: { it: 0, them: 170 } },
   { frames: [9, 10], pronouns: { me: 0, you: 20, her: 90, him: 100, us: 120 } },
 ];
+// Often said to a person, though WordNet's frames list them mostly with other complements (model-written).
+const PERSONAL_VERBS = new Set(
+  'trust need want tell ask show promise owe doubt answer forget remember forgive blame warn teach'.split(' '),
+);
 const PREPOSITIONS = 'about above after around behind beside for from in near on over through to under with without';
 const UNSINGABLE_VERBS = /^(?:be|rape|molest|abort|sodomi[sz]e|castrate|lynch|grope|screw|blow|bang|lay|mount|finger)$/;
 
@@ -18,7 +22,7 @@ const VIOLENT_VERBS =
   /^(?:kill|murder|beat|hit|stab|shoot|strangle|choke|slap|smack|punch|kick|fight|whip|torture|abuse|assault|kidnap|drown|hang|execute|poison|drug)$/;
 
 const RAREST_RANK = { verb: 6000, inflectedVerb: 1200, setPhrase: 6000, part: 20000 };
-const COSTS = { pronoun: 60, inflected: 70, setPhrase: 330, cliche: 170, part: 200, perHalving: 45 };
+const COSTS = { pronoun: 60, inflected: 70, setPhrase: 330, cliche: 170, part: -50, preposition: 200, perHalving: 45 };
 const LEAST_BREADTH = 12;
 
 const total = (senses) => senses.reduce((sum, sense) => sum + weightOfSense(sense), 0);
@@ -32,7 +36,7 @@ function* verbPhrases({ sensesOf }, rankOf) {
     if (rankOf(verb) > RAREST_RANK.verb || UNSINGABLE_VERBS.test(verb) || LINKING_WORDS.has(verb)) continue;
     const verbSenses = senses.filter(({ synset }) => synset.part === VERB);
     for (const { frames, pronouns } of OBJECTS) {
-      const fitting = verbSenses.filter((sense) => takes(verb, frames, sense));
+      const fitting = verbSenses.filter((sense) => PERSONAL_VERBS.has(verb) || takes(verb, frames, sense));
       const share = total(fitting) / total(senses);
       if (share < 0.15 || total(fitting) < 2 || total(fitting) < 0.25 * total(verbSenses)) continue;
       const cost = COSTS.pronoun - COSTS.perHalving * Math.log2(share);
@@ -52,7 +56,7 @@ const prepositionPhrases = () =>
   PREPOSITIONS.split(' ').flatMap((preposition) =>
     OBJECTS.flatMap(({ pronouns }) => Object.entries(pronouns)).map(([pronoun, cost]) => ({
       text: `${preposition} ${pronoun}`,
-      cost: COSTS.pronoun + cost,
+      cost: COSTS.preposition + cost,
     })),
   );
 
