@@ -4,15 +4,13 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { startSearch } from '../api/search/results.js';
-import { PLANS } from '../api/store/plans.js';
 import { createEngine } from '../api/words/engine.js';
 import { GROUP_LIMIT } from '../api/words/result-types.js';
+import { CAPS, formatPercents, percentsShown, readPairs, RHYME_TYPES } from './gold-pairs.js';
 import { readLexiconFileSync } from './lexicon-files.js';
 
 const USAGE = 'Usage: npm run replay -- --replies <folder> --gold <folder>';
-const RHYME_TYPES = ['perfect', 'near'];
 const SETS = ['poems', 'pop', 'rap'];
-const CAPS = [PLANS.free.resultsPerType, PLANS.pro.resultsPerType];
 /** How many points the merged list may fall under the lexicon's. */
 const ALLOWED_LOSS = 1;
 
@@ -33,12 +31,6 @@ if (!folders.replies || !folders.gold) {
 }
 
 const engine = createEngine(readLexiconFileSync('words'));
-
-const readPairs = (set) =>
-  readFileSync(join(folders.gold, `${set}.tsv`), 'utf8')
-    .trim()
-    .split(/\r?\n/)
-    .map((line) => line.split('\t'));
 
 /** Each recorded query's reply, as the Datamuse adapter would hand it on. */
 function readReplies(files) {
@@ -66,12 +58,7 @@ function listsFor(query, reply) {
 function measure(pairs, replies) {
   const queries = new Set(pairs.map(([query]) => query));
   const lists = new Map([...queries].map((query) => [query, listsFor(query, replies.get(query))]));
-  const percentsFor = (source) =>
-    CAPS.map((cap) => {
-      const isShown = ([query, wanted]) =>
-        lists.get(query)[source].some((rows) => rows.slice(0, cap).some(({ word }) => word === wanted));
-      return (100 * pairs.filter(isShown).length) / pairs.length;
-    });
+  const percentsFor = (source) => percentsShown(pairs, (query) => lists.get(query)[source]);
   return { datamuse: percentsFor('datamuse'), lexicon: percentsFor('lexicon'), merged: percentsFor('merged') };
 }
 
@@ -79,15 +66,14 @@ const table = {};
 for (const { name, files, groupsOfSets } of RECORDINGS) {
   const replies = readReplies(files);
   for (const sets of groupsOfSets) {
-    const pairs = sets.flatMap(readPairs).filter(([query]) => replies.has(query));
+    const pairs = sets.flatMap((set) => readPairs(folders.gold, set)).filter(([query]) => replies.has(query));
     const { datamuse, lexicon, merged } = measure(pairs, replies);
     const holds = merged.every((percent, at) => percent > datamuse[at] && percent >= lexicon[at] - ALLOWED_LOSS);
-    const shown = (percents) => percents.map((percent) => percent.toFixed(1)).join(' / ');
     table[`${name}: ${sets.join(', ')}`] = {
       pairs: pairs.length,
-      datamuse: shown(datamuse),
-      lexicon: shown(lexicon),
-      merged: shown(merged),
+      datamuse: formatPercents(datamuse),
+      lexicon: formatPercents(lexicon),
+      merged: formatPercents(merged),
       holds,
     };
     if (!holds) process.exitCode = 1;

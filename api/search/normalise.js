@@ -12,7 +12,7 @@ const HALFWAY = 400;
 const PLACES = {
   lexicon: { first: 1, step: 1 },
   newToLexicon: { first: 8, step: 5 },
-  knownToLexicon: { first: 15, step: 10 },
+  knownToLexicon: { first: 100, step: 10 },
   movedFromAnotherGroup: { first: 300, step: 10 },
 };
 
