@@ -15,6 +15,9 @@ import { useWordSheet } from '../word/word-sheet-context';
 import { ArrangementChips, DEFAULT_ARRANGEMENT } from './arrangement-chips';
 import { FavouriteRow } from './favourite-row';
 
+// A keystroke of find refills the mounted rows, which is far quicker than mounting their gestures again.
+const keyOfPlace = (_favourite, index) => String(index);
+
 function useRemoveWithUndo() {
   const { t } = useTranslation('favourites');
   const dispatch = useDispatch();
@@ -80,6 +83,7 @@ export function FavouritesScreen() {
         onFind={setFindText}
         data={shown}
         renderItem={renderRow}
+        keyExtractor={keyOfPlace}
         ListHeaderComponent={<ArrangementChips arrangement={arrangement} onChange={setArrangement} />}
         ListFooterComponent={all.length >= limit ? <PlanNote message={planNote} /> : null}
       />

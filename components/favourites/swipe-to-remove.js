@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -17,17 +17,22 @@ const RETURN_MS = 180;
  */
 export function SwipeToRemove({ id, onRemove, children }) {
   const styles = useStyles();
-  const [isSwiping, setIsSwiping] = useState(false);
+  const [swipedId, setSwipedId] = useState(null);
+  const isSwiping = swipedId === id;
+  if (swipedId !== null && !isSwiping) setSwipedId(null);
   const offset = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
+  // The list refills this row with the next word once the swiped one is gone.
+  useLayoutEffect(() => offset.set(0), [id, offset]);
+
   const pan = useMemo(() => {
-    const endSwipe = () => setTimeout(() => setIsSwiping(false), RETURN_MS);
+    const endSwipe = () => setTimeout(() => setSwipedId(null), RETURN_MS);
     return Gesture.Pan()
       .withTestId(`swipe ${id}`)
       .activeOffsetX(-STARTING_DISTANCE)
       .failOffsetY([-STARTING_DISTANCE, STARTING_DISTANCE])
-      .onStart(() => scheduleOnRN(setIsSwiping, true))
+      .onStart(() => scheduleOnRN(setSwipedId, id))
       .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
       .onEnd(({ translationX }, isCompleted) => {
         if (isCompleted && translationX < -REMOVING_DISTANCE) return scheduleOnRN(onRemove);

@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useAfterPaint } from '../ui/use-after-paint';
 
 const FIRST_LINES = 8;
+const ROOM_FOR_NOTICES = 96;
 const REDRAW_AFTER_POINTS = 120;
 
 const indexAt = (lines, offset) => Math.max(0, sortedLastIndexBy(lines, { offset }, 'offset') - 1);
@@ -35,7 +36,7 @@ function firstSlotsOf({ lines, top, shift, before }, viewport) {
 export function LineWindow({ lines, start, renderLine, onScrolledTo }) {
   const scroller = useRef(null);
   const [viewport, setViewport] = useState(useWindowDimensions().height);
-  const height = lines.at(-1).offset + lines.at(-1).height;
+  const height = lines.at(-1).offset + lines.at(-1).height + ROOM_FOR_NOTICES;
   const startTop = clamp(start.offset, 0, Math.max(0, height - viewport));
   const [place, setPlace] = useState({ start, lines, top: startTop, shift: 0 });
 

@@ -121,7 +121,7 @@ test('a rhyme for a selected word goes where the caret was, and replaces nothing
   await seed(page, makeDraft('song', { body: start }));
   await page.goto('/draft/song');
   await expect.poll(() => caretOf(page)).toBe(start.length);
-  await bodyOf(page).dblclick({ position: { x: 60, y: 22 } });
+  await bodyOf(page).dblclick({ position: { x: 30, y: 22 } });
   await app.button('Find rhymes').click();
   await expect(app.button('Insert night')).toBeVisible();
   await expectAccessible(page);
