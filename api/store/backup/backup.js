@@ -9,18 +9,20 @@ const localDate = (date) => new Date(date.getTime() - date.getTimezoneOffset() *
 
 /**
  * Hands a backup to `saveFile(name, text)`. Resolves to `{ isComplete }`, which is false when part of storage could not
- * be read, or to `{ error: 'exportFailed' }`.
+ * be read, or to `{ error }`: 'exportFailed', or 'exportTooLarge' for a file that was saved but could not be imported.
  */
 export const exportBackup =
   (saveFile) =>
   async (dispatch, getState, { persistence }) => {
     const isComplete = await persistence.load();
     const now = new Date();
+    const text = writeBackup(getState(), now.toISOString());
     try {
-      await saveFile(`rhyme-search-backup-${localDate(now)}.json`, writeBackup(getState(), now.toISOString()));
+      await saveFile(`rhyme-search-backup-${localDate(now)}.json`, text);
     } catch {
       return { error: 'exportFailed' };
     }
+    if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) return { error: 'exportTooLarge' };
     if (isComplete) dispatch(settingsChanged({ lastBackupAt: now.toISOString() }));
     return { isComplete };
   };

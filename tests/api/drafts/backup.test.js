@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FORMS } from '../../../api/drafts/draft.js';
 import { drafts } from '../../../api/store/drafts.js';

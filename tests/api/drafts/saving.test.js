@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { openDraft } from '../../../api/drafts/open-draft.js';
 import { recoverDrafts } from '../../../api/drafts/recovery.js';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { deriveShortcuts } from '../../../api/drafts/shortcuts.js';
 import { drafts } from '../../../api/store/drafts.js';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { fitsLimit, titleOf, wholeTextOf } from '../../../api/drafts/draft.js';
 import { filledLines } from '../../../api/drafts/lines.js';

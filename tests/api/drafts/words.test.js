@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { trackCaret } from '../../../api/drafts/caret.js';
 import { insertWord, pickWord } from '../../../api/drafts/words.js';

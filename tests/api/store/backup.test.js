@@ -2,11 +2,13 @@ import * as fc from 'fast-check';
 
 import { MAX_BACKUP_BYTES, readBackup } from '../../../api/store/backup/backup-file.js';
 import { exportBackup, importBackup } from '../../../api/store/backup/backup.js';
+import { drafts } from '../../../api/store/drafts.js';
 import { selectPlan } from '../../../api/store/entitlement.js';
 import { favourites } from '../../../api/store/favourites.js';
 import { history } from '../../../api/store/history.js';
 import { selectEffectiveSettings, selectSettings, settingsChanged } from '../../../api/store/settings.js';
 import { selectHasUnsavedChanges } from '../../../api/store/status.js';
+import { makeDraft } from '../../support/drafts.js';
 import { closeApps, launch, open, restart } from '../../support/library.js';
 import { assertProperty } from '../../support/property.js';
 
@@ -210,4 +212,14 @@ test('whatever a file holds in place of a field, what is imported loads again', 
     }),
     { numRuns: 100 },
   );
+});
+
+test('an export too large to import is saved, but does not pass for a backup', async () => {
+  const app = await launch();
+  const body = '歌'.repeat(50000);
+  app.dispatch(drafts.synced({ put: Array.from({ length: 360 }, (_, index) => makeDraft(`d${index}`, { body })) }));
+  const saveFile = jest.fn();
+  expect(await app.dispatch(exportBackup(saveFile))).toEqual({ error: 'exportTooLarge' });
+  expect(saveFile).toHaveBeenCalledTimes(1);
+  expect(app.select(selectSettings).lastBackupAt).toBeNull();
 });
