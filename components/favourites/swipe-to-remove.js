@@ -17,9 +17,7 @@ const RETURN_MS = 180;
  */
 export function SwipeToRemove({ id, onRemove, children }) {
   const styles = useStyles();
-  const [swipedId, setSwipedId] = useState(null);
-  const isSwiping = swipedId === id;
-  if (swipedId !== null && !isSwiping) setSwipedId(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
@@ -27,16 +25,16 @@ export function SwipeToRemove({ id, onRemove, children }) {
   useLayoutEffect(() => offset.set(0), [id, offset]);
 
   const pan = useMemo(() => {
-    const endSwipe = () => setTimeout(() => setSwipedId(null), RETURN_MS);
+    const endSwipe = () => setTimeout(() => setIsSwiping(false), RETURN_MS);
     return Gesture.Pan()
       .withTestId(`swipe ${id}`)
       .activeOffsetX(-STARTING_DISTANCE)
       .failOffsetY([-STARTING_DISTANCE, STARTING_DISTANCE])
-      .onStart(() => scheduleOnRN(setSwipedId, id))
+      .onStart(() => scheduleOnRN(setIsSwiping, true))
       .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
       .onEnd(({ translationX }, isCompleted) => {
-        if (isCompleted && translationX < -REMOVING_DISTANCE) return scheduleOnRN(onRemove);
-        offset.set(withTiming(0, { duration: RETURN_MS, reduceMotion: ReduceMotion.System }));
+        if (isCompleted && translationX < -REMOVING_DISTANCE) scheduleOnRN(onRemove);
+        else offset.set(withTiming(0, { duration: RETURN_MS, reduceMotion: ReduceMotion.System }));
         scheduleOnRN(endSwipe);
       });
   }, [id, offset, onRemove]);

@@ -123,9 +123,9 @@ test('a rhyme for a selected word goes where the caret was, and replaces nothing
   await expect.poll(() => caretOf(page)).toBe(start.length);
   await bodyOf(page).dblclick({ position: { x: 30, y: 22 } });
   await app.button('Find rhymes').click();
-  await expect(app.button('Insert night')).toBeVisible();
+  await expect(app.button('Insert night, perfect rhyme, 1 syllable')).toBeVisible();
   await expectAccessible(page);
-  await app.button('Insert night').click();
+  await app.button('Insert night, perfect rhyme, 1 syllable').click();
   await expect(bodyOf(page)).toHaveValue(`${start} night`);
 
   await app.button('Back').click();

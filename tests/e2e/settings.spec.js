@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.js';
+import { readStorage } from './support/storage.js';
 
 const PHOTO = 'assets/icons/icon.png';
 
@@ -80,6 +81,7 @@ test.describe('on Pro', () => {
     await app.button('Choose a photo').click();
     await (await chooser).setFiles(PHOTO);
     await expect(page.getByRole('radio', { name: 'Your photo' })).toBeChecked();
+    await expect.poll(() => readStorage(page)).toMatch(/^(?=.*data:image)(?=.*"value":"picked:)/s);
     await page.reload();
     await expect(backgroundOf(page)).toHaveAttribute('src', /^data:image\/jpeg/);
   });
