@@ -6,20 +6,11 @@ import { SPACE } from '../theme/tokens';
 import { Button } from '../ui/button';
 import { Link } from '../ui/link';
 import { Text } from '../ui/text';
-import { useAfterPaint } from '../ui/use-after-paint';
-import { useIsMotionReduced } from '../ui/use-is-motion-reduced';
 import { ListenButton } from './listen-button';
 import { Meaning } from './meaning';
 import { useDefinition } from './use-definition';
 
-/** The sheet takes two frames to start sliding. Its entry is drawn during the slide, so that it starts sooner. */
-export function WordDetail({ target }) {
-  const isMotionReduced = useIsMotionReduced();
-  const isSliding = useAfterPaint(useAfterPaint(true, false), false);
-  return isSliding || isMotionReduced ? <Entry target={target} /> : <View style={styles.room} />;
-}
-
-function Entry({ target: { word, type, syllables, sources } }) {
+export function WordDetail({ target: { word, type, syllables, sources } }) {
   const { t } = useTranslation('word');
   const { hasDefinitionExtras } = usePlan();
   const { status, definition, isGuess, retry } = useDefinition(word);
@@ -72,7 +63,6 @@ function Entry({ target: { word, type, syllables, sources } }) {
 }
 
 const styles = StyleSheet.create({
-  room: { height: 200 },
   sound: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   facts: { flexGrow: 1, flexShrink: 1 },
   start: { alignSelf: 'flex-start' },
