@@ -1,5 +1,5 @@
 import { createDeviceProvider } from '../providers/device.js';
-import { GROUP_LIMIT, RESULT_TYPES } from '../words/result-types.js';
+import { byType, GROUP_LIMIT, RESULT_TYPES } from '../words/result-types.js';
 import { cleanQuery } from './clean-query.js';
 import { ABOUT_DEPTH, createRowFilter, liftRelated } from './filters.js';
 import { mergeLists } from './merge.js';
@@ -7,8 +7,6 @@ import { vetReply } from './vet-reply.js';
 
 /** A word is in only the first of these that lists it. */
 const EXCLUSIVE_TYPES = ['homophone', 'perfect', 'near'];
-
-const byType = (valueOf) => Object.fromEntries(RESULT_TYPES.map((type) => [type, valueOf(type)]));
 
 // The engine keeps its own lists apart, but services can disagree about a word that it does not know.
 function keepGroupsApart(matches) {

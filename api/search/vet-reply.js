@@ -1,4 +1,4 @@
-import { RESULT_TYPES } from '../words/result-types.js';
+import { byType, RESULT_TYPES } from '../words/result-types.js';
 import { cleanQuery } from './clean-query.js';
 
 /** The frequency per million at about rank 20,000, for when the lexicon's ranking cannot be read. */
@@ -34,11 +34,11 @@ function vetLists(engine, query, reading, reply) {
   );
 
   // Rows moved from another list go after those that the service itself put in this one.
-  const lists = Object.fromEntries(RESULT_TYPES.map((type) => [type, new Map()]));
+  const lists = byType(() => new Map());
   for (const { type, row } of [...verdicts.filter((one) => !one.isMoved), ...verdicts.filter((one) => one.isMoved)]) {
     if (!lists[type].has(row.word)) lists[type].set(row.word, row);
   }
-  return Object.fromEntries(RESULT_TYPES.map((type) => [type, [...lists[type].values()]]));
+  return byType((type) => [...lists[type].values()]);
 }
 
 /** Puts a service's reply through the engine's checks: `{ [type]: Row[] }`, each word once, in its right group. */

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { cleanQuery } from '../search/clean-query.js';
-import { RESULT_TYPES } from '../words/result-types.js';
+import { byType, RESULT_TYPES } from '../words/result-types.js';
 import { defineCollection } from './define-collection.js';
 import { selectIsEntitlementKnown, selectPlan } from './entitlement.js';
 import { listTimeOf, stampAbove, stampFields } from './stamp.js';
@@ -10,7 +10,6 @@ import { selectLoadStatus } from './status.js';
 
 const RECENT_QUERY_COUNT = 5;
 
-const byType = (valueOf) => Object.fromEntries(RESULT_TYPES.map((type) => [type, valueOf(type)]));
 const everyCount = (counts) => byType((type) => counts?.[type] ?? 0);
 
 const kept = (entry) => (entry.isKept ? entry : { ...entry, isKept: true });

@@ -3,3 +3,6 @@ export const RESULT_TYPES = ['perfect', 'near', 'synonym', 'soundAlike', 'homoph
 
 /** A group is its best rows only, so that A–Z never draws on thousands of weak matches. */
 export const GROUP_LIMIT = 300;
+
+/** An object with a value for each type. */
+export const byType = (valueOf) => Object.fromEntries(RESULT_TYPES.map((type) => [type, valueOf(type)]));

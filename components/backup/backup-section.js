@@ -2,22 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectSetAsideCount } from '../../api/store/status.js';
-import { useLocale } from '../library/use-locale';
-import { useSetting } from '../settings/use-setting';
 import { SPACE } from '../theme/tokens';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { useBackup } from './use-backup';
+import { useLastBackupDate } from './use-last-backup-date';
 
 export function BackupSection() {
   const { t } = useTranslation('backup');
-  const locale = useLocale();
-  const lastBackupAt = useSetting('lastBackupAt');
   const setAsideCount = useSelector(selectSetAsideCount);
   const { exportFile, importFile, isBusy, outcome } = useBackup();
-  const date = lastBackupAt && new Date(lastBackupAt).toLocaleDateString(locale, { dateStyle: 'long' });
+  const date = useLastBackupDate();
 
   return (
     <Section title={t('title')}>

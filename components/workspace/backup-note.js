@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBackup } from '../backup/use-backup';
-import { useLocale } from '../library/use-locale';
-import { useSetting } from '../settings/use-setting';
+import { useLastBackupDate } from '../backup/use-last-backup-date';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
 import { Button } from '../ui/button';
@@ -13,10 +12,8 @@ import { Text } from '../ui/text';
 export function BackupNote() {
   const styles = useStyles();
   const { t } = useTranslation('workspace');
-  const locale = useLocale();
-  const lastBackupAt = useSetting('lastBackupAt');
   const { exportFile, isBusy, outcome } = useBackup();
-  const date = lastBackupAt && new Date(lastBackupAt).toLocaleDateString(locale, { dateStyle: 'long' });
+  const date = useLastBackupDate();
 
   return (
     <View style={styles.note}>

@@ -1,4 +1,4 @@
-import { RESULT_TYPES } from '../../api/words/result-types.js';
+import { byType, RESULT_TYPES } from '../../api/words/result-types.js';
 
 const TITLES = {
   perfect: 'Perfect rhymes',
@@ -32,6 +32,6 @@ export function asText(query, groups, { isGuess }) {
 }
 
 export function asJson(query, groups) {
-  const results = Object.fromEntries(RESULT_TYPES.map((type) => [type, groups[type].rows]));
+  const results = byType((type) => groups[type].rows);
   return `${JSON.stringify({ query, results })}\n`;
 }

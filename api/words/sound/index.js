@@ -100,14 +100,12 @@ export function createSoundSearch(sections, words, { listenTo }) {
   /** The group for a text that another source lists under `type`, or undefined if it is known not to fit any. */
   function groupOf(query, text, type) {
     const other = listenTo(text);
-    const isHomophone = soundsTheSame(query, other);
-    if (type === 'soundAlike') return isHomophone ? 'homophone' : type;
-    if (isHomophone) return 'homophone';
-    const isPerfect = rhymesPerfectly(query, other);
+    if (soundsTheSame(query, other)) return 'homophone';
+    if (type === 'soundAlike') return type;
     // A guess is trusted only as far as its stressed vowel: enough to tell that fribble is no perfect rhyme for double.
     const isUnsure = query.isGuess || (other.isGuess && (type !== 'perfect' || mayShareVowel(query, other)));
     if (isUnsure && type !== 'near') return type;
-    return isPerfect ? 'perfect' : 'near';
+    return rhymesPerfectly(query, other) ? 'perfect' : 'near';
   }
 
   return { hear: (text, reading) => queryFor(listenTo(text), reading), rank, readingsOf, groupOf };
