@@ -17,20 +17,24 @@ function keepGroupsApart(matches) {
   }
 }
 
+// Made when first needed, since it takes as long as several searches.
+let collator;
+
 function sortAlphabetically(matches) {
-  const { compare } = new Intl.Collator('en');
+  const { compare } = (collator ??= new Intl.Collator('en'));
   return matches.sort((a, b) => compare(a.row.word, b.row.word));
 }
 
 /**
  * Searches the lexicon, and returns a function that merges in whichever replies (`{ [sourceId]: reply }`) have come:
- * `groupsWith(replies)` → `{ [type]: { rows: WordResult[], total } }`, filtered, then sorted, then capped.
+ * `groupsWith(replies)` → `{ [type]: { rows: WordResult[], total } }`, filtered, then sorted, then capped. Its second
+ * argument sorts another way without searching again.
  *
  * "Only words with definitions" asks `options.isDefinedOnDevice(word)` about the phrases and other rows that the word
  * table does not flag, and takes the online dictionaries' answers from `isDefined`.
  */
 export function startSearch(engine, query, options, isDefined = new Map()) {
-  const { cap, sortMode, filters = {}, showExplicit, reading, isDefinedOnDevice } = options;
+  const { cap, filters = {}, showExplicit, reading, isDefinedOnDevice } = options;
   const accepts = createRowFilter({ filters, showExplicit }, isDefined);
   const about = cleanQuery(filters.about ?? '').query;
   const relatedness = about && engine.relatedTo(about);
@@ -48,13 +52,13 @@ export function startSearch(engine, query, options, isDefined = new Map()) {
     return result;
   }
 
-  function groupOf(matches, type) {
+  function groupOf(matches, type, sortMode) {
     const best = (about ? liftRelated(matches, relatedness) : matches).slice(0, GROUP_LIMIT);
     const sorted = sortMode === 'alpha' ? sortAlphabetically(best) : best;
     return { rows: sorted.slice(0, cap).map((match) => resultOf(match, type)), total: best.length };
   }
 
-  return function groupsWith(replies = {}) {
+  return function groupsWith(replies = {}, sortMode = options.sortMode) {
     const online = Object.entries(replies).map(([source, reply]) => [source, vetReply(engine, query, reading, reply)]);
     const matches = byType((type) =>
       mergeLists([
@@ -63,7 +67,7 @@ export function startSearch(engine, query, options, isDefined = new Map()) {
       ]),
     );
     if (online.length > 0) keepGroupsApart(matches);
-    return byType((type) => groupOf(matches[type], type));
+    return byType((type) => groupOf(matches[type], type, sortMode));
   };
 }
 

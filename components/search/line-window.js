@@ -6,7 +6,6 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAfterPaint } from '../ui/use-after-paint';
 
-const FIRST_LINES = 8;
 const ROOM_FOR_NOTICES = 96;
 const REDRAW_AFTER_POINTS = 120;
 
@@ -18,10 +17,12 @@ function slotsOf({ lines, top, shift }, viewport) {
   return indexes.map((index) => ({ key: index - shift, line: lines[index] }));
 }
 
-/** The same, with only the first lines on screen brought up to date. */
+/** The same, with only the lines on screen brought up to date. */
 function firstSlotsOf({ lines, top, shift, before }, viewport) {
   const first = indexAt(lines, top);
-  const fresh = lines.slice(first, first + FIRST_LINES).map((line, at) => ({ key: first + at - shift, line }));
+  const fresh = lines
+    .slice(first, indexAt(lines, top + viewport - 1) + 1)
+    .map((line, at) => ({ key: first + at - shift, line }));
   const stale = before ? slotsOf(before, viewport) : [];
   const above = stale.filter(({ key }) => key < fresh[0].key);
   const below = stale.filter(({ key }) => key > fresh.at(-1).key && key + shift < lines.length);
@@ -30,7 +31,7 @@ function firstSlotsOf({ lines, top, shift, before }, viewport) {
 
 /**
  * Scrolls `{ offset, height }` lines, with three screens of them mounted in reading order. A new `start` (`{ offset }`)
- * goes there by refilling the lines that are already mounted, the top ones first. FlatList would unmount and remount
+ * goes there by refilling the lines that are already mounted, those on screen first. FlatList would unmount and remount
  * them, which takes twice as long, and FlashList's recycling scrambles the order that a screen reader follows.
  */
 export function LineWindow({ lines, start, renderLine, onScrolledTo }) {

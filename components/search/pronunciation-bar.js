@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../theme/tokens';
@@ -6,7 +7,7 @@ import { ChoiceGroup } from '../ui/choice-group';
 import { Text } from '../ui/text';
 
 /** Says when the query's sound is a guess, and offers a choice when it has several. */
-export function PronunciationBar({ readings, isGuess, reading, onChange }) {
+export const PronunciationBar = memo(function PronunciationBar({ readings, isGuess, reading, onChange }) {
   const { t } = useTranslation('search');
   return (
     <>
@@ -30,6 +31,6 @@ export function PronunciationBar({ readings, isGuess, reading, onChange }) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ guess: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs } });

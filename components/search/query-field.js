@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
@@ -14,7 +14,7 @@ import { SearchTools } from './search-tools';
 const NO_QUERIES = [];
 
 /** The field, and under it either recent searches or the tools. They share a line, so typing never moves the results. */
-export const QueryField = memo(function QueryField() {
+export function QueryField() {
   const { t } = useTranslation();
   const request = useSearchRequest();
   const submit = useSubmitSearch();
@@ -73,7 +73,7 @@ export const QueryField = memo(function QueryField() {
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   field: { marginHorizontal: SPACE.lg, marginTop: SPACE.md, marginBottom: SPACE.xs },

@@ -63,7 +63,8 @@ function EmptyGroup() {
 }
 
 const useStyles = createStyles(({ colours }) => ({
-  line: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.rule },
+  // Containment lets a browser skip the lines that are out of view.
+  line: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.rule, contain: 'strict' },
   heading: { alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.lg, backgroundColor: colours.surface },
   empty: { alignItems: 'center', paddingHorizontal: SPACE.lg },
   title: { flex: 1 },

@@ -1,8 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RESULT_TYPES } from '../../api/words/result-types.js';
 import { useTheme } from '../theme/theme-context';
 import { PAGE_WIDTH } from '../theme/tokens';
+import { useStableCallback } from '../ui/use-stable-callback';
 import { LineWindow } from './line-window';
 import { ResultLine } from './result-line';
 import { layOutLines } from './result-lines';
@@ -33,14 +34,16 @@ export function Results({ query, groups, runId, view, onTouched, children }) {
     if (type !== currentType) setPosition({ runId, type });
   }
 
-  function jumpTo(type) {
+  const jumpTo = useStableCallback((type) => {
     moveTo({ type });
     startAt(type);
-  }
+  });
+  // The words are what the writer waits for, so the chips' counts follow them.
+  const counted = useDeferredValue(groups);
 
   return (
     <>
-      <TypeChips groups={groups} currentType={currentType} onChoose={jumpTo} />
+      <TypeChips groups={counted} currentType={currentType} onChoose={jumpTo} />
       <View style={styles.body} onTouchStart={onTouched} onPointerDown={onTouched} onFocus={onTouched}>
         {lines ? (
           <LineWindow

@@ -1,4 +1,4 @@
-import { memo, useImperativeHandle, useRef } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RESULT_TYPES } from '../../api/words/result-types.js';
@@ -8,12 +8,9 @@ import { ChipStrip } from '../ui/chip-strip';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
 
-export function TypeChips({ groups, currentType, onChoose }) {
+export const TypeChips = memo(function TypeChips({ groups, currentType, onChoose }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  // Behind a ref, so that only the chips that look different are drawn again.
-  const choose = useRef(null);
-  useImperativeHandle(choose, () => onChoose);
   return (
     <View style={styles.bar}>
       <ChipStrip role="group" aria-label={t('search:groups')} tabIndex={groups ? -1 : 0} contentStyle={styles.chips}>
@@ -23,15 +20,15 @@ export function TypeChips({ groups, currentType, onChoose }) {
             type={type}
             count={groups?.[type].rows.length}
             isCurrent={Boolean(groups) && type === currentType}
-            choose={choose}
+            onChoose={onChoose}
           />
         ))}
       </ChipStrip>
     </View>
   );
-}
+});
 
-const TypeChip = memo(function TypeChip({ type, count, isCurrent, choose }) {
+const TypeChip = memo(function TypeChip({ type, count, isCurrent, onChoose }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const group = t(`common:groups.${type}`);
@@ -40,7 +37,7 @@ const TypeChip = memo(function TypeChip({ type, count, isCurrent, choose }) {
     <Pressable
       label={isWaiting ? group : t('search:jumpTo', { group, count })}
       isDisabled={isWaiting}
-      onPress={() => choose.current(type)}
+      onPress={() => onChoose(type)}
       style={[styles.chip, isCurrent && styles.current]}
     >
       <Text variant="label" tone={isCurrent ? 'accent' : 'text'}>

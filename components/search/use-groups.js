@@ -13,13 +13,14 @@ export function useGroups(view, replies) {
   const [checks, setChecks] = useState(NOTHING_CHECKED);
   const { isDefined, batch } = checks.view === view ? checks : NOTHING_CHECKED;
 
+  const { engine, query, options, sortMode } = view;
   const groupsWith = useMemo(
-    () => (view.engine && view.query ? startSearch(view.engine, view.query, view.options, isDefined) : null),
-    [view, isDefined],
+    () => (engine && query ? startSearch(engine, query, options, isDefined) : null),
+    [engine, query, options, isDefined],
   );
-  const groups = useMemo(() => groupsWith?.(replies) ?? null, [groupsWith, replies]);
+  const groups = useMemo(() => groupsWith?.(replies, sortMode) ?? null, [groupsWith, replies, sortMode]);
 
-  const next = groups && !batch && view.options.canCheckOnline ? nextBatch(groups, isDefined) : [];
+  const next = groups && !batch && options.canCheckOnline ? nextBatch(groups, isDefined) : [];
   if (next.length > 0) setChecks({ view, isDefined, batch: next });
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize';
-import { useImperativeHandle, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStableCallback } from '../ui/use-stable-callback';
 import { useCopyWithToast } from '../word/use-copy';
 import { useWordSheet } from '../word/word-sheet-context';
 import { useToggleFavourite } from '../word/use-toggle-favourite';
@@ -13,12 +14,9 @@ export function useResultActions(query) {
   const copy = useCopyWithToast();
   const toggleFavourite = useToggleFavourite();
   const submit = useSubmitSearch();
-  // Behind a ref, so that a new search does not draw rows again before their turn.
-  const fromQuery = useRef(null);
-  useImperativeHandle(fromQuery, () => query, [query]);
+  const withQuery = useStableCallback((row) => ({ ...row, fromQuery: query }));
 
   return useMemo(() => {
-    const withQuery = (row) => ({ ...row, fromQuery: fromQuery.current });
     const readerActions = (favouriteLabel) => [
       { name: 'copy', label: t('common:copy') },
       { name: 'favourite', label: favouriteLabel },
@@ -51,5 +49,5 @@ export function useResultActions(query) {
           .filter(Boolean)
           .join(', '),
     };
-  }, [t, showSheet, copy, toggleFavourite, submit]);
+  }, [t, showSheet, copy, toggleFavourite, submit, withQuery]);
 }

@@ -25,10 +25,11 @@ function useSearchOptions(reading, isFiltered) {
   const canCheckOnline = isNeeded && (isBroken || dictionary !== null);
   const filterDictionary = isNeeded ? dictionary : null;
 
-  return useMemo(() => {
+  const options = useMemo(() => {
     const isDefinedOnDevice = filterDictionary && createDeviceCheck(filterDictionary);
-    return { cap, sortMode, filters, showExplicit, reading, isDefinedOnDevice, canCheckOnline };
-  }, [cap, sortMode, filters, showExplicit, reading, filterDictionary, canCheckOnline]);
+    return { cap, filters, showExplicit, reading, isDefinedOnDevice, canCheckOnline };
+  }, [cap, filters, showExplicit, reading, filterDictionary, canCheckOnline]);
+  return { options, sortMode };
 }
 
 /**
@@ -38,14 +39,14 @@ function useSearchOptions(reading, isFiltered) {
 export function useSearch(query, { reading, runId, isFiltered = true } = {}) {
   const lexicon = useEngine();
   const engine = lexicon.isBroken ? missingEngine : lexicon.engine;
-  const options = useSearchOptions(reading ?? undefined, isFiltered);
+  const { options, sortMode } = useSearchOptions(reading ?? undefined, isFiltered);
   const sourcesOff = useSourcesOff();
   const [attempt, setAttempt] = useState(0);
 
   // All that the writer chooses. When any of it changes, they expect the list to change too.
   const view = useMemo(
-    () => ({ engine, query, runId, options, sourcesOff, attempt }),
-    [engine, query, runId, options, sourcesOff, attempt],
+    () => ({ engine, query, runId, options, sortMode, sourcesOff, attempt }),
+    [engine, query, runId, options, sortMode, sourcesOff, attempt],
   );
 
   const online = useReplies(query, runId);

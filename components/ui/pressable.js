@@ -24,7 +24,8 @@ export function Pressable({ label, role = 'button', isDisabled, onPress, style, 
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+  // The focus ring is drawn inside, where no list or strip can cut it off.
+  target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center', outlineOffset: -2 },
   pressed: { opacity: 0.55 },
   disabled: { opacity: 0.45 },
 });

@@ -1,17 +1,20 @@
 import { startTransition, useEffect, useState } from 'react';
 
+/** Calls `work` once the next frame has been painted. Returns a function that cancels it. */
+export function afterPaint(work) {
+  let timer;
+  const frame = requestAnimationFrame(() => {
+    timer = setTimeout(work);
+  });
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}
+
 /** Follows `value` one painted frame behind, so that work nobody can see yet never delays what they can. */
 export function useAfterPaint(value, initial) {
   const [painted, setPainted] = useState(initial);
-  useEffect(() => {
-    let timer;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => startTransition(() => setPainted(value)));
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, [value]);
+  useEffect(() => afterPaint(() => startTransition(() => setPainted(value))), [value]);
   return painted;
 }

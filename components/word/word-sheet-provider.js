@@ -8,7 +8,7 @@ import { WordMenu } from './word-menu';
 import { WordSheetContext } from './word-sheet-context';
 
 const VIEWS = {
-  detail: { Body: WordDetail, Footer: WordButtons },
+  detail: { Body: WordDetail, Footer: WordButtons, isTall: true },
   menu: { Body: WordMenu },
   favouritesFull: { Body: FavouritesFull, Footer: FavouritesFullButtons, titleKey: 'word:full.title' },
 };
@@ -29,10 +29,11 @@ export function WordSheetProvider({ children }) {
 function WordSheet({ view, target, onClose }) {
   const { t } = useTranslation();
   if (!view) return <Sheet isOpen={false} onClose={onClose} />;
-  const { Body, Footer, titleKey } = VIEWS[view];
+  const { Body, Footer, titleKey, isTall } = VIEWS[view];
   return (
     <Sheet
       title={titleKey ? t(titleKey) : target.word}
+      isTall={isTall}
       footer={Footer && <Footer target={target} onClose={onClose} />}
       onClose={onClose}
     >
