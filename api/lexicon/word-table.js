@@ -112,28 +112,35 @@ export function openWordTable(sections) {
 
   const has = (flag) => (id) => (flags[id] & flag) !== 0;
 
-  /** A word's row without its text or frequency, which filters do not need and which cost the most. */
-  function traitsOf(id) {
-    const stress =
-      id < offeredCount
-        ? stressPatternOf(records, starts[id] + 1, starts[id] + 1 + records[starts[id]])
-        : stressPatternOf(pronunciationsOf(id)[0]);
-    return {
-      word: undefined,
-      syllables: stress.length,
-      stress,
-      frequency: undefined,
-      isCommon: id < COMMON_COUNT,
-      isExplicit: (flags[id] & WORD_FLAGS.explicit) !== 0,
-      hasDefinition: flags[id] & WORD_FLAGS.defined ? true : undefined,
-    };
-  }
-
-  function rowOf(id) {
-    const row = traitsOf(id);
-    row.word = textOf(id);
-    if (id < rankedCount) row.frequency = frequencies[id] ||= frequencyAt(id + 1);
-    return row;
+  /** A word's row, read as it is asked for: most rows are only counted, and never shown. */
+  class Row {
+    constructor(id) {
+      this.id = id;
+      this.text = undefined;
+    }
+    get word() {
+      return (this.text ??= textOf(this.id));
+    }
+    get syllables() {
+      return this.id < offeredCount ? syllables[this.id] : this.stress.length;
+    }
+    get stress() {
+      if (this.id >= offeredCount) return stressPatternOf(pronunciationsOf(this.id)[0]);
+      const start = starts[this.id] + 1;
+      return stressPatternOf(records, start, start + records[start - 1]);
+    }
+    get frequency() {
+      return this.id < rankedCount ? (frequencies[this.id] ||= frequencyAt(this.id + 1)) : undefined;
+    }
+    get isCommon() {
+      return this.id < COMMON_COUNT;
+    }
+    get isExplicit() {
+      return (flags[this.id] & WORD_FLAGS.explicit) !== 0;
+    }
+    get hasDefinition() {
+      return flags[this.id] & WORD_FLAGS.defined ? true : undefined;
+    }
   }
 
   return {
@@ -144,8 +151,7 @@ export function openWordTable(sections) {
     offeredIdOf,
     textOf,
     pronunciationsOf,
-    traitsOf,
-    rowOf,
+    rowOf: (id) => new Row(id),
     isOffered: (id) => id >= 0 && id < offeredCount,
     isExplicit: has(WORD_FLAGS.explicit),
     isProper: has(WORD_FLAGS.proper),

@@ -4,7 +4,17 @@ import { isLeaningWord } from './sound/phrases.js';
 
 const isWeakInPhrase = (word, at) => isLeaningWord(word) && (at > 0 || /^(?:a|an|the)$/.test(word));
 
-/** Rows for any text, in the lexicon or not. A phrase is as common as its rarest word. */
+const copyOf = ({ word, syllables, stress, frequency, isCommon, isExplicit, hasDefinition }) => ({
+  word,
+  syllables,
+  stress,
+  frequency,
+  isCommon,
+  isExplicit,
+  hasDefinition,
+});
+
+/** Rows as plain objects for any text, in the lexicon or not. A phrase is as common as its rarest word. */
 export function createDescriber(words, pronounceAll) {
   function phraseRowOf(text, rows) {
     const stress = rows.map((row, at) => (isWeakInPhrase(row.word, at) ? '0' : row.stress)).join('');
@@ -22,7 +32,7 @@ export function createDescriber(words, pronounceAll) {
 
   function wordRowOf(word) {
     const id = words.idOf(word);
-    if (id >= 0) return words.rowOf(id);
+    if (id >= 0) return copyOf(words.rowOf(id));
     const phones = pronounceAll(word)[0]?.pronunciations[0];
     return {
       word,

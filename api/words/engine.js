@@ -76,7 +76,7 @@ export function createEngine(bytes) {
       const search = searchFor(query, reading);
       if (type === 'synonym') return rowsFor(thesaurus.synonymsOf(query), search, accepts, limit);
       // A filter that `isStrict` would drop most of the best, so it chooses among the candidates as they are found.
-      const admits = isStrict && ((found) => accepts(typeof found === 'number' ? words.traitsOf(found) : rowOf(found)));
+      const admits = isStrict && ((found) => accepts(typeof found === 'number' ? words.rowOf(found) : rowOf(found)));
       // A few candidates are always dropped. If too many are, the search is widened.
       for (let size = Math.ceil(limit * 1.2) + 40; ; size *= 10) {
         const { candidates, hasMore } = sounds.rank(search.sound, type, size, admits);

@@ -151,14 +151,23 @@ export function createAlignment(sounds, swaps, gaps, rowCount) {
   return { width, swaps, drops, gaps, table };
 }
 
-/** Fills row `to` with row `from` plus one sound. Returns the least that any candidate starting this way can cost. */
+/** Whether any candidate that starts with a row's sounds and then `sound` can cost `reach` or less. */
+export function canReach({ width, swaps, gaps, table }, row, sound, reach) {
+  const start = row * width;
+  for (let at = 0; at < width; at++) {
+    const room = reach - table[start + at];
+    if (room >= 0 && (gaps[sound] <= room || (at < swaps.length && swaps[at][sound] <= room))) return true;
+  }
+  return false;
+}
+
+/** Fills row `to` with row `from` plus one sound. */
 export function extend({ width, swaps, drops, gaps, table }, from, to, sound) {
   const addition = gaps[sound];
   let above = from * width;
   let here = to * width;
   let diagonal = table[above];
   let cost = diagonal + addition;
-  let least = cost;
   table[here] = cost;
   for (let at = 0, end = width - 1; at < end; at++) {
     const swapped = diagonal + swaps[at][sound];
@@ -166,10 +175,8 @@ export function extend({ width, swaps, drops, gaps, table }, from, to, sound) {
     cost += drops[at];
     if (swapped < cost) cost = swapped;
     if (diagonal + addition < cost) cost = diagonal + addition;
-    if (cost < least) least = cost;
     table[++here] = cost;
   }
-  return least;
 }
 
 /** The cost of a row's candidate as a whole. */

@@ -23,7 +23,7 @@ function costsForSyllable(index, distance, { syllables, endsOnBeat }, at) {
       : share(swaps[sound], isFull ? 100 : TAIL_SHARES.weakVowel);
   const codaShare = isFull ? TAIL_SHARES.coda : TAIL_SHARES.weakCoda;
   return {
-    vowels: SOUND_BY_VOWEL_SLOT.map(vowelCostOf),
+    vowels: new Int16Array(SOUND_BY_VOWEL_SLOT.map(vowelCostOf)),
     clusters: new Int16Array(index.clusterCount).fill(UNKNOWN),
     clusterShare: isLast ? codaShare : TAIL_SHARES.innerConsonants,
     alignment: createAlignment(consonants, consonants.map(distance.swapsFor), distance.gaps, index.clusterCount),

@@ -1,5 +1,5 @@
 // Compares whole words. The index lists words in order of their sounds, so it is walked like a tree of prefixes.
-import { costOfRow, createAlignment, extend, isVowelSound, soundOf } from './distance.js';
+import { canReach, costOfRow, createAlignment, extend, isVowelSound, soundOf } from './distance.js';
 import { KIND } from './ranking.js';
 import { USABILITY_STEP } from './rhyme-index.js';
 
@@ -35,8 +35,11 @@ export function createSoundAlikeFinder(index, words, distance, ranking) {
       const length = records[start - 1];
       const deepest = length < maxLength ? length : maxLength;
       let depth = soundShared[place++];
-      while (depth < deepest && extend(alignment, depth, depth + 1, soundOf(records[start + depth])) <= reaches[depth])
-        depth++;
+      for (; depth < deepest; depth++) {
+        const sound = soundOf(records[start + depth]);
+        if (!canReach(alignment, depth, sound, reaches[depth])) break;
+        extend(alignment, depth, depth + 1, sound);
+      }
       if (depth < length) {
         while (place < end && soundShared[place] > depth) place += soundSkips[place];
       } else if (costOfRow(alignment, length) <= reaches[maxLength - 1]) {
