@@ -10,6 +10,10 @@ import { createStyles } from '../theme/theme-context';
 import { SPACE, TARGET } from '../theme/tokens';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
+import { useAfterPaint } from '../ui/use-after-paint';
+
+/** About what fits in the panel. These are drawn first, and the rest of the group follows. */
+const WORDS_IN_VIEW = 18;
 
 /** The real search for one word, without the Search tab's filters, which could not be seen or changed from here. */
 export function LookUpResults({ query, runId, onChoose }) {
@@ -20,7 +24,8 @@ export function LookUpResults({ query, runId, onChoose }) {
   const search = useSearch(query, { reading, runId, isFiltered: false });
   const { groups } = search;
   const type = chosenType ?? RESULT_TYPES.find((each) => groups?.[each].rows.length > 0) ?? RESULT_TYPES[0];
-  const rows = groups?.[type].rows ?? [];
+  const isPainted = useAfterPaint(groups && type) === type;
+  const rows = groups?.[type].rows.slice(0, isPainted ? undefined : WORDS_IN_VIEW) ?? [];
 
   const describe = ({ word, syllables }) =>
     [t('lookUp.insert', { word }), t(`common:types.${type}`), syllables && t('common:syllables', { count: syllables })]
