@@ -8,6 +8,7 @@ import { Icon } from '../ui/icon';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
 import { ResultCell } from './result-cell';
+import { RULE_WIDTH } from './result-lines';
 
 export const ResultLine = memo(function ResultLine({ line, scale, actions }) {
   const styles = useStyles();
@@ -64,7 +65,7 @@ function EmptyGroup() {
 
 const useStyles = createStyles(({ colours }) => ({
   // Containment lets a browser skip the lines that are out of view.
-  line: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.rule, contain: 'strict' },
+  line: { flexDirection: 'row', borderBottomWidth: RULE_WIDTH, borderColor: colours.rule, contain: 'strict' },
   heading: { alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.lg, backgroundColor: colours.surface },
   empty: { alignItems: 'center', paddingHorizontal: SPACE.lg },
   title: { flex: 1 },

@@ -1,6 +1,7 @@
 import { RESULT_TYPES } from '../../api/words/result-types.js';
 import { SPACE, TARGET, TYPE } from '../theme/tokens';
 
+export const RULE_WIDTH = 1;
 const STAR_WIDTH = 16;
 const SHORTEST_COLUMN_EMS = 4.2;
 const NARROW_LETTERS = "fijlrt' -";
@@ -25,7 +26,7 @@ export function layOutLines(groups, { width, scale }) {
   const lineHeight = TYPE.word.lineHeight * scale;
   const furniture = marginWidthAt(scale) + SPACE.sm + STAR_WIDTH + TARGET;
   const columns = Math.max(1, Math.min(3, Math.floor(width / (furniture + SHORTEST_COLUMN_EMS * fontSize))));
-  const heightOf = (textLines) => Math.max(TARGET, Math.ceil(textLines * lineHeight + SPACE.md));
+  const heightOf = (textLines) => Math.max(TARGET + RULE_WIDTH, Math.ceil(textLines * lineHeight + SPACE.md));
 
   const lines = [];
   let offset = 0;

@@ -116,6 +116,35 @@ test('another sort keeps the group being read, and a new search starts at the to
   await expect(heading('Perfect rhymes')).toBeInViewport();
 });
 
+test('before anything else is drawn, every row in view has its new word and a tap opens that word', async ({
+  app,
+  page,
+}) => {
+  await app.setPlan('pro');
+  await app.search('light');
+  const wordsInView = () => {
+    const list = document.querySelector('[data-testid=results]');
+    const rows = [...list.querySelectorAll('button[aria-label*=", "]')];
+    const inView = rows.filter((row) => row.getBoundingClientRect().top < list.getBoundingClientRect().bottom);
+    return { first: inView[0], words: inView.map((row) => row.children[1].textContent) };
+  };
+  await expect.poll(async () => (await page.evaluate(wordsInView)).words.length).toBeGreaterThan(20);
+
+  // One task from the choice to the tap, so that no later pass can have run.
+  const words = await page.evaluate(`(async () => {
+    document.querySelector('[role=radio][aria-label="A–Z"]').click();
+    await null;
+    const { first, words } = (${wordsInView})();
+    first.click();
+    return words;
+  })()`);
+  expect(words.length).toBeGreaterThan(20);
+  expect(words).toEqual(words.toSorted((a, b) => a.localeCompare(b, 'en')));
+  await expect(app.sheet.getByRole('heading', { level: 2 })).toHaveText(words[0]);
+  await app.button('Close').click();
+  await expect(app.result(words[0])).toBeVisible();
+});
+
 test('a chip narrows a word to one of its pronunciations', async ({ app, page }) => {
   await app.search('tear');
   const heard = [];

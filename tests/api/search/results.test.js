@@ -34,6 +34,13 @@ describe('the lexicon alone', () => {
     });
   });
 
+  test('sorts one search either way, in any order, as a fresh search would', () => {
+    const groupsWith = startSearch(engine, 'light', { cap: 96 });
+    for (const sortMode of ['alpha', 'best', 'alpha']) {
+      expect(groupsWith({}, sortMode)).toEqual(search('light', { cap: 96, sortMode }));
+    }
+  });
+
   test('sorts the best 300 from A to Z before the cap', () => {
     const best = wordsOf(search('light').near);
     const alphabetical = best.sort((a, b) => a.localeCompare(b, 'en')).slice(0, 96);
