@@ -43,6 +43,12 @@ const withoutEchoes = (phones) =>
       !(code === PHONE.R && at > 0 && withoutStress(phones[at - 1]) === PHONE.ER && !isVowel(phones[at + 1])),
   );
 
+// CMUdict lists how a last T or D is lost before the next word (las' night), which would rhyme last with class.
+function isClipped(word, phones, others) {
+  const lost = /sts$/.test(word) ? [PHONE.T, PHONE.S] : /[td]$/.test(word) && [word.endsWith('t') ? PHONE.T : PHONE.D];
+  return lost && !isVowel(phones.at(-1)) && others.some((other) => soundOf(other) === soundOf([...phones, ...lost]));
+}
+
 /** Keeps the pronunciations that pass a test, unless none does. */
 export function preferring(pronunciations, test) {
   const passed = pronunciations.filter(test);
@@ -54,9 +60,10 @@ export const distinct = (pronunciations) =>
     ? pronunciations
     : [...new Map(pronunciations.map((phones) => [toArpabet(phones), phones])).values()];
 
-/** A CMUdict entry as it sounds at the end of a line: no weak forms, and exactly one primary stress in each. */
+/** A CMUdict entry as it sounds at the end of a line: no weak or clipped forms, and exactly one primary stress in each. */
 export function tidyPronunciations(word, pronunciations) {
   const spoken = pronunciations.filter((phones) => phones.some(isVowel));
-  const strong = preferring(spoken, (phones) => phones.some(isPrimary));
+  const whole = spoken.filter((phones) => !isClipped(word, phones, spoken));
+  const strong = preferring(whole, (phones) => phones.some(isPrimary));
   return distinct(strong.map((phones) => withoutEchoes(withWeakEnding(word, withOnePrimary(word, phones)))));
 }
