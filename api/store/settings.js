@@ -76,6 +76,9 @@ function portable(records) {
 }
 
 function mergeImported(imported, existing) {
+  // A time still to come shows only that a clock was wrong, and must not outrank what the writer has chosen since.
+  const now = new Date().toISOString();
+  if (imported.changedAt > now) return [existing ?? { ...imported, changedAt: now }];
   if (existing && existing.changedAt >= imported.changedAt) return [existing];
   // A file may switch a source off, but never on.
   const value =

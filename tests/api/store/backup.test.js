@@ -86,6 +86,20 @@ describe('import', () => {
     expect(app.select(selectSettings)).toMatchObject({ uiLanguage: 'fr', themeId: 'stage' });
   });
 
+  test('takes a setting dated in the future only where the writer has made no choice', async () => {
+    const app = await launch();
+    app.dispatch(settingsChanged({ themeId: 'coast' }));
+    later();
+    const settings = JSON.parse(text).settings.map((record) => ({ ...record, changedAt: '2099-01-01T00:00:00.000Z' }));
+    await app.importText(edited({ settings }));
+    expect(app.select(selectSettings)).toMatchObject({ uiLanguage: 'de', themeId: 'coast' });
+
+    later();
+    source.dispatch(settingsChanged({ uiLanguage: 'nl' }));
+    await app.importText(await source.exportText());
+    expect(app.select(selectSettings).uiLanguage).toBe('nl');
+  });
+
   test('on Free keeps what exceeds the limits, and grants nothing', async () => {
     const app = await launch(undefined, { plan: 'free' });
     const entitlement = [{ tier: 'pro', source: 'lifetime', inTrial: false, storeId: 'test' }];
