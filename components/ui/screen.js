@@ -27,8 +27,17 @@ export function Screen({ title, isTitleHidden, actions, onBack, isScrolling, chi
     <View inert={!isFocused} style={[styles.screen, safeArea]}>
       <Backdrop />
       <View style={styles.page}>
-        <View style={(onBack || actions || !isTitleHidden) && [styles.header, onBack && styles.headerWithBack]}>
-          {onBack && <IconButton icon="arrow-back" size={24} tone="text" label={t('common:back')} onPress={onBack} />}
+        <View style={(onBack || actions || !isTitleHidden) && styles.header}>
+          {onBack && (
+            <IconButton
+              icon="arrow-back"
+              size={24}
+              tone="text"
+              label={t('common:back')}
+              onPress={onBack}
+              style={styles.back}
+            />
+          )}
           <Text variant="title" level={1} style={isTitleHidden ? styles.unseen : styles.title}>
             {title}
           </Text>
@@ -58,7 +67,7 @@ const useStyles = createStyles(({ colours }) => ({
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.sm,
   },
-  headerWithBack: { paddingLeft: SPACE.xs },
+  back: { marginLeft: SPACE.xs - SPACE.lg },
   title: { flexShrink: 1 },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
