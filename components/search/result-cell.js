@@ -1,4 +1,4 @@
-import { createContext, memo, useContext, useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsFavourite } from '../../api/store/favourites.js';
@@ -9,28 +9,22 @@ import { IconButton } from '../ui/icon-button';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
 import { useStableCallback } from '../ui/use-stable-callback';
+import { useLine } from './line-context';
 import { marginWidthAt } from './result-lines';
-
-const RowContext = createContext(null);
-
-const useIsFavourite = ({ word, type }) => useSelector((state) => selectIsFavourite(state, word, type));
 
 /**
  * One word: its syllable count in the margin, the word, its star, and a button that searches it.
  * Buttons cost far more to draw than text, so a new row shows and acts at once, and their spoken labels follow.
  */
-export function ResultCell({ row, scale, actions }) {
+export function ResultCell({ column, scale, actions }) {
+  const row = useLine().rows[column];
+  const isFavourite = useSelector((state) => selectIsFavourite(state, row.word, row.type));
   const act = useStableCallback((name) => actions[name]?.(row));
-  return (
-    <RowContext value={row}>
-      <Buttons row={useDeferredValue(row)} scale={scale} actions={actions} act={act} />
-    </RowContext>
-  );
+  return <Buttons row={useDeferredValue(row)} {...{ column, isFavourite, scale, actions, act }} />;
 }
 
-const Buttons = memo(function Buttons({ row, scale, actions, act }) {
+const Buttons = memo(function Buttons({ row, column, isFavourite, scale, actions, act }) {
   const styles = useStyles();
-  const isFavourite = useIsFavourite(row);
 
   function openMenuInBrowser(event) {
     event.preventDefault();
@@ -48,42 +42,37 @@ const Buttons = memo(function Buttons({ row, scale, actions, act }) {
         onContextMenu={openMenuInBrowser}
         style={styles.target}
       >
-        <Margin scale={scale} />
-        <Word />
+        <Face column={column} scale={scale} />
+        {isFavourite && <Icon name="star" size={12} tone="accent" style={styles.star} />}
       </Pressable>
       <IconButton icon="search" size={15} label={actions.describeSearch(row)} onPress={() => act('search')} />
     </>
   );
 });
 
-const Margin = memo(function Margin({ scale }) {
+const Face = memo(function Face({ column, scale }) {
   const styles = useStyles();
   return (
-    <View style={[styles.margin, { width: marginWidthAt(scale) }]}>
-      <SyllableCount />
-    </View>
+    <>
+      <View style={[styles.margin, { width: marginWidthAt(scale) }]}>
+        <Text variant="caption" tone="muted">
+          <SyllableCount column={column} />
+        </Text>
+      </View>
+      <Text variant="word" style={styles.word}>
+        <Word column={column} />
+      </Text>
+    </>
   );
 });
 
-function SyllableCount() {
-  return (
-    <Text variant="caption" tone="muted">
-      {useContext(RowContext).syllables}
-    </Text>
-  );
+function SyllableCount({ column }) {
+  return useLine().rows[column].syllables;
 }
 
-function Word() {
-  const styles = useStyles();
-  const row = useContext(RowContext);
-  return (
-    <>
-      <Text variant="word" style={styles.word}>
-        {row.isUnchecked ? `${row.word} ?` : row.word}
-      </Text>
-      {useIsFavourite(row) && <Icon name="star" size={12} tone="accent" style={styles.star} />}
-    </>
-  );
+function Word({ column }) {
+  const { word, isUnchecked } = useLine().rows[column];
+  return isUnchecked ? `${word} ?` : word;
 }
 
 const useStyles = createStyles(({ colours }) => ({

@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,26 +8,35 @@ import { SPACE } from '../theme/tokens';
 import { Icon } from '../ui/icon';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
+import { LineContext, useLine } from './line-context';
 import { ResultCell } from './result-cell';
 import { RULE_WIDTH } from './result-lines';
 
 export const ResultLine = memo(function ResultLine({ line, scale, actions }) {
+  const { kind, height, columns, rows } = line;
+  return (
+    <LineContext value={line}>
+      <Frame {...{ kind, height, columns, scale, actions }} filled={rows?.length ?? 0} />
+    </LineContext>
+  );
+});
+
+const Frame = memo(function Frame({ kind, height, columns, filled, scale, actions }) {
   const styles = useStyles();
   return (
-    <View style={[styles.line, styles[line.kind], { height: line.height }]}>
-      {line.kind === 'heading' && <GroupHeading {...line} />}
-      {line.kind === 'empty' && <EmptyGroup />}
-      {line.rows?.map((row, column) => (
-        <ResultCell key={column} row={row} scale={scale} actions={actions} />
+    <View style={[styles.line, styles[kind], { height }]}>
+      {kind === 'heading' && <GroupHeading />}
+      {kind === 'empty' && <EmptyGroup />}
+      {times(filled, (column) => (
+        <ResultCell key={column} column={column} scale={scale} actions={actions} />
       ))}
-      {line.rows?.length < line.columns && (
-        <View style={{ width: `${100 - (100 * line.rows.length) / line.columns}%` }} />
-      )}
+      {filled < columns && <View style={{ width: `${100 - (100 * filled) / columns}%` }} />}
     </View>
   );
 });
 
-function GroupHeading({ type, shown, total }) {
+function GroupHeading() {
+  const { type, shown, total } = useLine();
   const styles = useStyles();
   const { t } = useTranslation();
   const { hasLocks } = usePlan();
