@@ -8,6 +8,7 @@ import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
+import { UNLAYERED } from '../ui/unlayered';
 import { useStableCallback } from '../ui/use-stable-callback';
 import { useLine } from './line-context';
 import { marginWidthAt } from './result-lines';
@@ -77,6 +78,7 @@ function Word({ column }) {
 
 const useStyles = createStyles(({ colours }) => ({
   margin: {
+    ...UNLAYERED,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

@@ -6,6 +6,7 @@ import { RADIUS, SPACE } from '../theme/tokens';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
+import { UNLAYERED } from './unlayered';
 
 /** A small control inside a full-size target. A locked chip shows a lock and opens Upgrade. */
 export function Chip({ title, label = title, icon, leading, isSelected, isLocked, onPress, ...props }) {
@@ -34,6 +35,7 @@ export function Chip({ title, label = title, icon, leading, isSelected, isLocked
 const useStyles = createStyles(({ colours }) => ({
   target: { maxWidth: '100%', paddingVertical: SPACE.xs },
   chip: {
+    ...UNLAYERED,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -36,6 +36,7 @@ export function Sheet({ isOpen = true, isTall, onClose, ...content }) {
       animated={isOpen && !isMotionReduced}
       initialTranslateFactor={0.9}
       disableElevation
+      drawUnderStatusBar={false}
       onClose={onClose}
       defaultOverlayOpacity={0.45}
       backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}

@@ -1,0 +1,2 @@
+/** Only a browser needs this style. */
+export const UNLAYERED = {};
