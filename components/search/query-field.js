@@ -8,6 +8,7 @@ import { SPACE } from '../theme/tokens';
 import { Chip } from '../ui/chip';
 import { ChipStrip } from '../ui/chip-strip';
 import { TextField } from '../ui/text-field';
+import { SearchAhead } from './search-ahead';
 import { useSearchRequest, useSubmitSearch } from './search-request';
 import { SearchTools } from './search-tools';
 
@@ -56,6 +57,7 @@ export function QueryField() {
         selectTextOnFocus
         style={styles.field}
       />
+      {isEdited && <SearchAhead text={text} />}
       {recent.length === 0 ? (
         <SearchTools />
       ) : (

@@ -1,3 +1,5 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
 import { useEffect, useMemo, useState } from 'react';
 
 import { getDefinition } from '../../api/definitions/get-definition.js';
@@ -7,6 +9,12 @@ import { useCaches } from '../store/store-provider.js';
 
 const NOTHING_CHECKED = { isDefined: new Map(), batch: null };
 
+const startOrReuseSearch = lruMemoize(startSearch, isEqual);
+
+/** Searches the lexicon now, so that `useGroups` has less to do if the same search is the next one wanted. */
+export const prepareGroups = (engine, query, options) =>
+  startOrReuseSearch(engine, query, options, NOTHING_CHECKED.isDefined);
+
 /** The best groups for a view with the replies so far, working through the definition filter's batches meanwhile. */
 export function useGroups(view, replies) {
   const cache = useCaches().definitions;
@@ -15,7 +23,7 @@ export function useGroups(view, replies) {
 
   const { engine, query, options, sortMode } = view;
   const groupsWith = useMemo(
-    () => (engine && query ? startSearch(engine, query, options, isDefined) : null),
+    () => (engine && query ? startOrReuseSearch(engine, query, options, isDefined) : null),
     [engine, query, options, isDefined],
   );
   const groups = useMemo(() => groupsWith?.(replies, sortMode) ?? null, [groupsWith, replies, sortMode]);

@@ -1,45 +1,23 @@
 import { useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
 
-import { createDeviceCheck } from '../../api/search/check-definitions.js';
 import { missingEngine } from '../../api/search/missing-engine.js';
-import { selectPlan } from '../../api/store/entitlement.js';
-import { selectEffectiveSettings } from '../../api/store/settings.js';
-import { useDictionary } from './use-dictionary.js';
 import { useEngine } from './use-engine.js';
 import { useGroups } from './use-groups.js';
 import { useReplies } from './use-replies.js';
+import { useSearchOptions } from './use-search-options.js';
 import { useSourcesOff } from './use-sources-off.js';
 import { useSteadyGroups } from './use-steady-groups.js';
 
 const NO_ANALYSIS = { readings: [], isGuess: false };
 
-function useSearchOptions(reading, isFiltered) {
-  const cap = useSelector(selectPlan).resultsPerType;
-  const settings = useSelector(selectEffectiveSettings);
-  const { showExplicit } = settings;
-  const { sortMode, filters } = isFiltered ? settings : {};
-  const isNeeded = Boolean(filters?.withDefinitionOnly);
-  const { dictionary, isBroken } = useDictionary({ isNeeded });
-  // The on-device dictionary settles all that it can before any word is sent.
-  const canCheckOnline = isNeeded && (isBroken || dictionary !== null);
-  const filterDictionary = isNeeded ? dictionary : null;
-
-  const options = useMemo(() => {
-    const isDefinedOnDevice = filterDictionary && createDeviceCheck(filterDictionary);
-    return { cap, filters, showExplicit, reading, isDefinedOnDevice, canCheckOnline };
-  }, [cap, filters, showExplicit, reading, filterDictionary, canCheckOnline]);
-  return { options, sortMode };
-}
-
 /**
  * Searches all six sources for a cleaned query, or for nothing if it is null. A new `runId` runs the same query afresh.
  * With `isFiltered` false, the writer's filters and sort are left out. `groups` is null until there is something to show.
  */
-export function useSearch(query, { reading, runId, isFiltered = true } = {}) {
+export function useSearch(query, { reading, runId, isFiltered } = {}) {
   const lexicon = useEngine();
   const engine = lexicon.isBroken ? missingEngine : lexicon.engine;
-  const { options, sortMode } = useSearchOptions(reading ?? undefined, isFiltered);
+  const { options, sortMode } = useSearchOptions({ reading: reading ?? undefined, isFiltered });
   const sourcesOff = useSourcesOff();
   const [attempt, setAttempt] = useState(0);
 
