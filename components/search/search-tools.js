@@ -1,18 +1,22 @@
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectEffectiveSettings } from '../../api/store/settings.js';
 import { usePlan } from '../plan/use-plan';
-import { useSetting, useSettingState } from '../settings/use-setting';
+import { useSettingState } from '../settings/use-setting';
 import { Chip } from '../ui/chip';
 import { ChipStrip } from '../ui/chip-strip';
 import { ChoiceGroup } from '../ui/choice-group';
 import { FilterSheet } from './filter-sheet';
 
+const selectFilterCount = (state) => Object.values(selectEffectiveSettings(state).filters).filter(Boolean).length;
+
 export const SearchTools = memo(function SearchTools() {
   const { t } = useTranslation('search');
   const plan = usePlan();
   const [sortMode, setSortMode] = useSettingState('sortMode');
-  const filterCount = Object.values(useSetting('filters')).filter(Boolean).length;
+  const filterCount = useSelector(selectFilterCount);
   const [isFiltering, setIsFiltering] = useState(false);
   const closeFilters = useCallback(() => setIsFiltering(false), []);
 

@@ -1,6 +1,5 @@
 import { Pressable as NativePressable, StyleSheet } from 'react-native';
 import { TARGET } from '../theme/tokens';
-import { UNLAYERED } from './unlayered';
 
 /** The base of every control: labelled, thumb-sized, and visibly pressed. */
 export function Pressable({ label, role = 'button', isDisabled, onPress, style, ...props }) {
@@ -26,7 +25,7 @@ export function Pressable({ label, role = 'button', isDisabled, onPress, style, 
 
 const styles = StyleSheet.create({
   // The focus ring is drawn inside, where no list or strip can cut it off.
-  target: { ...UNLAYERED, minHeight: TARGET, minWidth: TARGET, justifyContent: 'center', outlineOffset: -2 },
+  target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center', outlineOffset: -2 },
   pressed: { opacity: 0.55 },
   disabled: { opacity: 0.45 },
 });
