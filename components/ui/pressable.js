@@ -16,6 +16,8 @@ export function Pressable({ label, role = 'button', isDisabled, onPress, style, 
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
+      // In a browser, the press's result is then drawn before the control's own release. Phones ignore it.
+      delayPressOut={1}
       onKeyDown={role === 'radio' ? pressWithSpace : undefined}
       {...props}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, isDisabled && styles.disabled]}
