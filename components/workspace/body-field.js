@@ -49,7 +49,8 @@ export function BodyField({ ref, opened, onEdit }) {
     // A refused paste still reports a caret, which may lie past the end.
     if (selection.end > opened.current()?.body.length) return;
     caret.selected(selection);
-    setForcedSelection(undefined);
+    // Setting it to what it already is would still cost a render for every key.
+    if (forcedSelection) setForcedSelection(undefined);
   }
 
   useImperativeHandle(ref, () => ({
