@@ -2,9 +2,9 @@ import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import sumBy from 'lodash/sumBy';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useAfterPaint } from '../ui/use-after-paint';
+import { afterPaint, useAfterPaint } from '../ui/use-after-paint';
 
 const ROOM_FOR_NOTICES = 96;
 const REDRAW_AFTER_POINTS = 120;
@@ -17,11 +17,11 @@ function slotsOf({ lines, top, shift }, viewport) {
   return indexes.map((index) => ({ key: index - shift, line: lines[index] }));
 }
 
-/** The same, with only the lines on screen brought up to date. */
-function firstSlotsOf({ lines, top, shift, before }, viewport) {
+/** The same, with only the lines down to `depth` points below `top` brought up to date. */
+function firstSlotsOf({ lines, top, shift, before }, viewport, depth) {
   const first = indexAt(lines, top);
   const fresh = lines
-    .slice(first, indexAt(lines, top + viewport - 1) + 1)
+    .slice(first, indexAt(lines, top + depth - 1) + 1)
     .map((line, at) => ({ key: first + at - shift, line }));
   const stale = before ? slotsOf(before, viewport) : [];
   const above = stale.filter(({ key }) => key < fresh[0].key);
@@ -29,9 +29,17 @@ function firstSlotsOf({ lines, top, shift, before }, viewport) {
   return { slots: [...above, ...fresh, ...below], offset: lines[first].offset - sumBy(above, 'line.height') };
 }
 
+/** How far below the top a new `start` is drawn: half the screen, the whole in the next frame, and then everything. */
+function useDrawnDepth(start, viewport) {
+  const [begun, setBegun] = useState(null);
+  useEffect(() => afterPaint(() => setBegun(start)), [start]);
+  if (useAfterPaint(begun) === start) return Infinity;
+  return begun === start ? viewport : viewport / 2;
+}
+
 /**
  * Scrolls `{ offset, height }` lines, with three screens of them mounted in reading order. A new `start` (`{ offset }`)
- * goes there by refilling the lines that are already mounted, those on screen first. FlatList would unmount and remount
+ * goes there by refilling the lines that are already mounted, from the top of the screen down. FlatList would unmount and remount
  * them, which takes twice as long, and FlashList's recycling scrambles the order that a screen reader follows.
  */
 export function LineWindow({ lines, start, renderLine, onScrolledTo }) {
@@ -62,9 +70,10 @@ export function LineWindow({ lines, start, renderLine, onScrolledTo }) {
     if (Math.abs(top - place.top) > REDRAW_AFTER_POINTS) setPlace({ ...place, top });
   }
 
-  const isPainted = useAfterPaint(start) === start;
+  const depth = useDrawnDepth(start, viewport);
   const whole = slotsOf(place, viewport);
-  const { slots, offset } = isPainted ? { slots: whole, offset: whole[0].line.offset } : firstSlotsOf(place, viewport);
+  const { slots, offset } =
+    depth === Infinity ? { slots: whole, offset: whole[0].line.offset } : firstSlotsOf(place, viewport, depth);
 
   return (
     <ScrollView
