@@ -17,8 +17,13 @@ function slotsOf({ lines, top, shift }, viewport) {
   return indexes.map((index) => ({ key: index - shift, line: lines[index] }));
 }
 
-/** The same, with only the lines down to `depth` points below `top` brought up to date. */
-function firstSlotsOf({ lines, top, shift, before }, viewport, depth) {
+/** The slots to draw and where they start, with only the lines down to `depth` points below `top` brought up to date. */
+function drawnSlotsOf(place, viewport, depth) {
+  if (depth === Infinity) {
+    const slots = slotsOf(place, viewport);
+    return { slots, offset: slots[0].line.offset };
+  }
+  const { lines, top, shift, before } = place;
   const first = indexAt(lines, top);
   const fresh = lines
     .slice(first, indexAt(lines, top + depth - 1) + 1)
@@ -39,8 +44,8 @@ function useDrawnDepth(start, viewport) {
 
 /**
  * Scrolls `{ offset, height }` lines, with three screens of them mounted in reading order. A new `start` (`{ offset }`)
- * goes there by refilling the lines that are already mounted, from the top of the screen down. FlatList would unmount and remount
- * them, which takes twice as long, and FlashList's recycling scrambles the order that a screen reader follows.
+ * goes there by refilling the lines that are already mounted, from the top of the screen down. FlatList would unmount
+ * and remount them, which takes twice as long, and FlashList's recycling scrambles the order a screen reader follows.
  */
 export function LineWindow({ lines, start, renderLine, onScrolledTo }) {
   const scroller = useRef(null);
@@ -71,9 +76,7 @@ export function LineWindow({ lines, start, renderLine, onScrolledTo }) {
   }
 
   const depth = useDrawnDepth(start, viewport);
-  const whole = slotsOf(place, viewport);
-  const { slots, offset } =
-    depth === Infinity ? { slots: whole, offset: whole[0].line.offset } : firstSlotsOf(place, viewport, depth);
+  const { slots, offset } = drawnSlotsOf(place, viewport, depth);
 
   return (
     <ScrollView
