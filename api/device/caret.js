@@ -7,3 +7,6 @@ export const revealCaret = (input, { start, end }) => input.setSelection(start, 
 export function ensureKeyboard(input) {
   if (input.isFocused() && !KeyboardController.isVisible()) KeyboardController.setFocusTo('current');
 }
+
+/** A phone reports the caret's move with every edit, so there is nothing to add. */
+export function reportCaret() {}

@@ -8,3 +8,6 @@ export function revealCaret(input) {
 
 /** Browsers decide for themselves when to show a keyboard. */
 export function ensureKeyboard() {}
+
+/** React reports the caret only after a key or a click, so it misses the move that dictation makes. */
+export const reportCaret = (input, listener) => listener({ start: input.selectionStart, end: input.selectionEnd });

@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
-import { ensureKeyboard, revealCaret } from '../../api/device/caret';
+import { ensureKeyboard, reportCaret, revealCaret } from '../../api/device/caret';
 import { trackCaret } from '../../api/drafts/caret.js';
 import { insertWord, pickWord } from '../../api/drafts/words.js';
 import { createStyles, useTheme } from '../theme/theme-context';
@@ -41,7 +41,10 @@ export function BodyField({ ref, opened, onEdit }) {
 
   function changeText(text) {
     const isAccepted = onEdit(text);
-    if (isAccepted) caret.typed();
+    if (isAccepted) {
+      reportCaret(input.current, caret.selected);
+      caret.typed();
+    }
     setForcedSelection(isAccepted ? undefined : { ...caret.selection() });
   }
 

@@ -116,6 +116,17 @@ test('text past a limit is refused with a message, and nothing is cut', async ({
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Song');
 });
 
+test('the look-up follows text that comes with no key press, as dictation does', async ({ app, page }) => {
+  const start = 'all through the day\n';
+  await seed(page, makeDraft('song', { body: start }));
+  await page.goto('/draft/song');
+  await expect.poll(() => caretOf(page)).toBe(start.length);
+  await page.keyboard.insertText('into the light\nand then the');
+  await app.button('Find rhymes').click();
+  await app.button('Insert night, perfect rhyme, 1 syllable').click();
+  await expect(bodyOf(page)).toHaveValue(`${start}into the light\nand then the night`);
+});
+
 test('a rhyme for a selected word goes where the caret was, and replaces nothing', async ({ app, page }) => {
   const start = 'light on the water\nall through the';
   await seed(page, makeDraft('song', { body: start }));
