@@ -5,6 +5,48 @@ import globals from 'globals';
 
 const APP_SOURCE = ['./api', './components', './app'];
 
+// Each folder may import only from the rows below its own.
+const LAYERS = {
+  api: [
+    ['billing', 'device', 'drafts'],
+    ['store'],
+    ['search'],
+    ['definitions'],
+    ['providers'],
+    ['words'],
+    ['lexicon'],
+    ['text', 'order'],
+  ],
+  components: [
+    ['shell'],
+    ['settings', 'workspace'],
+    ['search', 'history', 'favourites', 'upgrade', 'backup', 'crash'],
+    ['results'],
+    ['word'],
+    ['saved'],
+    ['i18n'],
+    ['ui'],
+    ['theme'],
+    ['data'],
+  ],
+};
+
+const oneWayZones = Object.entries(LAYERS).flatMap(([root, layers]) =>
+  layers.flatMap((layer, depth) =>
+    layer.flatMap((folder) =>
+      layers
+        .slice(0, depth + 1)
+        .flat()
+        .filter((other) => other !== folder)
+        .map((other) => ({
+          target: `./${root}/${folder}`,
+          from: `./${root}/${other}`,
+          message: 'See LAYERS in eslint.config.js.',
+        })),
+    ),
+  ),
+);
+
 export default defineConfig([
   globalIgnores(['dist', 'build', '.expo', 'test-results', 'ios', 'android']),
   expo,
@@ -16,6 +58,8 @@ export default defineConfig([
           zones: [
             { target: './api', from: ['./components', './app'], message: 'Imports run app → components → api.' },
             { target: './components', from: './app', message: 'Imports run app → components → api.' },
+            ...oneWayZones,
+            { target: './components/ui', from: './components/data', message: 'ui imports only theme.' },
             { target: APP_SOURCE, from: ['./scripts', './tests'], message: 'The app ships without these.' },
           ],
         },

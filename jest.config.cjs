@@ -1,7 +1,7 @@
 const [expoPackages, ...otherIgnored] = require('jest-expo/jest-preset').transformIgnorePatterns;
 
 const ES_MODULE_PACKAGES =
-  'immer|react-redux|@reduxjs|htmlparser2|entities|dom(?:handler|utils|elementtype|-serializer)';
+  'p-limit|yocto-queue|immer|react-redux|@reduxjs|htmlparser2|entities|dom(?:handler|utils|elementtype|-serializer)';
 
 const nodeProject = {
   displayName: 'Node',

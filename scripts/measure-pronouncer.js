@@ -2,7 +2,7 @@
 // build does, and asks for the hidden words.
 import { firstSlotOf } from '../api/lexicon/word-table.js';
 import { createLetterModel } from '../api/words/letter-model.js';
-import { countSyllables, isPrimary, toArpabet } from '../api/words/phones.js';
+import { countSyllables, isPrimary, toArpabet } from '../api/lexicon/phones.js';
 import { createPronouncerFrom } from '../api/words/pronounce.js';
 import { learnAlignment } from './lexicon/vocabulary/alignment.js';
 import { readCheckedDictionary } from './lexicon/vocabulary/checked-dictionary.js';

@@ -1,7 +1,7 @@
 // How often does the on-device search show the word that a real writer chose? The pairs are not part of the project.
 import memoize from 'lodash/memoize.js';
 import { parseArgs } from 'node:util';
-import { cleanQuery } from '../api/search/clean-query.js';
+import { cleanQuery } from '../api/text/clean-query.js';
 import { startSearch } from '../api/search/results.js';
 import { createEngine } from '../api/words/engine.js';
 import { CAPS, formatPercents, percentsShown, readPairs, RHYME_TYPES } from './gold-pairs.js';

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { createDeviceCheck } from '../api/search/check-definitions.js';
-import { cleanQuery } from '../api/search/clean-query.js';
+import { cleanQuery } from '../api/text/clean-query.js';
 import { missingEngine } from '../api/search/missing-engine.js';
 import { startSearch } from '../api/search/results.js';
 import { createEngine } from '../api/words/engine.js';

@@ -1,4 +1,4 @@
-import { isExplicit, isSlur } from '../words/offensive.js';
+import { isExplicit, isSlur } from '../text/offensive.js';
 
 const WORDNET_CREDIT = { name: 'WordNet 3.1', url: 'https://wordnet.princeton.edu', licence: 'WordNet licence' };
 /** The lexicon's entries for other parts of speech are the project's own. */

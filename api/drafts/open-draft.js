@@ -2,10 +2,10 @@ import { nanoid } from '@reduxjs/toolkit';
 import debounce from 'lodash/debounce.js';
 
 import { drafts, stampEdit } from '../store/drafts.js';
-import { fitsLimit, isBlank } from './draft.js';
-import { withPlainBreaks } from './lines.js';
+import { fitsLimit, isBlank } from '../store/draft/draft.js';
+import { withPlainBreaks } from '../store/draft/lines.js';
 import { writeRecoveryCopy } from './recovery.js';
-import { fingerprintOf, mergeVersions } from './versions.js';
+import { fingerprintOf, mergeVersions } from '../store/draft/versions.js';
 
 const PAUSE_MS = 1000;
 const LONGEST_WAIT_MS = 2000;

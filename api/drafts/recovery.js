@@ -5,8 +5,8 @@ import { z } from 'zod';
 
 import { drafts } from '../store/drafts.js';
 import { FORMAT, migrate } from '../store/persistence/format.js';
-import { draftSchema, editTimeOf, hasSameWriting } from './draft.js';
-import { fingerprintOf, mergeVersions } from './versions.js';
+import { draftSchema, editTimeOf, hasSameWriting } from '../store/draft/draft.js';
+import { fingerprintOf, mergeVersions } from '../store/draft/versions.js';
 
 const copySchema = z.object({ format: z.int().min(1).max(FORMAT), draft: z.unknown(), ancestors: z.array(z.int()) });
 

@@ -1,8 +1,8 @@
 import { selectShortcutDrafts } from '../store/drafts.js';
 import { selectIsEntitlementKnown, selectPlan } from '../store/entitlement.js';
 import { selectLoadStatus } from '../store/status.js';
-import { titleOf } from './draft.js';
-import { shorten, shortenKeepingEnd } from './shorten.js';
+import { titleOf } from '../store/draft/draft.js';
+import { shorten, shortenKeepingEnd } from '../text/shorten.js';
 
 /** Android's advice for a shortcut's long label, and about what iOS fits on a line. */
 export const MAX_SHORTCUT_TITLE = 25;

@@ -1,5 +1,5 @@
-import { cleanSelection } from '../search/clean-query.js';
-import { filledLines } from './lines.js';
+import { cleanSelection } from '../text/clean-query.js';
+import { filledLines } from '../store/draft/lines.js';
 
 // Apostrophes and single hyphens join the parts of a word. Dashes and double hyphens come between words.
 const WORD = /['’]?[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['‘’´`\u00AD\u2010\u2011-][\p{L}\p{M}\p{N}]+)*['’]?/gu;

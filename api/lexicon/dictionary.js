@@ -1,5 +1,5 @@
-import { unstretchedSpellingsOf, withFinalG, withoutAccents } from '../words/letters.js';
-import { isExplicit } from '../words/offensive.js';
+import { unstretchedSpellingsOf, withFinalG, withoutAccents } from '../text/letters.js';
+import { isExplicit } from '../text/offensive.js';
 import { decodeEntry, ENTRY_PARTS, SENSES_PER_PART } from './entry-format.js';
 import { readSections } from './sections.js';
 import { openTextBlocks } from './text-blocks.js';

@@ -1,4 +1,4 @@
-import { PARTS_OF_SPEECH } from '../words/parts-of-speech.js';
+import { PARTS_OF_SPEECH } from './parts-of-speech.js';
 
 /** The dictionary's word classes: WordNet's, then those that only the project's own entries use. */
 export const ENTRY_PARTS = [

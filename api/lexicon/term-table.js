@@ -1,5 +1,5 @@
-import { MAX_INFLECTIONS, VERB } from '../words/parts-of-speech.js';
-import { firstIndexWhere } from './first-index-where.js';
+import { MAX_INFLECTIONS, VERB } from './parts-of-speech.js';
+import { firstIndexWhere } from '../order/first-index-where.js';
 import { openTermLists } from './term-lists.js';
 
 /** A reading's share of its word's uses is stored in this many steps. */

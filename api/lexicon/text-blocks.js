@@ -1,5 +1,5 @@
 import { inflateSync, strFromU8 } from 'fflate';
-import { firstIndexWhere } from './first-index-where.js';
+import { firstIndexWhere } from '../order/first-index-where.js';
 
 const BLOCKS_KEPT = 16;
 

@@ -1,4 +1,4 @@
-import { stressPatternOf } from '../words/phones.js';
+import { stressPatternOf } from './phones.js';
 import { openQueryOnlyWords } from './query-only-words.js';
 
 /** Bits of `flags[id]`. `respelt` marks a rarer spelling, and `real` any word that is no name or abbreviation. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { lastWordOf } from '../search/clean-query.js';
+import { lastWordOf } from '../text/clean-query.js';
 import { oncePerSearch, request } from './request.js';
 import { scoredByPosition } from './rows.js';
 import { listOf, number, optional, syllableCount, text } from './schemas.js';

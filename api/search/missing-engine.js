@@ -1,5 +1,5 @@
-import { isExplicit, isSlur } from '../words/offensive.js';
-import { lastWordOf } from './clean-query.js';
+import { isExplicit, isSlur } from '../text/offensive.js';
+import { lastWordOf } from '../text/clean-query.js';
 
 const barest = (text) =>
   text

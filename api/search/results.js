@@ -1,6 +1,6 @@
 import { createDeviceProvider } from '../providers/device.js';
 import { byType, GROUP_LIMIT, RESULT_TYPES } from '../words/result-types.js';
-import { cleanQuery } from './clean-query.js';
+import { cleanQuery } from '../text/clean-query.js';
 import { ABOUT_DEPTH, createRowFilter, liftRelated } from './filters.js';
 import { mergeLists } from './merge.js';
 import { vetReply } from './vet-reply.js';
@@ -45,9 +45,22 @@ export function startSearch(engine, query, options, isDefined = new Map()) {
   const deviceRows = byType((type) => device.fetchType(query, type));
 
   function resultOf({ row, score, sources }, type) {
-    const { word, syllables, frequency } = row;
+    const { word, display, kind, variant, sense, partOfSpeech, syllables, frequency } = row;
     const hasDefinition = row.hasDefinition || isDefinedOnDevice?.(word) || isDefined.get(word);
-    const result = { word, type, score, sources, syllables, frequency, hasDefinition };
+    const result = {
+      word,
+      display,
+      type,
+      kind,
+      variant,
+      sense,
+      partOfSpeech,
+      score,
+      sources,
+      syllables,
+      frequency,
+      hasDefinition,
+    };
     if (filters.withDefinitionOnly && !hasDefinition) result.isUnchecked = true;
     return result;
   }

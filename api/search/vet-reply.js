@@ -1,5 +1,5 @@
 import { byType, RESULT_TYPES } from '../words/result-types.js';
-import { cleanQuery } from './clean-query.js';
+import { cleanQuery } from '../text/clean-query.js';
 
 /** The frequency per million at about rank 20,000, for when the lexicon's ranking cannot be read. */
 const COMMON_FREQUENCY = 0.76;

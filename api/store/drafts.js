@@ -1,8 +1,8 @@
 import { createSelector, nanoid } from '@reduxjs/toolkit';
 
-import { draftSchema, editTimeOf } from '../drafts/draft.js';
-import { withPlainBreaks } from '../drafts/lines.js';
-import { mergeImported, mergeVersions } from '../drafts/versions.js';
+import { draftSchema, editTimeOf } from './draft/draft.js';
+import { withPlainBreaks } from './draft/lines.js';
+import { mergeImported, mergeVersions } from './draft/versions.js';
 import { defineCollection } from './define-collection.js';
 import { selectPlan } from './entitlement.js';
 import { stampAbove } from './stamp.js';

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { cleanQuery } from '../search/clean-query.js';
+import { cleanQuery } from '../text/clean-query.js';
 import { byType, RESULT_TYPES } from '../words/result-types.js';
 import { defineCollection } from './define-collection.js';
 import { selectIsEntitlementKnown, selectPlan } from './entitlement.js';

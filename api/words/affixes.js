@@ -1,4 +1,4 @@
-import { isVowel, nameOf, parsePhones, PHONE, withoutStress } from './phones.js';
+import { isVowel, nameOf, parsePhones, PHONE, withoutStress } from '../lexicon/phones.js';
 
 const HISSING = ['S', 'Z', 'SH', 'ZH', 'CH', 'JH'];
 const VOICELESS = ['P', 'T', 'K', 'F', 'TH', 'S', 'SH', 'CH'];

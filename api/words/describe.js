@@ -1,5 +1,5 @@
-import { isExplicit } from './offensive.js';
-import { countSyllables, stressPatternOf, toIpa } from './phones.js';
+import { isExplicit } from '../text/offensive.js';
+import { countSyllables, stressPatternOf, toIpa } from '../lexicon/phones.js';
 import { isLeaningWord } from './sound/phrases.js';
 
 const isWeakInPhrase = (word, at) => isLeaningWord(word) && (at > 0 || /^(?:a|an|the)$/.test(word));

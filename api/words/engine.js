@@ -2,7 +2,7 @@
 import { readSections } from '../lexicon/sections.js';
 import { openWordTable } from '../lexicon/word-table.js';
 import { createDescriber } from './describe.js';
-import { isNameOrJunk, isSlur } from './offensive.js';
+import { isNameOrJunk, isSlur } from '../text/offensive.js';
 import { createPronouncer } from './pronounce.js';
 import { GROUP_LIMIT } from './result-types.js';
 import { createSoundSearch } from './sound/index.js';

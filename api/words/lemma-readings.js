@@ -1,4 +1,4 @@
-import { NOUN, VERB } from './parts-of-speech.js';
+import { NOUN, VERB } from '../lexicon/parts-of-speech.js';
 
 const LEAST_SHARE = 0.03;
 

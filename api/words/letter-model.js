@@ -1,4 +1,4 @@
-import { isPrimary, isVowel, PHONE } from './phones.js';
+import { isPrimary, isVowel, PHONE } from '../lexicon/phones.js';
 import { cluesOf, isVowelLetter, scoreReadings } from './vowel-model.js';
 
 /** The model reads these letters. Index 0 stands for the edge of the word. */

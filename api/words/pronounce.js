@@ -1,6 +1,6 @@
 import { createLetterModel } from './letter-model.js';
-import { intendedSpellingsOf, withFinalG, withoutAccents } from './letters.js';
-import { demoted, isVowel, parsePhones, PHONE, PRIMARY, withStress } from './phones.js';
+import { intendedSpellingsOf, withFinalG, withoutAccents } from '../text/letters.js';
+import { demoted, isVowel, parsePhones, PHONE, PRIMARY, withStress } from '../lexicon/phones.js';
 import { createWordSplitter } from './word-parts.js';
 
 const UNSAYABLE = { pronunciations: [], isGuess: true };

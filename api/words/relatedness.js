@@ -1,4 +1,4 @@
-import { MAX_INFLECTIONS } from './parts-of-speech.js';
+import { MAX_INFLECTIONS } from '../lexicon/parts-of-speech.js';
 
 // A reading of the topic that is rarer than this is ignored.
 const LEAST_SHARE = 0.1;

@@ -1,5 +1,5 @@
 import { WORD_FLAGS } from '../lexicon/word-table.js';
-import { intendedSpellingsOf, withFinalG, withoutAccents } from './letters.js';
+import { intendedSpellingsOf, withFinalG, withoutAccents } from '../text/letters.js';
 
 /** The ways of writing one word. Its spellings have consecutive ids, and all but the commonest are flagged `respelt`. */
 export function createSpellings(sections, words) {

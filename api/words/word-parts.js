@@ -1,5 +1,5 @@
 import { FALSE_ENDINGS, PREFIXES, stemSpellingsOf, SUFFIXES } from './affixes.js';
-import { countSyllables, demoted, parsePhones, PHONE, stressPatternOf, withoutStress } from './phones.js';
+import { countSyllables, demoted, parsePhones, PHONE, stressPatternOf, withoutStress } from '../lexicon/phones.js';
 
 const MIN_STEM = 3;
 const MAX_AFFIXES = 3;

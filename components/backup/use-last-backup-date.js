@@ -1,5 +1,5 @@
-import { useLocale } from '../library/use-locale';
-import { useSetting } from '../settings/use-setting';
+import { useLocale } from '../i18n/use-locale';
+import { useSetting } from '../data/use-setting';
 
 /** The day of the last backup file as the writer reads dates, or null if there has been none. */
 export function useLastBackupDate() {

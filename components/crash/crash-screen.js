@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canReportCrashes, reportError } from '../../api/device/crash-reports';
-import { SavingNotice } from '../shell/saving-notice';
+import { SavingNotice } from '../saved/saving-notice';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';

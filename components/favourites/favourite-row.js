@@ -1,7 +1,7 @@
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListHeading } from '../library/list-heading';
+import { ListHeading } from '../saved/list-heading';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
 import { IconButton } from '../ui/icon-button';

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RESULT_TYPES } from '../../api/words/result-types.js';
-import { ListHeading } from '../library/list-heading';
+import { ListHeading } from '../saved/list-heading';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
 import { IconButton } from '../ui/icon-button';

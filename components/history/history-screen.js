@@ -10,15 +10,15 @@ import {
   selectVisibleHistory,
 } from '../../api/store/history.js';
 import { selectLoadStatus } from '../../api/store/status.js';
-import { PlanNote } from '../library/plan-note';
-import { SavedList } from '../library/saved-list';
-import { usePlan } from '../plan/use-plan';
-import { useRunSearch } from '../search/search-request';
+import { PlanNote } from '../saved/plan-note';
+import { SavedList } from '../saved/saved-list';
+import { usePlan } from '../data/use-plan';
+import { useRunSearch } from '../data/search-request';
 import { Screen } from '../ui/screen';
 import { useToast } from '../ui/toast';
 import { DeleteAllButton } from './delete-all-button';
 import { HistoryRow } from './history-row';
-import { dayOf, useCalendar } from './use-calendar';
+import { dayOf, useCalendar } from '../i18n/use-calendar';
 
 export function HistoryScreen() {
   const { t } = useTranslation('history');

@@ -4,7 +4,7 @@ import { createInstance } from 'i18next';
 import { useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { declareLanguage } from '../../api/device/page-language';
-import { useSetting } from '../settings/use-setting';
+import { useSetting } from '../data/use-setting';
 import { chooseLanguage, RESOURCES } from './languages';
 
 function createTranslator(language) {

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { cleanQuery, MAX_QUERY_LENGTH } from '../../api/search/clean-query.js';
+import { cleanQuery, MAX_QUERY_LENGTH } from '../../api/text/clean-query.js';
 import { MOST_SYLLABLES } from '../../api/search/filters.js';
 import { selectEffectiveSettings, settingsChanged } from '../../api/store/settings.js';
 import { ChoiceGroup } from '../ui/choice-group';

@@ -2,14 +2,14 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { MAX_QUERY_LENGTH } from '../../api/search/clean-query.js';
+import { MAX_QUERY_LENGTH } from '../../api/text/clean-query.js';
 import { selectRecentQueries } from '../../api/store/history.js';
 import { SPACE } from '../theme/tokens';
 import { Chip } from '../ui/chip';
 import { ChipStrip } from '../ui/chip-strip';
 import { TextField } from '../ui/text-field';
 import { SearchAhead } from './search-ahead';
-import { useSearchRequest, useSubmitSearch } from './search-request';
+import { useSearchRequest, useSubmitSearch } from '../data/search-request';
 import { SearchTools } from './search-tools';
 
 const NO_QUERIES = [];

@@ -2,7 +2,7 @@ import times from 'lodash/times';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { openUpgrade, usePlan } from '../plan/use-plan';
+import { openUpgrade, usePlan } from '../data/use-plan';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
 import { Icon } from '../ui/icon';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { cleanQuery } from '../../api/search/clean-query.js';
+import { cleanQuery } from '../../api/text/clean-query.js';
 import { afterPaint } from '../ui/use-after-paint';
-import { useEngine } from './use-engine';
+import { useEngine } from '../data/use-engine';
 import { prepareGroups } from './use-groups';
 import { useSearchOptions } from './use-search-options';
 

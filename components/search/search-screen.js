@@ -6,7 +6,7 @@ import { PronunciationBar } from './pronunciation-bar';
 import { QueryField } from './query-field';
 import { Results } from './results';
 import { SearchNotices } from './search-notices';
-import { useSearchRequest } from './search-request';
+import { useSearchRequest } from '../data/search-request';
 import { useSavedCounts } from './use-saved-counts';
 import { useSearch } from './use-search';
 import { Welcome } from './welcome';

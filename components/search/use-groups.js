@@ -5,7 +5,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { getDefinition } from '../../api/definitions/get-definition.js';
 import { checkBatch, nextBatch } from '../../api/search/check-definitions.js';
 import { startSearch } from '../../api/search/results.js';
-import { useCaches } from '../store/store-provider.js';
+import { useCaches } from '../data/store-provider.js';
 
 const NOTHING_CHECKED = { isDefined: new Map(), batch: null };
 

@@ -3,9 +3,9 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { ONLINE_PROVIDERS } from '../../api/providers/index.js';
 import { askProvider, failuresOf, readCachedReply } from '../../api/search/gather.js';
-import { useCaches } from '../store/store-provider.js';
+import { useCaches } from '../data/store-provider.js';
 import { useAfterPaint } from '../ui/use-after-paint.js';
-import { ALL_SOURCES, useSourcesOff } from './use-sources-off.js';
+import { ALL_SOURCES, useSourcesOff } from '../data/use-sources-off.js';
 
 const REPLIES = 'replies';
 const NOT_YET_ASKED = { replies: {}, isWaiting: true, failedSources: [], isOffline: false };

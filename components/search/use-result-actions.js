@@ -5,7 +5,7 @@ import { useStableCallback } from '../ui/use-stable-callback';
 import { useCopyWithToast } from '../word/use-copy';
 import { useWordSheet } from '../word/word-sheet-context';
 import { useToggleFavourite } from '../word/use-toggle-favourite';
-import { useSubmitSearch } from './search-request';
+import { useSubmitSearch } from '../data/search-request';
 
 /** What every result row can do and says, made once for the whole list. */
 export function useResultActions(query) {

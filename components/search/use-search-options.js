@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { createDeviceCheck } from '../../api/search/check-definitions.js';
 import { selectPlan } from '../../api/store/entitlement.js';
 import { selectEffectiveSettings } from '../../api/store/settings.js';
-import { useDictionary } from './use-dictionary.js';
+import { useDictionary } from '../data/use-dictionary.js';
 
 const deviceCheckOf = lruMemoize(createDeviceCheck);
 

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 
 import { missingEngine } from '../../api/search/missing-engine.js';
-import { useEngine } from './use-engine.js';
+import { useEngine } from '../data/use-engine.js';
 import { useGroups } from './use-groups.js';
 import { useReplies } from './use-replies.js';
 import { useSearchOptions } from './use-search-options.js';
-import { useSourcesOff } from './use-sources-off.js';
+import { useSourcesOff } from '../data/use-sources-off.js';
 import { useSteadyGroups } from './use-steady-groups.js';
 
 const NO_ANALYSIS = { readings: [], isGuess: false };

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme/tokens';
 import { Chip } from '../ui/chip';
 import { EmptyState } from '../ui/empty-state';
-import { useSubmitSearch } from './search-request';
+import { useSubmitSearch } from '../data/search-request';
 
 const EXAMPLES = ['light', 'orange', 'let it go'];
 

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { pickImage } from '../../api/device/pick-image';
 import { lockPickedImage, PICKED_IMAGE_ID, selectPickedImageUri } from '../../api/store/pictures.js';
 import { settingsChanged } from '../../api/store/settings.js';
-import { usePlan } from '../plan/use-plan';
+import { usePlan } from '../data/use-plan';
 import { BACKGROUNDS, imageOfTheDay } from '../theme/backgrounds';
 import { createStyles } from '../theme/theme-context';
 import { RADIUS, SPACE } from '../theme/tokens';
@@ -13,7 +13,7 @@ import { ChoiceGroup } from '../ui/choice-group';
 import { Pressable } from '../ui/pressable';
 import { Section } from '../ui/section';
 import { useToast } from '../ui/toast';
-import { useSetting, useSettingState } from './use-setting';
+import { useSetting, useSettingState } from '../data/use-setting';
 
 export function BackgroundSection() {
   const { t } = useTranslation('settings');

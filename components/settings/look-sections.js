@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useColorScheme, View } from 'react-native';
-import { usePlan } from '../plan/use-plan';
+import { usePlan } from '../data/use-plan';
 import { useTheme } from '../theme/theme-context';
 import { ACCENTS, resolvePalette, THEMES } from '../theme/themes';
 import { ChoiceGroup } from '../ui/choice-group';
 import { Section } from '../ui/section';
-import { useSettingState } from './use-setting';
+import { useSettingState } from '../data/use-setting';
 
 const TEXT_SCALES = [0.85, 1, 1.25, 1.5, 2];
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { openUpgrade, usePlan } from '../plan/use-plan';
+import { openUpgrade, usePlan } from '../data/use-plan';
 import { SPACE } from '../theme/tokens';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';

@@ -13,7 +13,7 @@ import { BackgroundSection } from './background-section';
 import { LookSections } from './look-sections';
 import { PlanSection } from './plan-section';
 import { SourcesSection } from './sources-section';
-import { useSettingState } from './use-setting';
+import { useSettingState } from '../data/use-setting';
 
 const PREVIEW_WORD = 'night';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ONLINE_SOURCES } from '../../api/providers/sources.js';
-import { useSourceStatus } from '../search/use-source-status';
+import { useSourceStatus } from '../data/use-source-status';
 import { Section } from '../ui/section';
 import { SwitchRow } from '../ui/switch-row';
 import { Text } from '../ui/text';
-import { useSettingState } from './use-setting';
+import { useSettingState } from '../data/use-setting';
 
 export function SourcesSection() {
   const { t } = useTranslation('settings');

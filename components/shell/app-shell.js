@@ -4,11 +4,13 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { CrashBoundary } from '../crash/crash-boundary';
 import { CrashConsent } from '../crash/crash-consent';
 import { LanguageProvider } from '../i18n/language-provider';
-import { QueryProvider } from '../search/query-provider';
-import { SearchRequestProvider } from '../search/search-request';
-import { StoreProvider } from '../store/store-provider';
+import { FetchCacheProvider } from '../data/fetch-cache-provider';
+import { SearchRequestProvider } from '../data/search-request';
+import { StoreProvider } from '../data/store-provider';
+import { openUpgrade } from '../data/use-plan';
 import { ThemeProvider } from '../theme/theme-provider';
 import { ToastProvider } from '../ui/toast';
+import { UnlockContext } from '../ui/unlock-context';
 import { WordSheetProvider } from '../word/word-sheet-provider';
 import { DraftsProvider } from '../workspace/drafts-provider';
 import { Launch } from './launch';
@@ -19,26 +21,28 @@ export function AppShell() {
     <GestureHandlerRootView role="main" style={styles.root}>
       <KeyboardProvider>
         <StoreProvider>
-          <QueryProvider>
+          <FetchCacheProvider>
             <LanguageProvider>
               <ThemeProvider>
                 <Launch>
                   <CrashBoundary>
-                    <ToastProvider>
-                      <SearchRequestProvider>
-                        <WordSheetProvider>
-                          <DraftsProvider>
-                            <RootStack />
-                          </DraftsProvider>
-                        </WordSheetProvider>
-                      </SearchRequestProvider>
-                    </ToastProvider>
+                    <UnlockContext value={openUpgrade}>
+                      <ToastProvider>
+                        <SearchRequestProvider>
+                          <WordSheetProvider>
+                            <DraftsProvider>
+                              <RootStack />
+                            </DraftsProvider>
+                          </WordSheetProvider>
+                        </SearchRequestProvider>
+                      </ToastProvider>
+                    </UnlockContext>
                   </CrashBoundary>
                   <CrashConsent />
                 </Launch>
               </ThemeProvider>
             </LanguageProvider>
-          </QueryProvider>
+          </FetchCacheProvider>
         </StoreProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

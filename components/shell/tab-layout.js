@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/theme-context';
 import { TAB_BAR_HEIGHT, TYPE } from '../theme/tokens';
 import { Icon } from '../ui/icon';
-import { SavingNotice } from './saving-notice';
+import { SavingNotice } from '../saved/saving-notice';
 
 const TABS = [
   { route: 'index', name: 'search', icon: 'search' },

@@ -3,7 +3,7 @@ import { memo, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PICKED_IMAGE_ID, selectPickedImageUri } from '../../api/store/pictures.js';
-import { useSetting } from '../settings/use-setting';
+import { useSetting } from '../data/use-setting';
 import { BACKGROUNDS, imageOfTheDay } from './backgrounds';
 import { useTheme } from './theme-context';
 import { IMAGE_OPACITY } from './themes';

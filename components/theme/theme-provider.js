@@ -4,7 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import mapValues from 'lodash/mapValues';
 import { useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { useSetting } from '../settings/use-setting';
+import { useSetting } from '../data/use-setting';
 import { ThemeContext } from './theme-context';
 import { resolvePalette } from './themes';
 import { TYPE } from './tokens';

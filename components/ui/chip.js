@@ -1,22 +1,23 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { openUpgrade } from '../plan/use-plan';
 import { createStyles } from '../theme/theme-context';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
-import { UNLAYERED } from './unlayered';
+import { UnlockContext } from './unlock-context';
 
 /** A small control inside a full-size target. A locked chip shows a lock and opens Upgrade. */
 export function Chip({ title, label = title, icon, leading, isSelected, isLocked, onPress, ...props }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const unlock = useContext(UnlockContext);
   const tone = isSelected ? 'onAccent' : 'text';
   return (
     <Pressable
       label={isLocked ? t('common:locked', { label }) : label}
-      onPress={isLocked ? openUpgrade : onPress}
+      onPress={isLocked ? unlock : onPress}
       style={styles.target}
       {...props}
     >
@@ -35,7 +36,6 @@ export function Chip({ title, label = title, icon, leading, isSelected, isLocked
 const useStyles = createStyles(({ colours }) => ({
   target: { maxWidth: '100%', paddingVertical: SPACE.xs },
   chip: {
-    ...UNLAYERED,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

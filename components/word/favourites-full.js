@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { openUpgrade, usePlan } from '../plan/use-plan';
+import { openUpgrade, usePlan } from '../data/use-plan';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sayWord } from '../../api/device/audio';
-import { usePlan } from '../plan/use-plan';
+import { usePlan } from '../data/use-plan';
 import { Chip } from '../ui/chip';
 import { Text } from '../ui/text';
 import { useAnnouncement } from '../ui/use-announcement';

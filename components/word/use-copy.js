@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { tapLightly } from '../../api/device/haptics';
-import { usePlan } from '../plan/use-plan';
+import { usePlan } from '../data/use-plan';
 import { useToast } from '../ui/toast';
 
 /** Gives the text that a copy of some words would hold on the writer's plan. */

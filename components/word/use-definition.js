@@ -4,13 +4,13 @@ import { useSelector } from 'react-redux';
 
 import { composeDefinition } from '../../api/definitions/compose-definition.js';
 import { dictionariesOn, getDefinition, getRecording } from '../../api/definitions/get-definition.js';
-import { cleanQuery } from '../../api/search/clean-query.js';
+import { cleanQuery } from '../../api/text/clean-query.js';
 import { selectPlan } from '../../api/store/entitlement.js';
 import { selectSettings } from '../../api/store/settings.js';
-import { useDictionary } from '../search/use-dictionary.js';
-import { useEngine } from '../search/use-engine.js';
-import { useSourcesOff } from '../search/use-sources-off.js';
-import { useCaches } from '../store/store-provider.js';
+import { useDictionary } from '../data/use-dictionary.js';
+import { useEngine } from '../data/use-engine.js';
+import { useSourcesOff } from '../data/use-sources-off.js';
+import { useCaches } from '../data/store-provider.js';
 
 /** The stored cache remembers answers, so React Query forgets each one as soon as its sheet closes. */
 function useLookUp(kind, lookUp, word, sourcesOff) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsFavourite } from '../../api/store/favourites.js';
-import { useRunSearch } from '../search/search-request';
+import { useRunSearch } from '../data/search-request';
 import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';

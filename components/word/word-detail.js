@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ONLINE_SOURCES } from '../../api/providers/sources.js';
-import { openUpgrade, usePlan } from '../plan/use-plan';
+import { openUpgrade, usePlan } from '../data/use-plan';
 import { SPACE } from '../theme/tokens';
 import { Button } from '../ui/button';
 import { Link } from '../ui/link';

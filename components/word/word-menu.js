@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsFavourite } from '../../api/store/favourites.js';
-import { useRunSearch } from '../search/search-request';
+import { useRunSearch } from '../data/search-request';
 import { ActionRow } from '../ui/action-row';
 import { useCopyWithToast } from './use-copy';
 import { useToggleFavourite } from './use-toggle-favourite';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FORMS } from '../../api/drafts/draft.js';
+import { FORMS } from '../../api/store/draft/draft.js';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
 import { ChipStrip } from '../ui/chip-strip';

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { pathOf, titleOf } from '../../api/drafts/draft.js';
+import { pathOf, titleOf } from '../../api/store/draft/draft.js';
 import { selectShortcutDrafts } from '../../api/store/drafts.js';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { filledLines } from '../../api/drafts/lines.js';
+import { filledLines } from '../../api/store/draft/lines.js';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
 import { Button } from '../ui/button';

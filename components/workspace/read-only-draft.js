@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { wholeTextOf } from '../../api/drafts/draft.js';
-import { SavingNotice } from '../shell/saving-notice';
+import { wholeTextOf } from '../../api/store/draft/draft.js';
+import { SavingNotice } from '../saved/saving-notice';
 import { SPACE } from '../theme/tokens';
 import { IconButton } from '../ui/icon-button';
 import { goBack, Screen } from '../ui/screen';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { openUpgrade } from '../plan/use-plan';
+import { openUpgrade } from '../data/use-plan';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 

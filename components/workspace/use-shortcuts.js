@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useStore } from 'react-redux';
 import { onShortcut, setShortcuts, takeLaunchShortcut } from '../../api/device/shortcuts';
-import { pathOf } from '../../api/drafts/draft.js';
+import { pathOf } from '../../api/store/draft/draft.js';
 import { deriveShortcuts } from '../../api/drafts/shortcuts.js';
 
 /** Makes a launch shortcut's draft the first screen, as its link would be. */

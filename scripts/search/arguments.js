@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { cleanQuery, MAX_QUERY_LENGTH } from '../../api/search/clean-query.js';
+import { cleanQuery, MAX_QUERY_LENGTH } from '../../api/text/clean-query.js';
 import { MOST_SYLLABLES } from '../../api/search/filters.js';
 import { PLANS } from '../../api/store/plans.js';
 

@@ -4,7 +4,7 @@ import { Provider } from 'react-redux';
 import { createStore } from '../../api/store/create-store.js';
 import { entitlementConfirmed } from '../../api/store/entitlement.js';
 import { settingsChanged } from '../../api/store/settings.js';
-import { QueryProvider } from '../../components/search/query-provider.js';
+import { FetchCacheProvider } from '../../components/data/fetch-cache-provider.js';
 import { createMemoryDisk } from './memory-storage.js';
 
 let stores = [];
@@ -29,7 +29,7 @@ export function renderAppHook(useHook, { initialProps, isPro = false, settings, 
 
   const wrapper = ({ children }) => (
     <Provider store={store}>
-      <QueryProvider>{children}</QueryProvider>
+      <FetchCacheProvider>{children}</FetchCacheProvider>
     </Provider>
   );
   return {

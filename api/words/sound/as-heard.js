@@ -1,5 +1,14 @@
 // Dictionaries record differences that few people hear, and stresses that nobody sings. Rhymes are matched without them.
-import { PHONE, PRIMARY, SECONDARY, UNSTRESSED, isPrimary, isVowel, stressOf, withoutStress } from '../phones.js';
+import {
+  PHONE,
+  PRIMARY,
+  SECONDARY,
+  UNSTRESSED,
+  isPrimary,
+  isVowel,
+  stressOf,
+  withoutStress,
+} from '../../lexicon/phones.js';
 
 const { AA, AE, AH, AO, AW, AY, D, EH, ER, EY, HH, IH, IY, K, M, N, NG, OW, P, R, S, T, TH, UH, UW, W, Z } = PHONE;
 

@@ -1,5 +1,5 @@
 // The one phonetic distance behind near rhymes and sound-alikes.
-import { FIRST_CONSONANT, PHONE, PHONES, UNSTRESSED, VOWELS, phoneIndexOf } from '../phones.js';
+import { FIRST_CONSONANT, PHONE, PHONES, UNSTRESSED, VOWELS, phoneIndexOf } from '../../lexicon/phones.js';
 import { SOUND_COSTS } from './weights.js';
 
 // [place, manner, voiced]

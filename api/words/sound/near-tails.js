@@ -1,5 +1,5 @@
 // Finds the indexed tails that sound close to a query's tail.
-import { PHONE } from '../phones.js';
+import { PHONE } from '../../lexicon/phones.js';
 import { costOfRow, createAlignment, extend, soundOf } from './distance.js';
 import { LONGEST_TAIL, SOUND_BY_VOWEL_SLOT, USABILITY_STEP, VOWEL_SLOTS, shelfOf } from './rhyme-index.js';
 import { SOUND_COSTS, TAIL_COSTS, TAIL_SHARES } from './weights.js';

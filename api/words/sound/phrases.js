@@ -9,7 +9,7 @@ import {
   stressOf,
   withStress,
   withoutStress,
-} from '../phones.js';
+} from '../../lexicon/phones.js';
 import { BEAT, tailFrom, tailsOf } from './tails.js';
 
 /** Words that lean on the one before at the end of a line, and how they then sound. */

@@ -1,5 +1,5 @@
 // Works out once how a word or phrase sounds, for every kind of search.
-import { PHONE, isPrimary, isVowel, phoneIndexOf } from '../phones.js';
+import { PHONE, isPrimary, isVowel, phoneIndexOf } from '../../lexicon/phones.js';
 import { asHeard } from './as-heard.js';
 import { beatWordOf, phraseTailsOf, withoutMainStress } from './phrases.js';
 import { tailsOf } from './tails.js';

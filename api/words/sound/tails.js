@@ -11,7 +11,7 @@ import {
   isVowel,
   phoneIndexOf,
   stressOf,
-} from '../phones.js';
+} from '../../lexicon/phones.js';
 import { SCHWA } from './as-heard.js';
 import { soundOf } from './distance.js';
 

@@ -1,6 +1,6 @@
 import { SENSES_PER_PART, withoutSeparators } from '../../../api/lexicon/entry-format.js';
-import { isExplicit, isSlur } from '../../../api/words/offensive.js';
-import { NOUN } from '../../../api/words/parts-of-speech.js';
+import { isExplicit, isSlur } from '../../../api/text/offensive.js';
+import { NOUN } from '../../../api/lexicon/parts-of-speech.js';
 import { antonymsOf } from './exclusions.js';
 import { weightOfSense } from './lemmas.js';
 import { linkedSynsets } from './wordnet.js';

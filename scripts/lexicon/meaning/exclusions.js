@@ -1,5 +1,5 @@
 import { ENTRY_PARTS } from '../../../api/lexicon/entry-format.js';
-import { ADJECTIVE } from '../../../api/words/parts-of-speech.js';
+import { ADJECTIVE } from '../../../api/lexicon/parts-of-speech.js';
 import { linkedSynsets } from './wordnet.js';
 
 const GRAMMAR_PARTS = ['pronoun', 'determiner', 'contraction'];

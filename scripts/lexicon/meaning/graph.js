@@ -1,4 +1,4 @@
-import { PARTS_OF_SPEECH } from '../../../api/words/parts-of-speech.js';
+import { PARTS_OF_SPEECH } from '../../../api/lexicon/parts-of-speech.js';
 import { buildLemmas, buildReadings, isOffensiveSense } from './lemmas.js';
 import { readMobyEntries } from './moby.js';
 import { readOwnEntries } from './own-entries.js';

@@ -1,5 +1,5 @@
 import lemmatizer from 'wink-lemmatizer';
-import { NOUN, VERB } from '../../../api/words/parts-of-speech.js';
+import { NOUN, VERB } from '../../../api/lexicon/parts-of-speech.js';
 import {
   CLASSICAL_PLURALS,
   FALSE_INFLECTIONS,

@@ -1,5 +1,5 @@
-import { isSlur } from '../../../api/words/offensive.js';
-import { ADJECTIVE, ADVERB, INFLECTIONS, NOUN, VERB } from '../../../api/words/parts-of-speech.js';
+import { isSlur } from '../../../api/text/offensive.js';
+import { ADJECTIVE, ADVERB, INFLECTIONS, NOUN, VERB } from '../../../api/lexicon/parts-of-speech.js';
 import { inflect } from './inflect.js';
 import { linkedSynsets } from './wordnet.js';
 

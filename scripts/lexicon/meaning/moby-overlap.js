@@ -1,4 +1,4 @@
-import { PARTS_OF_SPEECH } from '../../../api/words/parts-of-speech.js';
+import { PARTS_OF_SPEECH } from '../../../api/lexicon/parts-of-speech.js';
 
 // Keeps two words with tiny entries from looking identical by chance.
 const NORM_PADDING = 100;

@@ -1,4 +1,4 @@
-import { ADJECTIVE, ADVERB, NOUN, VERB } from '../../../api/words/parts-of-speech.js';
+import { ADJECTIVE, ADVERB, NOUN, VERB } from '../../../api/lexicon/parts-of-speech.js';
 
 const PART_BY_LETTER = { n: NOUN, v: VERB, a: ADJECTIVE, s: ADJECTIVE, r: ADVERB };
 const ARTIFACT_FILE = '06';

@@ -1,4 +1,4 @@
-import { isSlur } from '../../../api/words/offensive.js';
+import { isSlur } from '../../../api/text/offensive.js';
 import { createFunctionWordTest } from './exclusions.js';
 import { createFieldOverlap } from './field-overlap.js';
 import { createMobyOverlap } from './moby-overlap.js';

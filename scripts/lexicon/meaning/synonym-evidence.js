@@ -1,4 +1,4 @@
-import { PARTS_OF_SPEECH } from '../../../api/words/parts-of-speech.js';
+import { PARTS_OF_SPEECH } from '../../../api/lexicon/parts-of-speech.js';
 import { createTally } from './tally.js';
 import { linkedSynsets } from './wordnet.js';
 

@@ -1,5 +1,5 @@
 import { SHARE_STEPS } from '../../../api/lexicon/term-table.js';
-import { MAX_INFLECTIONS, NOUN } from '../../../api/words/parts-of-speech.js';
+import { MAX_INFLECTIONS, NOUN } from '../../../api/lexicon/parts-of-speech.js';
 import { createAssociates } from './associates.js';
 import { packTermLists } from './pack-term-lists.js';
 import { isIdentity } from './sensitive-terms.js';

@@ -1,4 +1,4 @@
-import { isSlur } from '../../../api/words/offensive.js';
+import { isSlur } from '../../../api/text/offensive.js';
 
 const UNRANKED = 80000;
 

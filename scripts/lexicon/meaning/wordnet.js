@@ -1,5 +1,5 @@
 import once from 'lodash/once.js';
-import { ADJECTIVE, ADVERB, NOUN, VERB } from '../../../api/words/parts-of-speech.js';
+import { ADJECTIVE, ADVERB, NOUN, VERB } from '../../../api/lexicon/parts-of-speech.js';
 import { readPackageFile } from '../package-files.js';
 import { parseSynset, synsetKey } from './parse-synset.js';
 

@@ -1,5 +1,5 @@
-import { isExplicit, isSlur } from '../../../api/words/offensive.js';
-import { countSyllables, isVowel, PHONE } from '../../../api/words/phones.js';
+import { isExplicit, isSlur } from '../../../api/text/offensive.js';
+import { countSyllables, isVowel, PHONE } from '../../../api/lexicon/phones.js';
 import { asHeard } from '../../../api/words/sound/as-heard.js';
 import { isLeaningWord, phraseTailsOf } from '../../../api/words/sound/phrases.js';
 import { TRAITS } from '../../../api/words/sound/rhyme-index.js';

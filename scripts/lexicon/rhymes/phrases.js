@@ -1,5 +1,5 @@
 // The phrases offered as rhymes. Each is `{ text, cost }`, where the cost is added to that of its least usable word.
-import { NOUN, VERB } from '../../../api/words/parts-of-speech.js';
+import { NOUN, VERB } from '../../../api/lexicon/parts-of-speech.js';
 import { inflect } from '../meaning/inflect.js';
 import { weightOfSense } from '../meaning/lemmas.js';
 import { linkedSynsets } from '../meaning/wordnet.js';

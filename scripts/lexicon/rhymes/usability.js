@@ -2,8 +2,8 @@
 import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { ADVERB } from '../../../api/words/parts-of-speech.js';
-import { countSyllables, stressPatternOf } from '../../../api/words/phones.js';
+import { ADVERB } from '../../../api/lexicon/parts-of-speech.js';
+import { countSyllables, stressPatternOf } from '../../../api/lexicon/phones.js';
 import { weightOfSense } from '../meaning/lemmas.js';
 import { LINKING_WORDS, NOISES, OPENING_WORDS } from './word-classes.js';
 

@@ -1,5 +1,5 @@
 import { ALPHABET } from '../../../api/words/letter-model.js';
-import { phoneIndexOf, PHONES, VOWELS } from '../../../api/words/phones.js';
+import { phoneIndexOf, PHONES, VOWELS } from '../../../api/lexicon/phones.js';
 
 const PASSES = 3;
 const ODDNESS = 5;

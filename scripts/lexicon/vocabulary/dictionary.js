@@ -1,4 +1,4 @@
-import { withFinalG } from '../../../api/words/letters.js';
+import { withFinalG } from '../../../api/text/letters.js';
 import {
   countSyllables,
   isVowel,
@@ -7,7 +7,7 @@ import {
   stressOf,
   UNSTRESSED,
   withStress,
-} from '../../../api/words/phones.js';
+} from '../../../api/lexicon/phones.js';
 import { suffixSplitsOf } from '../../../api/words/word-parts.js';
 import { distinct, preferring, soundOf, tidyPronunciations } from './tidy-pronunciations.js';
 

@@ -1,4 +1,4 @@
-import { isExplicit, isSlur } from '../../../api/words/offensive.js';
+import { isExplicit, isSlur } from '../../../api/text/offensive.js';
 import { createPronouncerFrom } from '../../../api/words/pronounce.js';
 import { placeOf, stemRankOf } from './ranking.js';
 import { ORDINARY_SIZE } from './selection.js';

@@ -1,4 +1,4 @@
-import { countSyllables } from '../../../api/words/phones.js';
+import { countSyllables } from '../../../api/lexicon/phones.js';
 import { suffixSplitsOf } from '../../../api/words/word-parts.js';
 import { ORDINARY_SIZE, RAREST_SIZE } from './selection.js';
 

@@ -1,4 +1,4 @@
-import { isSlur } from '../../../api/words/offensive.js';
+import { isSlur } from '../../../api/text/offensive.js';
 import { suffixSplitsOf } from '../../../api/words/word-parts.js';
 
 /** SCOWL's sizes: a desk dictionary's words end at the first, and the lists at the second. */

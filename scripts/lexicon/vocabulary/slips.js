@@ -1,4 +1,4 @@
-import { isPrimary, isVowel, nameOf, stressOf, toArpabet, UNSTRESSED } from '../../../api/words/phones.js';
+import { isPrimary, isVowel, nameOf, stressOf, toArpabet, UNSTRESSED } from '../../../api/lexicon/phones.js';
 import { inflectionOf } from './dictionary.js';
 
 // A letter must make a sound in this many words before that counts as one way to read it.

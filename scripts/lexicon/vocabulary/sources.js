@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { dictionary } from 'cmu-pronouncing-dictionary';
 
-import { parsePhones } from '../../../api/words/phones.js';
+import { parsePhones } from '../../../api/lexicon/phones.js';
 import { readPackageFile } from '../package-files.js';
 
 const SCOWL_SIZES = [10, 20, 35, 40, 50, 55, 60, 70];

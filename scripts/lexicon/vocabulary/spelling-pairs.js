@@ -1,4 +1,4 @@
-import { withoutAccents } from '../../../api/words/letters.js';
+import { withoutAccents } from '../../../api/text/letters.js';
 
 // British spelling → American. A rule counts only where SCOWL has the first as British and knows the second.
 const REGIONAL_RULES = [

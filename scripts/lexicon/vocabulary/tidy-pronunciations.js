@@ -9,7 +9,7 @@ import {
   toArpabet,
   withoutStress,
   withStress,
-} from '../../../api/words/phones.js';
+} from '../../../api/lexicon/phones.js';
 
 // Where CMUdict marks several primary stresses, these words carry the main one last (thirTEEN), and others first (BASEball).
 const LATE_STRESS =

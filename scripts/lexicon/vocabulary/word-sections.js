@@ -1,6 +1,6 @@
 import { BLOCK_SIZE, FIRST_CHARACTER, PRONUNCIATION_BREAK } from '../../../api/lexicon/query-only-words.js';
 import { firstSlotOf, WORD_FLAGS } from '../../../api/lexicon/word-table.js';
-import { countSyllables } from '../../../api/words/phones.js';
+import { countSyllables } from '../../../api/lexicon/phones.js';
 
 const SLOT_COUNT = 2 ** 17;
 

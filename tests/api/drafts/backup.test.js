@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { FORMS } from '../../../api/drafts/draft.js';
+import { FORMS } from '../../../api/store/draft/draft.js';
 import { drafts } from '../../../api/store/drafts.js';
 import { makeDraft } from '../../support/drafts.js';
-import { closeApps, launch, restart } from '../../support/library.js';
+import { closeApps, launch, restart } from '../../support/saved-work.js';
 import { assertProperty } from '../../support/property.js';
 
 async function deviceWith(...put) {

@@ -4,7 +4,7 @@ import { openDraft } from '../../../api/drafts/open-draft.js';
 import { recoverDrafts } from '../../../api/drafts/recovery.js';
 import { createDraft, drafts } from '../../../api/store/drafts.js';
 import { createMemoryCopies, makeDraft, storedValuesOf } from '../../support/drafts.js';
-import { closeApps, launch } from '../../support/library.js';
+import { closeApps, launch } from '../../support/saved-work.js';
 import { createMemoryDisk } from '../../support/memory-storage.js';
 import { assertProperty } from '../../support/property.js';
 

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { deriveShortcuts } from '../../../api/drafts/shortcuts.js';
 import { drafts } from '../../../api/store/drafts.js';
 import { makeDraft, storedValuesOf } from '../../support/drafts.js';
-import { closeApps, launch } from '../../support/library.js';
+import { closeApps, launch } from '../../support/saved-work.js';
 import { createMemoryDisk } from '../../support/memory-storage.js';
 import { assertProperty } from '../../support/property.js';
 

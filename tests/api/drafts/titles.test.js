@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { fitsLimit, titleOf, wholeTextOf } from '../../../api/drafts/draft.js';
-import { filledLines } from '../../../api/drafts/lines.js';
-import { shorten, shortenKeepingEnd } from '../../../api/drafts/shorten.js';
+import { fitsLimit, titleOf, wholeTextOf } from '../../../api/store/draft/draft.js';
+import { filledLines } from '../../../api/store/draft/lines.js';
+import { shorten, shortenKeepingEnd } from '../../../api/text/shorten.js';
 import { assertProperty } from '../../support/property.js';
 
 const graphemesOf = (text) => [...new Intl.Segmenter().segment(text)].map(({ segment }) => segment);

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { openDictionary } from '../../../api/lexicon/dictionary.js';
 import { readSections } from '../../../api/lexicon/sections.js';
 import { openWordTable } from '../../../api/lexicon/word-table.js';
-import { isExplicit, isSlur } from '../../../api/words/offensive.js';
+import { isExplicit, isSlur } from '../../../api/text/offensive.js';
 import { readLexiconFileSync } from '../../support/lexicon.js';
 import { assertProperty } from '../../support/property.js';
 

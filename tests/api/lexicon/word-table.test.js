@@ -1,6 +1,6 @@
 import { COMMON_COUNT } from '../../../api/lexicon/word-table.js';
-import { isExplicit, isSlur } from '../../../api/words/offensive.js';
-import { isPrimary, toArpabet } from '../../../api/words/phones.js';
+import { isExplicit, isSlur } from '../../../api/text/offensive.js';
+import { isPrimary, toArpabet } from '../../../api/lexicon/phones.js';
 import { words } from '../../support/vocabulary.js';
 
 const idsBelow = (count) => Array.from({ length: count }, (_, id) => id);

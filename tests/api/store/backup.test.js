@@ -9,7 +9,7 @@ import { history } from '../../../api/store/history.js';
 import { selectEffectiveSettings, selectSettings, settingsChanged } from '../../../api/store/settings.js';
 import { selectHasUnsavedChanges } from '../../../api/store/status.js';
 import { makeDraft } from '../../support/drafts.js';
-import { closeApps, launch, open, restart } from '../../support/library.js';
+import { closeApps, launch, open, restart } from '../../support/saved-work.js';
 import { assertProperty } from '../../support/property.js';
 
 const QUERIES = ['café', "o'er", 'let go', 'constructor', 'sea', 'blue', 'light'];

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineCollection } from '../../../api/store/define-collection.js';
-import { closeApps, launch, open, restart } from '../../support/library.js';
+import { closeApps, launch, open, restart } from '../../support/saved-work.js';
 import { createMemoryDisk } from '../../support/memory-storage.js';
 
 const notes = defineCollection({

@@ -8,7 +8,7 @@ import {
   selectLoadStatus,
   selectSetAsideCount,
 } from '../../../api/store/status.js';
-import { closeApps, createFilledDisk, launch, manyRecords, open, restart } from '../../support/library.js';
+import { closeApps, createFilledDisk, launch, manyRecords, open, restart } from '../../support/saved-work.js';
 import { createMemoryDisk } from '../../support/memory-storage.js';
 
 const SIZES = { searches: 1500, starred: 40 };

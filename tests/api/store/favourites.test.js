@@ -1,5 +1,5 @@
 import { favourites, removeFavourite, restoreFavourite, selectIsFavourite } from '../../../api/store/favourites.js';
-import { closeApps, launch, restart } from '../../support/library.js';
+import { closeApps, launch, restart } from '../../support/saved-work.js';
 
 afterEach(closeApps);
 

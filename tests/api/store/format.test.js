@@ -7,7 +7,7 @@ import { migrate } from '../../../api/store/persistence/format.js';
 import { selectPickedImageUri } from '../../../api/store/pictures.js';
 import { selectSettings } from '../../../api/store/settings.js';
 import { selectSetAsideCount } from '../../../api/store/status.js';
-import { closeApps, launch } from '../../support/library.js';
+import { closeApps, launch } from '../../support/saved-work.js';
 import { createMemoryDisk } from '../../support/memory-storage.js';
 
 const fixture = (name) => readFileSync(`tests/fixtures/format-1/${name}.json`, 'utf8');

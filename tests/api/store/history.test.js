@@ -7,7 +7,7 @@ import {
   selectRecentQueries,
   updateSearchCounts,
 } from '../../../api/store/history.js';
-import { closeApps, COUNTS, createFilledDisk, launch, restart } from '../../support/library.js';
+import { closeApps, COUNTS, createFilledDisk, launch, restart } from '../../support/saved-work.js';
 
 afterEach(() => {
   closeApps();

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { favourites, removeFavourite, restoreFavourite } from '../../../api/store/favourites.js';
 import { clearHistory, deleteSearch, restoreSearch, selectVisibleHistory } from '../../../api/store/history.js';
-import { closeApps, launch, open, restart } from '../../support/library.js';
+import { closeApps, launch, open, restart } from '../../support/saved-work.js';
 import { assertProperty } from '../../support/property.js';
 
 const WORDS = [

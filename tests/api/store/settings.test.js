@@ -6,7 +6,7 @@ import {
   selectSettings,
   settingsChanged,
 } from '../../../api/store/settings.js';
-import { closeApps, launch, restart } from '../../support/library.js';
+import { closeApps, launch, restart } from '../../support/saved-work.js';
 
 const PRO_CHOICES = {
   themeId: 'winter',

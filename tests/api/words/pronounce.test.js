@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { isPrimary, toArpabet } from '../../../api/words/phones.js';
+import { isPrimary, toArpabet } from '../../../api/lexicon/phones.js';
 import { createPronouncer } from '../../../api/words/pronounce.js';
 import { assertProperty } from '../../support/property.js';
 import { sections, words } from '../../support/vocabulary.js';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { readSections } from '../../../api/lexicon/sections.js';
 import { openWordTable } from '../../../api/lexicon/word-table.js';
-import { isSlur } from '../../../api/words/offensive.js';
+import { isSlur } from '../../../api/text/offensive.js';
 import { createSpellings } from '../../../api/words/spellings.js';
 import { createThesaurus } from '../../../api/words/thesaurus.js';
 import { readLexiconFileSync } from '../../support/lexicon.js';

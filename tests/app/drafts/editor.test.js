@@ -21,8 +21,8 @@ import {
 jest.mock('../../../api/device/files', () => ({ pickTextFile: jest.fn(), saveJsonFile: jest.fn() }));
 
 // Lets a test make the editor fail as it draws.
-jest.mock('../../../api/drafts/lines.js', () => {
-  const lines = jest.requireActual('../../../api/drafts/lines.js');
+jest.mock('../../../api/store/draft/lines.js', () => {
+  const lines = jest.requireActual('../../../api/store/draft/lines.js');
   const filledLines = (text) => {
     if (text.endsWith('💥')) throw new TypeError('Cannot draw');
     return lines.filledLines(text);

@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { existsSync } from 'node:fs';
 import { Platform } from 'react-native';
 import { pickTextFile } from '../../../api/device/files';
-import { FORMS } from '../../../api/drafts/draft.js';
+import { FORMS } from '../../../api/store/draft/draft.js';
 import config from '../../../app.json';
 import { makeDraft } from '../../support/drafts.js';
 import { homeScreen } from '../../support/home-screen.js';

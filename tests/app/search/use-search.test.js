@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 
 import { readLexiconFile } from '../../../api/lexicon/read-lexicon-file';
 import { useSearch } from '../../../components/search/use-search.js';
-import { useSourceStatus } from '../../../components/search/use-source-status.js';
+import { useSourceStatus } from '../../../components/data/use-source-status.js';
 import { createMemoryDisk } from '../../support/memory-storage.js';
 import { eventually, renderAppHook } from '../../support/render-hook.js';
 import { ONLINE_ONLY_WORD, RAIN_EXTRAS } from '../../support/stand-in/index.js';

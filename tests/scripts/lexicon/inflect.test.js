@@ -1,4 +1,4 @@
-import { ADJECTIVE, NOUN, VERB } from '../../../api/words/parts-of-speech.js';
+import { ADJECTIVE, NOUN, VERB } from '../../../api/lexicon/parts-of-speech.js';
 import { inflect } from '../../../scripts/lexicon/meaning/inflect.js';
 
 // Each case has decoys: real words that a careless rule would take for the lemma's forms.

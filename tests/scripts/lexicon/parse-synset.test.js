@@ -1,4 +1,4 @@
-import { ADJECTIVE, VERB } from '../../../api/words/parts-of-speech.js';
+import { ADJECTIVE, VERB } from '../../../api/lexicon/parts-of-speech.js';
 import { parseGloss, parseSynset, synsetKey } from '../../../scripts/lexicon/meaning/parse-synset.js';
 
 test('reads the words, links and frames of a verb', () => {

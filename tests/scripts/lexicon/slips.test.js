@@ -1,4 +1,4 @@
-import { parsePhones, toArpabet } from '../../../api/words/phones.js';
+import { parsePhones, toArpabet } from '../../../api/lexicon/phones.js';
 import { learnAlignment } from '../../../scripts/lexicon/vocabulary/alignment.js';
 import { dropSlips } from '../../../scripts/lexicon/vocabulary/slips.js';
 import { words } from '../../support/vocabulary.js';

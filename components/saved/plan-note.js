@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { openUpgrade } from '../plan/use-plan';
+import { openUpgrade } from '../data/use-plan';
 import { SPACE } from '../theme/tokens';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';

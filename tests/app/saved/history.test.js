@@ -1,5 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { expectRows, fillStorage } from '../../support/library-screens.js';
+import { expectRows, fillStorage } from '../../support/saved-screens.js';
 import { find, launchApp, press, relaunchApp, resultLabel, search, setPlan } from '../../support/render-app.js';
 
 const expectHistory = (queries) => expectRows('history-entry', queries);

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { cleanQuery } from '../../api/search/clean-query.js';
+import { cleanQuery } from '../../api/text/clean-query.js';
 import { recordSearch } from '../../api/store/history.js';
 
 const RequestContext = createContext(null);

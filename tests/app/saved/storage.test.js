@@ -4,7 +4,7 @@ import { File, Paths } from 'expo-file-system';
 import { act, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { expectRows, fillStorage } from '../../support/library-screens.js';
+import { expectRows, fillStorage } from '../../support/saved-screens.js';
 import { launchApp, press, relaunchApp, search } from '../../support/render-app.js';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));

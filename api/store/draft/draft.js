@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { timeSchema } from '../store/stamp.js';
+import { timeSchema } from '../stamp.js';
 import { firstFilledLine } from './lines.js';
-import { shorten } from './shorten.js';
+import { shorten } from '../../text/shorten.js';
 
 export const FORMS = ['poem', 'haiku', 'lyrics', 'free'];
 

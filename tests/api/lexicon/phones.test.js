@@ -8,7 +8,7 @@ import {
   toArpabet,
   toIpa,
   VOWELS,
-} from '../../../api/words/phones.js';
+} from '../../../api/lexicon/phones.js';
 import { assertProperty } from '../../support/property.js';
 
 const SYMBOLS = [...CONSONANTS, ...VOWELS.flatMap((vowel) => [`${vowel}0`, `${vowel}1`, `${vowel}2`])];

@@ -2,7 +2,7 @@ import { useCalendars } from 'expo-localization';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { useLocale } from '../library/use-locale';
+import { useLocale } from './use-locale';
 
 const MINUTE_MS = 60000;
 

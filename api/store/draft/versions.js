@@ -1,7 +1,7 @@
 // What becomes of two versions of one draft. No rule here drops text that the other version lacks.
 import { nanoid } from '@reduxjs/toolkit';
 
-import { hashText } from '../store/record-set.js';
+import { hashText } from '../record-set.js';
 import { editTimeOf, hasSameWriting } from './draft.js';
 
 const TEXT_FIELDS = ['title', 'body'];

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { expectRows, fillStorage } from '../../support/library-screens.js';
+import { expectRows, fillStorage } from '../../support/saved-screens.js';
 import { find, launchApp, press, relaunchApp, resultLabel, search } from '../../support/render-app.js';
 
 const SAVED = [

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { createFilledDisk, manyRecords } from '../support/library.js';
+import { createFilledDisk, manyRecords } from '../support/saved-work.js';
 import { expectAccessible } from './support/accessibility.js';
 import { driveApp } from './support/app-driver.js';
 import { expect, test } from './support/fixtures.js';

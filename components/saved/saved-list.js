@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectLoadStatus } from '../../api/store/status.js';
-import { useStorage } from '../store/store-provider';
+import { useStorage } from '../data/store-provider';
 import { SPACE, TARGET } from '../theme/tokens';
 import { EmptyState } from '../ui/empty-state';
 import { List } from '../ui/list';

@@ -3,7 +3,7 @@ import { createStore } from '../../api/store/create-store.js';
 import { toggleFavourite } from '../../api/store/favourites.js';
 import { history } from '../../api/store/history.js';
 import { createDeviceStorage } from '../../api/store/persistence/device-storage';
-import { COUNTS } from './library.js';
+import { COUNTS } from './saved-work.js';
 
 /** Saves Pro searches and favourites, each newest first, before the app starts. `searches` may map queries to dates. */
 export async function fillStorage({ searches = [], starred = [] }) {

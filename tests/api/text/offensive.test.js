@@ -1,4 +1,4 @@
-import { isExplicit, isNameOrJunk, isSlur } from '../../../api/words/offensive.js';
+import { isExplicit, isNameOrJunk, isSlur } from '../../../api/text/offensive.js';
 import { words } from '../../support/vocabulary.js';
 
 test.each([

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { cleanQuery, cleanSelection, MAX_QUERY_LENGTH } from '../../../api/search/clean-query.js';
+import { cleanQuery, cleanSelection, MAX_QUERY_LENGTH } from '../../../api/text/clean-query.js';
 import { assertProperty } from '../../support/property.js';
 
 test.each([

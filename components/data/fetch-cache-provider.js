@@ -15,7 +15,7 @@ const QUERY_DEFAULTS = {
   structuralSharing: false,
 };
 
-export function QueryProvider({ children }) {
+export function FetchCacheProvider({ children }) {
   const [client] = useState(() => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }));
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }
