@@ -12,6 +12,7 @@ export const NO_FILTERS = { withDefinitionOnly: false, commonOnly: false, syllab
 
 export const DEFAULT_SETTINGS = {
   uiLanguage: null,
+  englishAccent: null,
   themeId: DEFAULT_THEME_ID,
   backgroundMode: 'images',
   staticImageId: null,
@@ -26,6 +27,7 @@ export const DEFAULT_SETTINGS = {
 
 const VALUE_SCHEMAS = {
   uiLanguage: z.enum(['en', 'de', 'fr', 'nl']).nullable(),
+  englishAccent: z.enum(['us', 'gb']).nullable(),
   themeId: z.string().max(100),
   backgroundMode: z.enum(['images', 'off', 'static']),
   staticImageId: z.string().max(200).nullable(),

@@ -17,7 +17,7 @@ const PRO_CHOICES = {
   sortMode: 'alpha',
   filters: { withDefinitionOnly: true, commonOnly: true, syllables: 2, stress: '01', about: 'sea' },
 };
-const FREE_CHOICES = { uiLanguage: 'de', showExplicit: true, sourcesOff: ['datamuse'] };
+const FREE_CHOICES = { uiLanguage: 'de', englishAccent: 'gb', showExplicit: true, sourcesOff: ['datamuse'] };
 const EVERYTHING = { ...DEFAULT_SETTINGS, ...PRO_CHOICES, ...FREE_CHOICES };
 
 async function launchWithChoices() {
