@@ -1,7 +1,6 @@
 #!/usr/bin/env node
 import { createDeviceCheck } from '../api/search/check-definitions.js';
 import { cleanQuery } from '../api/text/clean-query.js';
-import { missingEngine } from '../api/search/missing-engine.js';
 import { startSearch } from '../api/search/results.js';
 import { createEngine } from '../api/words/engine.js';
 import { readLexiconFileSync } from './lexicon-files.js';
@@ -40,8 +39,8 @@ async function readLines() {
 }
 
 async function run({ phrase, isJson, isOnline, options: asked }) {
-  const engine = openLexiconFile('words', createEngine) ?? missingEngine;
-  if (engine.isMissing && !isOnline) return;
+  const engine = openLexiconFile('words', createEngine);
+  if (!engine) return;
   const options = asked.filters.withDefinitionOnly ? await withDeviceDictionary(asked) : asked;
 
   // The HTTP client and the schemas take longer to load than a whole search takes to run.
@@ -58,7 +57,7 @@ async function run({ phrase, isJson, isOnline, options: asked }) {
       await print(isJson ? asJson(query, groups) : asText(query, groups, engine.analyse(query)));
     } else if (isJson) {
       await print(`${JSON.stringify({ query: typed.trim(), error: QUERY_ERRORS[error] })}\n`);
-    } else {
+    } else if (error !== 'empty' || phrase !== null) {
       complain(`${JSON.stringify(typed.trim().slice(0, 60))}: ${QUERY_ERRORS[error]}`, EXIT.failure);
     }
   }

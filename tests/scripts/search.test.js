@@ -69,6 +69,16 @@ test('a refused query fails the plain output', async () => {
   expect(await run(['2night'])).toEqual({ stdout: '', stderr: 'rhyme-search: "2night": Use letters only\n', code: 1 });
 });
 
+test('blank lines of input are passed over in the plain output, but a blank argument is refused', async () => {
+  const [spaced, clean, blank] = await Promise.all([
+    run([], { input: '\nlight\r\n \t\r\nrain\n\n' }),
+    run([], { input: 'light\nrain' }),
+    run([' ']),
+  ]);
+  expect(spaced).toEqual({ stdout: clean.stdout, stderr: '', code: 0 });
+  expect(blank).toMatchObject({ stderr: expect.stringContaining('Type a word or phrase'), code: 1 });
+});
+
 test('the filter and sort flags reach the search', async () => {
   const [iambs, alphabetical, about, clean, explicit, common, all] = await Promise.all([
     resultsFor('light', '--stress', 'da-DUM'),
@@ -160,14 +170,12 @@ describe('in a copy with no packages installed', () => {
     expect(await run(['light'], { script })).toEqual({ stdout: expect.stringContaining('night'), stderr: '', code: 0 });
   });
 
-  test('a damaged lexicon is named, and the online sources still answer', async () => {
+  test.each([[[]], [['--online']]])('with %j, a damaged lexicon is named and nothing is listed', async (flags) => {
     writeFileSync(join(folder, 'assets/lexicon/words.bin'), 'not a lexicon');
-    const failure = { stderr: expect.stringContaining('words.bin cannot be read'), code: 1 };
-    expect(await run(['rain'], { script })).toEqual({ ...failure, stdout: '' });
-    symlinkSync(resolve('node_modules'), join(folder, 'node_modules'));
-    expect(await run(['rain', '--online'], { script })).toEqual({
-      ...failure,
-      stdout: expect.stringContaining('pain'),
+    expect(await run(['rain', ...flags], { script })).toEqual({
+      stdout: '',
+      stderr: expect.stringContaining('words.bin cannot be read'),
+      code: 1,
     });
   });
 });
