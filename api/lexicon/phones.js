@@ -67,8 +67,8 @@ function onsetStart(phones, vowelAt) {
   return vowelAt - (onset ? onset[1].split(' ').length : 0);
 }
 
-/** IPA without slashes. As in dictionaries, a word of one syllable has no stress mark. */
-export function toIpa(phones) {
+/** The IPA for each phone. As in dictionaries, a word of one syllable has no stress mark. */
+export function ipaSymbolsOf(phones) {
   const symbols = Array.from(phones, (code) => UNSTRESSED_IPA[code] ?? IPA[phoneIndexOf(code)]);
   if (countSyllables(phones) > 1) {
     phones.forEach((code, at) => {
@@ -77,5 +77,8 @@ export function toIpa(phones) {
       symbols[start] = STRESS_MARKS[stressOf(code)] + symbols[start];
     });
   }
-  return symbols.join('');
+  return symbols;
 }
+
+/** IPA without slashes. */
+export const toIpa = (phones) => ipaSymbolsOf(phones).join('');

@@ -114,18 +114,22 @@ export function openWordTable(sections) {
 
   /** A word's row, read as it is asked for: most rows are only counted, and never shown. */
   class Row {
-    constructor(id) {
+    constructor(id, variant) {
       this.id = id;
+      this.variant = variant;
+      this.kind = undefined;
+      this.sense = undefined;
+      this.partOfSpeech = undefined;
       this.text = undefined;
     }
     get word() {
       return (this.text ??= textOf(this.id));
     }
     get syllables() {
-      return this.id < offeredCount ? syllables[this.id] : this.stress.length;
+      return this.id < offeredCount && !this.variant ? syllables[this.id] : this.stress.length;
     }
     get stress() {
-      if (this.id >= offeredCount) return stressPatternOf(pronunciationsOf(this.id)[0]);
+      if (this.id >= offeredCount || this.variant) return stressPatternOf(pronunciationsOf(this.id)[this.variant]);
       const start = starts[this.id] + 1;
       return stressPatternOf(records, start, start + records[start - 1]);
     }
@@ -151,7 +155,7 @@ export function openWordTable(sections) {
     offeredIdOf,
     textOf,
     pronunciationsOf,
-    rowOf: (id) => new Row(id),
+    rowOf: (id, variant = 0) => new Row(id, variant),
     isOffered: (id) => id >= 0 && id < offeredCount,
     isExplicit: has(WORD_FLAGS.explicit),
     isProper: has(WORD_FLAGS.proper),

@@ -73,17 +73,17 @@ const withShortO = (phones) =>
   phones.map((code, at) => (withoutStress(code) === AO && phones[at + 1] !== R ? AA + stressOf(code) : code));
 
 /**
- * The ways a word is heard, the usual one first: `{ phones, isUsual }`. `isWord(text)` helps to spot compounds.
+ * The ways a word is heard, the usual one first: `{ phones, isUsual, variant }`. `isWord(text)` helps to spot compounds.
  */
 export function asHeard(word, pronunciations, isWord) {
   const ways = [];
-  const add = (phones, isUsual) => {
-    if (!ways.some((way) => isSameSound(way.phones, phones))) ways.push({ phones, isUsual });
+  const add = (phones, variant) => {
+    if (!ways.some((way) => isSameSound(way.phones, phones))) ways.push({ phones, isUsual: variant === 0, variant });
   };
   pronunciations.forEach((listed, place) => {
     const phones = heard(Array.from(listed), word, isWord);
-    add(phones, place === 0);
-    if (phones.some((code) => withoutStress(code) === AO) && hasShortO(word)) add(withShortO(phones), place === 0);
+    add(phones, place);
+    if (phones.some((code) => withoutStress(code) === AO) && hasShortO(word)) add(withShortO(phones), place);
   });
   return ways;
 }

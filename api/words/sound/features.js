@@ -1,0 +1,70 @@
+// How each sound is made, and which sounds pass for each other.
+
+// [place, manner, voiced]
+export const CONSONANT_FEATURES = {
+  P: ['lips', 'stop', false],
+  B: ['lips', 'stop', true],
+  T: ['ridge', 'stop', false],
+  D: ['ridge', 'stop', true],
+  K: ['velum', 'stop', false],
+  G: ['velum', 'stop', true],
+  CH: ['palate', 'affricate', false],
+  JH: ['palate', 'affricate', true],
+  F: ['lips', 'fricative', false],
+  V: ['lips', 'fricative', true],
+  TH: ['teeth', 'fricative', false],
+  DH: ['teeth', 'fricative', true],
+  S: ['ridge', 'fricative', false],
+  Z: ['ridge', 'fricative', true],
+  SH: ['palate', 'fricative', false],
+  ZH: ['palate', 'fricative', true],
+  HH: ['throat', 'fricative', false],
+  M: ['lips', 'nasal', true],
+  N: ['ridge', 'nasal', true],
+  NG: ['velum', 'nasal', true],
+  L: ['ridge', 'liquid', true],
+  R: ['palate', 'liquid', true],
+  W: ['lips', 'glide', true],
+  Y: ['palate', 'glide', true],
+};
+export const SONORANTS = ['nasal', 'liquid', 'glide'];
+export const HALF_ALIKE_MANNERS = ['affricate stop', 'affricate fricative', 'glide liquid'];
+
+// Where the tongue starts and ends: [height, backness, height, backness], each from 0 to 2.
+export const VOWEL_PATHS = {
+  IY: [2, 0, 2, 0],
+  IH: [1.5, 0.3, 1.5, 0.3],
+  EY: [1.1, 0, 1.9, 0],
+  EH: [0.8, 0.3, 0.8, 0.3],
+  AE: [0.2, 0.3, 0.2, 0.3],
+  AA: [0, 1.5, 0, 1.5],
+  AO: [0.5, 2, 0.5, 2],
+  AH: [0.6, 1.2, 0.6, 1.2],
+  ER: [1.1, 1.1, 1.1, 1.1],
+  UH: [1.4, 1.6, 1.4, 1.6],
+  UW: [2, 1.9, 2, 2],
+  OW: [0.9, 1.8, 1.5, 2],
+  AW: [0, 1, 1.2, 2],
+  AY: [0, 1, 1.7, 0.2],
+  OY: [0.8, 2, 1.7, 0.2],
+};
+// Vowels that whole regions say alike: cot and caught.
+export const MERGED_VOWELS = ['AA AO'];
+// Vowels that share a spelling, and once often rhymed: good and food, breath and beneath, come and home.
+export const KINDRED_VOWELS = [
+  'AH UH',
+  'AH UW',
+  'UH UW',
+  'AH OW',
+  'AH AO',
+  'AA AH',
+  'AO OW',
+  'AA OW',
+  'AW OW',
+  'EH IY',
+  'EH EY',
+  'EH IH',
+  'IH IY',
+  'AE EY',
+  'AY OY',
+];
