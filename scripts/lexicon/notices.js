@@ -44,6 +44,12 @@ export const buildNotices = () =>
       'ODC-BY',
       readPackageFile('@zxcvbn-ts/language-en/NOTICE.md'),
     ],
+    [
+      'CMU Sphinx US English language model',
+      'Phrases that people say, and how words are used in speech',
+      'BSD-2-Clause',
+      readFileSync(new URL('speech/data/licence.txt', import.meta.url), 'utf8'),
+    ],
     ['WordNet 3.1', 'Definitions, synonyms and phrases', 'WordNet licence', wordNetNotice()],
     [
       'Moby Thesaurus',
