@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual.js';
 import { z } from 'zod';
 
 import { cleanQuery } from '../text/clean-query.js';
-import { byType, RESULT_TYPES } from '../words/result-types.js';
+import { byType } from '../words/result-types.js';
+import { choicesSchema, withoutBlanks } from './choices.js';
 import { defineCollection } from './define-collection.js';
 import { selectIsEntitlementKnown, selectPlan } from './entitlement.js';
 import { listTimeOf, stampAbove, stampFields } from './stamp.js';
@@ -10,7 +12,15 @@ import { selectLoadStatus } from './status.js';
 
 const RECENT_QUERY_COUNT = 5;
 
-const everyCount = (counts) => byType((type) => counts?.[type] ?? 0);
+const everyCount = (counts) => byType((type) => counts[type] ?? 0);
+
+const unpackCounts = ([perfect, near, synonym, soundAlike, homophone]) => ({
+  perfect,
+  near,
+  synonym,
+  soundAlike,
+  homophone,
+});
 
 const kept = (entry) => (entry.isKept ? entry : { ...entry, isKept: true });
 
@@ -20,31 +30,36 @@ function mergeEntries(a, b) {
   return a.isKept || b.isKept ? kept(later) : later;
 }
 
-/** An entry's id is its query. `isKept` marks one that Free never trims: it was held on Pro, or imported. */
+/**
+ * An entry's id is its query. `counts` are the unfiltered ones, or null until they are known. `isKept` marks an entry
+ * that Free never trims: it was held on Pro, or imported.
+ */
 export const history = defineCollection({
   name: 'history',
   schema: z.object({
     id: z.string(),
     query: z.string().min(1),
-    counts: z.object(byType(() => z.int().nonnegative())),
+    counts: z.object(byType(() => z.int().nonnegative())).nullable(),
+    choices: choicesSchema,
     isKept: z.boolean(),
     ...stampFields,
   }),
   timeOf: listTimeOf,
   pageCount: 512,
-  pack: ({ createdAt, counts: { perfect, near, synonym, soundAlike, homophone }, isKept, sortsAt }) => [
+  pack: ({ createdAt, counts, isKept, sortsAt, choices }) => [
     createdAt,
-    [perfect, near, synonym, soundAlike, homophone],
+    counts && [counts.perfect, counts.near, counts.synonym, counts.soundAlike, counts.homophone],
     isKept,
-    ...(sortsAt ? [sortsAt] : []),
+    ...(choices ? [sortsAt ?? null, choices] : sortsAt ? [sortsAt] : []),
   ],
-  unpack: (query, [createdAt, [perfect, near, synonym, soundAlike, homophone], isKept, sortsAt]) => ({
+  unpack: (query, [createdAt, counts, isKept, sortsAt, choices]) => ({
     id: query,
     query,
-    counts: { perfect, near, synonym, soundAlike, homophone },
+    counts: counts && unpackCounts(counts),
     isKept,
     createdAt,
     ...(sortsAt && { sortsAt }),
+    ...(choices && { choices }),
   }),
   resolveConflict: ({ ours, theirs }) => [mergeEntries(ours, theirs)],
   backup: {
@@ -64,6 +79,12 @@ export const selectVisibleHistory = createSelector([history.selectAll, selectLim
 );
 
 export const selectHiddenHistoryCount = (state) => Math.max(0, history.selectAll(state).length - selectLimit(state));
+
+/** How many of the hidden entries return with Pro. Free will trim the others. */
+export const selectReturningHistoryCount = createSelector(
+  [history.selectAll, selectLimit],
+  (entries, limit) => entries.slice(limit).filter((entry) => entry.isKept).length,
+);
 
 /** The latest queries that start with `prefix`, newest first. */
 export const selectRecentQueries = createSelector(
@@ -97,32 +118,40 @@ const putEntry = (entry) => (dispatch, getState) => {
   if (!isUnlimited) dispatch(settleHistory());
 };
 
-/** Saves a search at the top of History. `query` is already cleaned. Without `counts`, a repeat keeps its last ones. */
+/**
+ * Saves a search at the top of History, with its `{ reading, sense, filters }` as `choices`. `query` is already
+ * cleaned. Without `counts`, a repeat keeps its last ones.
+ */
 export const recordSearch =
-  ({ query, counts }) =>
+  ({ query, counts, choices }) =>
   (dispatch, getState) => {
     const earlier = history.selectById(getState(), query);
-    const stamp = stampAbove(history.selectAll(getState())[0]);
-    dispatch(
-      putEntry({
-        id: query,
-        query,
-        counts: everyCount(counts ?? earlier?.counts),
-        isKept: earlier?.isKept ?? false,
-        ...stamp,
-      }),
-    );
+    const entry = {
+      id: query,
+      query,
+      counts: counts ? everyCount(counts) : (earlier?.counts ?? null),
+      choices: choicesSchema.parse(choices),
+      isKept: earlier?.isKept ?? false,
+      ...stampAbove(history.selectAll(getState())[0]),
+    };
+    dispatch(putEntry(withoutBlanks(entry)));
   };
 
-/** Corrects an entry's counts when late replies change what was shown. The entry keeps its place. */
-export const updateSearchCounts =
-  ({ query, counts }) =>
+/** Corrects an entry's counts or choices, whichever are given. It keeps its place, and a deleted one stays deleted. */
+export const updateSearch =
+  ({ query, counts, choices }) =>
   (dispatch, getState) => {
     const entry = history.selectById(getState(), query);
-    const next = everyCount(counts);
-    if (!entry || RESULT_TYPES.every((type) => entry.counts[type] === next[type])) return;
-    dispatch(history.changed({ put: [{ ...entry, counts: next }] }));
+    if (!entry) return;
+    const next = withoutBlanks({
+      ...entry,
+      counts: counts ? everyCount(counts) : entry.counts,
+      choices: choices ? choicesSchema.parse(choices) : entry.choices,
+    });
+    if (!isEqual(next, entry)) dispatch(history.changed({ put: [next] }));
   };
+
+export const updateSearchCounts = updateSearch;
 
 export const deleteSearch = (id) => history.changed({ remove: [id] });
 

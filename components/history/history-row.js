@@ -14,7 +14,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, startsDay, calendar,
   const { t } = useTranslation('history');
   const { query, counts, createdAt } = entry;
   const time = calendar.formatTime(createdAt);
-  const spokenCounts = RESULT_TYPES.map((type) => `${t(`common:groups.${type}`)} ${counts[type]}`);
+  const spokenCounts = (counts ? RESULT_TYPES : []).map((type) => `${t(`common:groups.${type}`)} ${counts[type]}`);
 
   return (
     <>
@@ -36,11 +36,12 @@ export const HistoryRow = memo(function HistoryRow({ entry, startsDay, calendar,
             </Text>
           </View>
           <View style={styles.counts}>
-            {RESULT_TYPES.map((type) => (
-              <Text key={type} variant="caption" tone="muted">
-                {`${counts[type]}\n${t(`common:shortGroups.${type}`)}`}
-              </Text>
-            ))}
+            {counts &&
+              RESULT_TYPES.map((type) => (
+                <Text key={type} variant="caption" tone="muted">
+                  {`${counts[type]}\n${t(`common:shortGroups.${type}`)}`}
+                </Text>
+              ))}
           </View>
         </Pressable>
         <IconButton icon="close" size={18} label={t('delete', { query })} onPress={() => onDelete(entry)} />

@@ -2,10 +2,12 @@ import {
   clearHistory,
   deleteSearch,
   history,
+  recordSearch,
   restoreSearch,
   selectHiddenHistoryCount,
   selectRecentQueries,
-  updateSearchCounts,
+  selectReturningHistoryCount,
+  updateSearch,
 } from '../../../api/store/history.js';
 import { closeApps, COUNTS, createFilledDisk, launch, restart } from '../../support/saved-work.js';
 
@@ -66,9 +68,49 @@ test('late counts change an entry in place, and never bring back a deleted one',
   const app = await launch();
   app.search('rain', 'gone', 'snow');
   app.dispatch(deleteSearch('gone'));
-  for (const query of ['rain', 'gone']) app.dispatch(updateSearchCounts({ query, counts: { ...COUNTS, near: 96 } }));
+  for (const query of ['rain', 'gone']) app.dispatch(updateSearch({ query, counts: { ...COUNTS, near: 96 } }));
   const entries = (await restart(app)).select(history.selectAll);
   expect(entries.map(({ query, counts }) => `${query} ${counts.near}`)).toEqual(['snow 18', 'rain 96']);
+});
+
+test('a search has no counts until they are known', async () => {
+  const app = await launch();
+  app.dispatch(recordSearch({ query: 'rain' }));
+  expect((await restart(app)).select(history.selectById, 'rain').counts).toBeNull();
+});
+
+test('an entry keeps the choices that it was left with, until it is searched afresh', async () => {
+  const app = await launch();
+  const filters = { syllables: 2, stress: null, about: 'sea', kinds: ['close'], commonOnly: true };
+  app.dispatch(recordSearch({ query: 'lead', choices: { reading: 0 } }));
+  app.dispatch(updateSearch({ query: 'lead', choices: { reading: 0, sense: 'n14667645', filters } }));
+  app.dispatch(updateSearch({ query: 'lead', counts: COUNTS }));
+
+  const next = await restart(app);
+  const { counts, choices } = next.select(history.selectById, 'lead');
+  expect(counts).toEqual(COUNTS);
+  expect(choices).toEqual({
+    reading: 0,
+    sense: 'n14667645',
+    filters: { syllables: 2, about: 'sea', kinds: ['close'] },
+  });
+
+  next.dispatch(recordSearch({ query: 'lead', choices: { reading: undefined, filters: { about: '' } } }));
+  expect(next.select(history.selectById, 'lead')).not.toHaveProperty('choices');
+});
+
+test('only the hidden searches that Free will not trim are said to return with Pro', async () => {
+  const app = await launch();
+  app.search(...'abcde');
+  app.setPlan('free');
+  app.search(...'xyabcde');
+  expect(app.select(selectHiddenHistoryCount)).toBe(2);
+  expect(app.select(selectReturningHistoryCount)).toBe(0);
+
+  app.search(...'mnopq');
+  expect(app.select(selectReturningHistoryCount)).toBe(5);
+  app.setPlan('pro');
+  expect(app.shownQueries()).toHaveLength(5 + 5);
 });
 
 test('undo puts an entry back in its place, and leaves a later repeat on top', async () => {
