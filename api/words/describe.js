@@ -1,11 +1,16 @@
+import { countSyllables, ipaSymbolsOf, stressPatternOf } from '../lexicon/phones.js';
+import { bestOf } from '../order/best-of.js';
 import { isExplicit } from '../text/offensive.js';
-import { countSyllables, stressPatternOf, toIpa } from '../lexicon/phones.js';
+import { matchingSounds } from './sound/matching-sounds.js';
 import { isLeaningWord } from './sound/phrases.js';
+import { queryFor } from './sound/query.js';
 
 const isWeakInPhrase = (word, at) => isLeaningWord(word) && (at > 0 || /^(?:a|an|the)$/.test(word));
 
-const copyOf = ({ word, syllables, stress, frequency, isCommon, isExplicit, hasDefinition }) => ({
+const copyOf = ({ word, display, variant, syllables, stress, frequency, isCommon, isExplicit, hasDefinition }) => ({
   word,
+  display,
+  variant,
   syllables,
   stress,
   frequency,
@@ -14,13 +19,27 @@ const copyOf = ({ word, syllables, stress, frequency, isCommon, isExplicit, hasD
   hasDefinition,
 });
 
+/** Joins each run of symbols that all match, or all do not. */
+function runsOf(symbols, matching) {
+  const runs = [];
+  symbols.forEach((text, at) => {
+    const isMatch = matching.includes(at);
+    if (runs.at(-1)?.isMatch === isMatch) runs.at(-1).text += text;
+    else runs.push({ text, isMatch });
+  });
+  return runs;
+}
+
 /** Rows as plain objects for any text, in the lexicon or not. A phrase is as common as its rarest word. */
-export function createDescriber(words, pronounceAll) {
+export function createDescriber(words, { pronounceAll, listenTo }) {
   function phraseRowOf(text, rows) {
     const stress = rows.map((row, at) => (isWeakInPhrase(row.word, at) ? '0' : row.stress)).join('');
     const frequencies = rows.map(({ frequency }) => frequency);
+    const display = rows.map((row) => row.display ?? row.word).join(' ');
     return {
       word: text,
+      display: display === text ? undefined : display,
+      variant: 0,
       syllables: stress.length || undefined,
       stress: stress || undefined,
       frequency: frequencies.includes(undefined) ? undefined : Math.min(...frequencies),
@@ -30,30 +49,53 @@ export function createDescriber(words, pronounceAll) {
     };
   }
 
-  function wordRowOf(word) {
+  function wordRowOf(word, variant = 0) {
     const id = words.idOf(word);
-    if (id >= 0) return copyOf(words.rowOf(id));
-    const phones = pronounceAll(word)[0]?.pronunciations[0];
-    return {
+    if (id >= 0) return copyOf(words.rowOf(id, variant));
+    const phones = pronounceAll(word)[0]?.pronunciations[variant];
+    return copyOf({
       word,
+      variant,
       syllables: phones && countSyllables(phones),
       stress: phones && stressPatternOf(phones),
-      frequency: undefined,
       isCommon: false,
       isExplicit: isExplicit(word),
-      hasDefinition: undefined,
-    };
+    });
   }
 
-  const rowOf = (text) => (text.includes(' ') ? phraseRowOf(text, text.split(' ').map(wordRowOf)) : wordRowOf(text));
+  function rowOf(text, variant) {
+    if (!text.includes(' ')) return wordRowOf(text, variant);
+    const rows = text.split(' ').map((word) => wordRowOf(word));
+    return phraseRowOf(text, rows);
+  }
 
-  function describe(text) {
+  /** The phonetic spelling in runs, with those marked that match the query. `said` has each word's phones. */
+  function markMatches(text, variant, said, query) {
+    const spaced = (phones, at) =>
+      ipaSymbolsOf(phones, words.accent).map((symbol, i) => (at > 0 && i === 0 ? ` ${symbol}` : symbol));
+    // Sounds are compared as they are heard, wherever that leaves one for each symbol.
+    const asSymbolised = ({ parts }) =>
+      parts.flatMap(({ phones }, at) => (phones.length === said[at].length ? phones : [...said[at]]));
+    const heard = listenTo(text).ways.filter((way) => way.variant === variant);
+    const choices = heard.length > 0 ? heard.map(asSymbolised) : [said.flatMap((phones) => [...phones])];
+    const alignments = choices.flatMap((phones) => query.ways.map((way) => matchingSounds(phones, way.phones)));
+    return runsOf(said.flatMap(spaced), bestOf(alignments, ({ score }) => score)?.positions ?? []);
+  }
+
+  /** A text's row and `ipa` for one `variant`. Given a `query`, `ipaParts` marks the sounds that match it. */
+  function describe(text, { variant: wanted, query, reading } = {}) {
     const parts = pronounceAll(text);
-    return {
-      ...rowOf(text),
-      ipa: parts.map(({ pronunciations }) => toIpa(pronunciations[0])).join(' ') || undefined,
+    // A saved variant may be another accent's, which has more of them.
+    const variant = !text.includes(' ') && parts[0]?.pronunciations[wanted] ? wanted : 0;
+    const said = parts.map(({ pronunciations }) => pronunciations[variant]);
+    const description = {
+      ...rowOf(text, variant),
+      ipa: said.map((phones) => ipaSymbolsOf(phones, words.accent).join('')).join(' ') || undefined,
+      variantCount: parts.length === 1 ? parts[0].pronunciations.length : 1,
       isGuess: parts.length === 0 || parts.some(({ isGuess }) => isGuess),
     };
+    if (!query || said.length === 0) return description;
+    return { ...description, ipaParts: markMatches(text, variant, said, queryFor(listenTo(query), reading)) };
   }
 
   return { rowOf, describe };

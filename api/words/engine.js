@@ -2,15 +2,15 @@
 import { readSections } from '../lexicon/sections.js';
 import { openWordTable } from '../lexicon/word-table.js';
 import { createDescriber } from './describe.js';
-import { isNameOrJunk, isSlur } from '../text/offensive.js';
+import { createLister } from './lists.js';
+import { createPhraseSearch } from './phrases/index.js';
 import { createPronouncer } from './pronounce.js';
-import { GROUP_LIMIT } from './result-types.js';
+import { createReadingLabeller } from './readings.js';
 import { createSoundSearch } from './sound/index.js';
-import { createListener } from './sound/query.js';
+import { createListener, queryFor } from './sound/query.js';
 import { createSpellings } from './spellings.js';
 import { createThesaurus } from './thesaurus.js';
-
-const acceptsAll = () => true;
+import { createVetter } from './vet.js';
 
 /** Opens the bytes of words.bin. Nothing is built or copied, so this is instant. */
 export function createEngine(bytes) {
@@ -18,83 +18,53 @@ export function createEngine(bytes) {
   const words = openWordTable(sections);
   const spellings = createSpellings(sections, words);
   const listener = createListener(words, createPronouncer(sections, words));
-  const { rowOf, describe } = createDescriber(words, listener.pronounceAll);
+  const { rowOf, describe } = createDescriber(words, listener);
   const sounds = createSoundSearch(sections, words, listener);
+  const phrases = createPhraseSearch(sections, words);
   const thesaurus = createThesaurus(sections, words);
-
-  function keyOf(text) {
-    const id = words.offeredIdOf(text);
-    return id < 0 ? text : id;
-  }
+  const parts = { words, spellings, listener, sounds, phrases, thesaurus, rowOf };
+  const list = createLister(parts);
+  const vet = createVetter(parts, list);
+  const readingsOf = createReadingLabeller(parts);
 
   // One search asks about the same query for each type and for each online row.
   let current;
   function searchFor(text, reading) {
     if (current?.text !== text || current.reading !== reading) {
-      const sound = sounds.hear(text, reading);
-      const ownForms = new Set([text, sound.lastWord].flatMap(spellings.formsOf));
+      const query = queryFor(current?.text === text ? current.query.sound : listener.listenTo(text), reading);
+      const chosenWay = query.ways.find((way) => way.reading === reading);
       current = {
         text,
         reading,
-        sound,
-        ownForms,
-        ownKeys: [...ownForms].map(keyOf),
+        query,
+        said: { reading, variant: chosenWay?.variant, phones: chosenWay?.phones },
+        ownForms: new Set([text, query.lastWord].flatMap(spellings.formsOf)),
         variety: spellings.varietyOf(text),
       };
     }
     return current;
   }
 
-  /** The first `limit` acceptable rows for a list of word ids and texts. */
-  function rowsFor(candidates, { ownKeys, variety }, accepts, limit) {
-    const rows = [];
-    // Words are told apart by id, which is far quicker than by text.
-    const seen = new Set(ownKeys);
-    for (let at = 0; at < candidates.length && rows.length < limit; at++) {
-      const candidate = candidates[at];
-      const isWord = typeof candidate === 'number';
-      const key = isWord
-        ? spellings.listedIdOf(candidate, variety)
-        : keyOf(variety ? spellings.listedSpellingOf(candidate, variety) : candidate);
-      if (seen.has(key)) continue;
-      seen.add(key);
-      const row = typeof key === 'number' ? words.rowOf(key) : rowOf(key);
-      if (accepts(row)) rows.push(row);
-    }
-    return rows;
-  }
-
   return {
-    /** `{ readings, isGuess }`, with a reading for each really different sound of the query and a word that rhymes with it. */
-    analyse(query) {
-      const { sound } = searchFor(query, current?.text === query ? current.reading : undefined);
-      return { readings: sounds.readingsOf(sound.sound), isGuess: sound.isGuess };
+    /** `{ readings, isGuess, senses }`: the query's really different sounds, and its meanings in the chosen one. */
+    analyse(text, { reading } = {}) {
+      const { query, said } = searchFor(text, reading);
+      return {
+        readings: readingsOf(query.sound),
+        isGuess: query.isGuess,
+        senses: thesaurus.sensesOf?.(text, said) ?? [],
+      };
     },
 
-    /** The best rows of one type that pass `accepts`, for one reading of the query or for all. */
-    find(query, type, { reading, accepts = acceptsAll, isStrict, limit = GROUP_LIMIT } = {}) {
-      const search = searchFor(query, reading);
-      if (type === 'synonym') return rowsFor(thesaurus.synonymsOf(query), search, accepts, limit);
-      // A filter that `isStrict` would drop most of the best, so it chooses among the candidates as they are found.
-      const admits = isStrict && ((found) => accepts(typeof found === 'number' ? words.rowOf(found) : rowOf(found)));
-      // A few candidates are always dropped. If too many are, the search is widened.
-      for (let size = Math.ceil(limit * 1.2) + 40; ; size *= 10) {
-        const { candidates, hasMore } = sounds.rank(search.sound, type, size, admits);
-        const rows = rowsFor(candidates, search, accepts, limit);
-        if (rows.length === limit || !hasMore) return rows;
-      }
-    },
+    /** The best rows of one type, for one `reading` of the query or for all. lists.js has the other options. */
+    find: (text, type, options = {}) => list(searchFor(text, options.reading), type, options).map(({ row }) => row),
 
-    /** Where a word that another source lists under `type` belongs: `{ type, row, isKnown }`, or null if nowhere. */
-    vet(query, type, text, { reading } = {}) {
-      const { sound, ownForms, variety } = searchFor(query, reading);
-      const listed = spellings.listedSpellingOf(text, variety);
-      if (ownForms.has(text) || ownForms.has(listed) || isSlur(text) || isNameOrJunk(listed, words)) return null;
-      const group = type === 'synonym' ? type : sounds.groupOf(sound, listed, type);
-      return group ? { type: group, row: rowOf(listed), isKnown: words.offeredIdOf(listed) >= 0 } : null;
-    },
+    /** Where a word that another source lists under `type` belongs: `{ type, row, isKnown, place }`, or null if nowhere. */
+    vet: (text, type, listed, options = {}) => vet(searchFor(text, options.reading), type, listed, options),
 
     describe,
     relatedTo: thesaurus.relatedTo,
+    senseOf: (word, synonym) => thesaurus.judge?.(word, synonym, {})?.sense,
+    meaningsSaidAs: thesaurus.meaningsSaidAs,
   };
 }

@@ -1,17 +1,7 @@
+export { RHYME_KINDS } from './sound/kinds.js';
+
 /** The five groups, in screen order. */
 export const RESULT_TYPES = ['perfect', 'near', 'synonym', 'soundAlike', 'homophone'];
-
-/** Why a perfect or near rhyme is listed. */
-export const RHYME_KINDS = [
-  'exact',
-  'close',
-  'sameVowels',
-  'phrase',
-  'ending',
-  'weakEnding',
-  'consonant',
-  'otherAccent',
-];
 
 /** A group is its best rows only, so that A–Z never draws on thousands of weak matches. */
 export const GROUP_LIMIT = 300;

@@ -1,5 +1,5 @@
-// The one phonetic distance behind near rhymes and sound-alikes.
-import { FIRST_CONSONANT, PHONE, PHONES, UNSTRESSED, VOWELS, phoneIndexOf } from '../../lexicon/phones.js';
+// What it costs to hear one sound in place of another, or to add or drop one.
+import { PHONE, PHONES, UNSTRESSED, VOWELS, phoneIndexOf } from '../../lexicon/phones.js';
 import {
   CONSONANT_FEATURES,
   HALF_ALIKE_MANNERS,
@@ -8,74 +8,87 @@ import {
   SONORANTS,
   VOWEL_PATHS,
 } from './features.js';
-import { SOUND_COSTS } from './weights.js';
-
-// Place is hard to hear in a nasal (time, mine) and easy in a liquid or glide (feel, fear).
-const PLACE_SHARES = { nasal: 0.6, liquid: 2.5, glide: 2 };
-// What a weak vowel turns into when it is sung on a beat (innocent, sent).
-const SUNG_SCHWA = ['AH', 'IH', 'EH'];
+import { CODA_COSTS, VOWEL_COSTS } from './weights.js';
 
 /** The weak vowel of "about" has a row of its own, after the phones. */
-const SCHWA_ROW = PHONES.length;
+export const SCHWA_SOUND = PHONES.length;
 export const SOUND_COUNT = PHONES.length + 1;
 
 /** A phone's row in the cost tables. */
-export const soundOf = (code) => (code === PHONE.AH + UNSTRESSED ? SCHWA_ROW : phoneIndexOf(code));
+export const soundOf = (code) => (code === PHONE.AH + UNSTRESSED ? SCHWA_SOUND : phoneIndexOf(code));
 
+export const isVowelSound = (sound) => sound < VOWELS.length || sound === SCHWA_SOUND;
+
+/** More than any search will pay. */
+export const OUT_OF_REACH = 4000;
+
+const nameOfSound = (sound) => PHONES[sound] ?? 'schwa';
 const pairName = (a, b) => (a < b ? `${a} ${b}` : `${b} ${a}`);
 
-function consonantCost(a, b) {
+// Place is hard to hear in a nasal (time, mine) and easy in a liquid or glide (feel, fear).
+const placeCost = (manner, costs) =>
+  manner === 'nasal' ? costs.nasalPlace : costs.place + (SONORANTS.includes(manner) ? costs.manner : 0);
+
+function consonantCost(a, b, costs) {
   const [place, manner, isVoiced] = CONSONANT_FEATURES[a];
   const [otherPlace, otherManner, isOtherVoiced] = CONSONANT_FEATURES[b];
-  const voicing = isVoiced === isOtherVoiced ? 0 : SOUND_COSTS.voicing;
-  const move = place === otherPlace ? 0 : SOUND_COSTS.place;
-  if (manner === otherManner) return voicing + move * (PLACE_SHARES[manner] ?? 1);
+  const voicing = isVoiced === isOtherVoiced ? 0 : costs.voicing;
+  if (manner === otherManner) return voicing + (place === otherPlace ? 0 : placeCost(manner, costs));
   const mannerShare = HALF_ALIKE_MANNERS.includes(pairName(manner, otherManner)) ? 0.6 : 1;
   const isAcrossSonority = SONORANTS.includes(manner) !== SONORANTS.includes(otherManner);
-  const sonority = isAcrossSonority || (manner === 'nasal') !== (otherManner === 'nasal') ? SOUND_COSTS.sonority : 0;
-  return SOUND_COSTS.manner * mannerShare + sonority + (voicing + move) * 0.7;
+  const sonority = isAcrossSonority || (manner === 'nasal') !== (otherManner === 'nasal') ? costs.sonority : 0;
+  return costs.manner * mannerShare + sonority + (voicing + (place === otherPlace ? 0 : costs.place)) * 0.7;
 }
 
-function vowelCost(a, b) {
+/** Whether two vowels are the same, or whole regions say them alike. */
+export const isSameVowel = (a, b) => a === b || MERGED_VOWELS.includes(pairName(nameOfSound(a), nameOfSound(b)));
+
+const WEAK_VOWELS = ['schwa', 'ER', 'IH', 'IY', 'OW', 'UW'];
+const WEAK_PAIRS = { 'ER schwa': 'schwaAndEr', 'IH schwa': 'schwaAndI', 'IH IY': 'eeAndI' };
+
+/** Whether a vowel is one that unstressed syllables have. */
+export const canBeWeak = (sound) => WEAK_VOWELS.includes(nameOfSound(sound));
+
+/** The cost of hearing vowel `b` in place of the unstressed `a`. */
+export function weakVowelCost(a, b) {
   if (a === b) return 0;
-  if (MERGED_VOWELS.includes(pairName(a, b))) return SOUND_COSTS.mergedVowel;
-  const [from, to] = [VOWEL_PATHS[a], VOWEL_PATHS[b]];
+  if (!canBeWeak(a) || !canBeWeak(b)) return VOWEL_COSTS.weakAndFull;
+  return VOWEL_COSTS[WEAK_PAIRS[pairName(nameOfSound(a), nameOfSound(b))] ?? 'otherWeak'];
+}
+
+/** The cost of hearing vowel `b` in place of the stressed `a`. */
+export function vowelCost(a, b) {
+  if (a === SCHWA_SOUND || b === SCHWA_SOUND) return weakVowelCost(a, b);
+  if (isSameVowel(a, b)) return a === b ? 0 : VOWEL_COSTS.merged;
+  const [from, to] = [VOWEL_PATHS[PHONES[a]], VOWEL_PATHS[PHONES[b]]];
   const steps = Math.hypot(from[0] - to[0], from[1] - to[1]) + Math.hypot(from[2] - to[2], from[3] - to[3]);
-  const change = KINDRED_VOWELS.includes(pairName(a, b)) ? SOUND_COSTS.kindredVowel : SOUND_COSTS.vowelChange;
-  return change + SOUND_COSTS.vowelStep * steps;
+  const isKindred = KINDRED_VOWELS.includes(pairName(PHONES[a], PHONES[b]));
+  return (isKindred ? VOWEL_COSTS.kindred : VOWEL_COSTS.unrelated) + VOWEL_COSTS.step * steps;
 }
 
-function schwaCost(vowel) {
-  if (SUNG_SCHWA.includes(vowel)) return SOUND_COSTS.weakVowel;
-  // "Gangster" and "gangsta" are one word in much of the world.
-  return vowel === 'ER' ? SOUND_COSTS.weakVowel * 1.3 : SOUND_COSTS.weakVowel * 2.3;
-}
-
-export const isVowelSound = (sound) => sound < VOWELS.length || sound === SCHWA_ROW;
-const UNSWAPPABLE = 2000;
-
-function swapCost(a, b) {
+function swapCost(a, b, costs) {
   if (a === b) return 0;
-  if (isVowelSound(a) !== isVowelSound(b)) return UNSWAPPABLE;
-  if (a === SCHWA_ROW || b === SCHWA_ROW) return schwaCost(PHONES[Math.min(a, b)]);
-  return isVowelSound(a) ? vowelCost(PHONES[a], PHONES[b]) : consonantCost(PHONES[a], PHONES[b]);
+  if (isVowelSound(a) !== isVowelSound(b)) return OUT_OF_REACH;
+  return isVowelSound(a) ? vowelCost(a, b) : consonantCost(PHONES[a], PHONES[b], costs);
 }
 
-const SUFFIX_SOUNDS = [PHONE.S, PHONE.Z, PHONE.T, PHONE.D];
-const FAINT_SOUNDS = [PHONE.HH, PHONE.Y, PHONE.W];
+// The sounds of -s and -ed come and go easily, and so do the faintest.
+const EASY_GAPS = { S: 'hissGap', Z: 'hissGap', T: 'stopGap', D: 'stopGap', HH: 'stopGap', Y: 'stopGap', W: 'stopGap' };
 
-/** Cost tables, each row worked out when first needed. */
-export function createDistance() {
+const gapCost = (sound, costs) =>
+  isVowelSound(sound) ? costs.gap + VOWEL_COSTS.unrelated : costs[EASY_GAPS[PHONES[sound]] ?? 'gap'];
+
+/** A cost for each sound. */
+export const costsBySound = (costOf) => Int16Array.from({ length: SOUND_COUNT }, (_, sound) => costOf(sound));
+
+/** Cost tables for one place in a word, each row worked out when first needed. */
+export function createDistance(consonantCosts = CODA_COSTS) {
   const swapRows = [];
-  const gaps = new Int16Array(SOUND_COUNT).fill(SOUND_COSTS.gap);
-  for (const code of [...SUFFIX_SOUNDS, ...FAINT_SOUNDS]) gaps[phoneIndexOf(code)] = SOUND_COSTS.suffixGap;
-  gaps.fill(SOUND_COSTS.gap + SOUND_COSTS.vowelChange, 0, phoneIndexOf(FIRST_CONSONANT));
-
   return {
     /** By sound, the cost of hearing it in place of `sound`. */
-    swapsFor: (sound) => (swapRows[sound] ??= gaps.map((_, other) => swapCost(sound, other))),
+    swapsFor: (sound) => (swapRows[sound] ??= costsBySound((other) => swapCost(sound, other, consonantCosts))),
     /** By sound, the cost of adding or dropping it. */
-    gaps,
+    gaps: costsBySound((sound) => gapCost(sound, consonantCosts)),
   };
 }
 

@@ -1,112 +1,53 @@
-// The four searches by sound, and the rules that keep a word in only one of homophone, perfect and near.
-import { isSameSound } from './as-heard.js';
-import { createDistance } from './distance.js';
-import { createEntries } from './entries.js';
-import { queryFor } from './query.js';
+// The four searches for single words by sound. A word is in only the first that fits of homophone, perfect and near.
+import { createHomophoneFinder, sameWayOf } from './homophones.js';
 import { createRanking } from './ranking.js';
 import { openRhymeIndex } from './rhyme-index.js';
 import { createRhymer } from './rhymes.js';
+import { createSeating } from './seating.js';
 import { createSoundAlikeFinder } from './sound-alikes.js';
-import { isStressedBeat } from './tails.js';
+import { isPerfectOn } from './tails.js';
 
-const HINT_CHOICES = 12;
+const tailsOfWay = ({ long, short }) => [...long, ...short];
 
-// Past this cost a near rhyme is both remote and obscure.
-const CEILINGS = { near: 1300 };
-
-const soundsTheSame = (query, other) =>
-  other.ways.some((way) => query.ways.some((own) => isSameSound(own.phones, way.phones)));
-
-const sharesTail = (query, tail) =>
-  query.tails.some((own) => isStressedBeat(own.tail.beat) && own.tail.key === tail.key);
-
-const rhymesPerfectly = (query, other) =>
-  other.ways.some((way) =>
-    [...way.long, ...way.short].some((tail) => isStressedBeat(tail.beat) && sharesTail(query, tail)),
+const perfectWayOf = (query, other) =>
+  other.ways.find((way) =>
+    tailsOfWay(way).some(({ key, beat, onset }) =>
+      query.tails.some(({ tail }) => tail.key === key && isPerfectOn(tail, beat, onset)),
+    ),
   );
 
-const vowelsOf = ({ ways }) => ways.flatMap(({ short }) => short.map(({ syllables }) => syllables[0].vowel));
-
-const mayShareVowel = (query, other) =>
-  other.ways.length === 0 || vowelsOf(other).some((vowel) => vowelsOf(query).includes(vowel));
-
-export function createSoundSearch(sections, words, { listenTo }) {
+export function createSoundSearch(sections, words, listener) {
   const index = openRhymeIndex(sections);
-  const distance = createDistance();
-  const entries = createEntries(index, words);
-  const ranking = createRanking(entries.stemOf);
-  const rhymer = createRhymer(index, words, distance, ranking);
-  const offerers = {
-    perfect: rhymer.offerPerfect,
-    near: rhymer.offerNear,
-    soundAlike: createSoundAlikeFinder(index, words, distance, ranking),
-  };
+  const rhymer = createRhymer(index);
+  const rank = createRanking(index, words);
+  const findHomophones = createHomophoneFinder(index, words, listener, rhymer);
+  const findSoundAlikes = createSoundAlikeFinder(sections, words);
 
-  function findHomophones(query) {
-    // Hearing a word in full is slow, and most are told apart by their length.
-    const couldMatch = (phones) => query.ways.some((way) => Math.abs(way.phones.length - phones.length) <= 1);
-    return rhymer
-      .identicalRhymesOf(query)
-      .filter((id) => words.pronunciationsOf(id).some(couldMatch) && soundsTheSame(query, listenTo(words.textOf(id))))
-      .sort((a, b) => index.wordCosts[a] - index.wordCosts[b] || a - b);
-  }
-
-  /** `{ candidates, hasMore }`: about `size` word ids and phrases, best first, from those that pass `admits`. */
-  function rank(query, type, size, admits) {
+  /**
+   * `{ matches, hasMore }`, best first, each match an `{ id, variant }`. Rhymes also have a `kind` and a `cost`, and
+   * `options` are the rhymer's.
+   */
+  function find(query, type, options) {
     query.homophones ??= findHomophones(query);
-    if (type === 'homophone') return { candidates: query.homophones, hasMore: false };
-    const ownId = words.offeredIdOf(query.beatWord);
-    const ownStem = ownId < 0 ? -1 : entries.stemOf(ownId);
-    const test = admits && ((entry) => admits(entries.isPhrase(entry) ? entries.textOfPhrase(entry) : entry));
-    ranking.start(size, CEILINGS[type], test);
-    query.homophones.forEach(ranking.exclude);
-    offerers[type](query);
-    const best = ranking.best(ownStem);
-    const candidates = [];
-    // Leaves out what only repeats the query: "times" is no near rhyme for time, nor "trust you" for "trust me".
-    for (let at = 0; at < best.length; at++) {
-      const entry = best[at];
-      if (entries.isPhrase(entry)) {
-        if (!entries.hasStem(entry, ownStem)) candidates.push(entries.textOfPhrase(entry));
-      } else if (
-        type === 'perfect' ||
-        entries.stemOf(entry) !== ownStem ||
-        words.textOf(entry)[0] !== query.beatWord[0]
-      ) {
-        candidates.push(entry);
-      }
+    if (type === 'homophone') return { matches: query.homophones, hasMore: false };
+    if (type === 'soundAlike') {
+      const homophones = query.homophones.map(({ id }) => id);
+      const ids = Array.from(findSoundAlikes(query)).filter((id) => !homophones.includes(id));
+      return { matches: ids.map((id) => ({ id, variant: 0 })), hasMore: false };
     }
-    return { candidates, hasMore: ranking.isCut };
+    const shortlist = type === 'perfect' ? rhymer.findPerfect(query, options) : rhymer.findNear(query, options);
+    return { matches: rank(shortlist.matches(), query), hasMore: shortlist.isCut };
   }
 
-  /** A plain word that rhymes with one reading and has no other: "air" for tear. */
-  function hintFor(sound, reading) {
-    const query = queryFor(sound, reading);
-    for (const type of ['perfect', 'near']) {
-      const hint = rank(query, type, HINT_CHOICES)
-        .candidates.filter((candidate) => typeof candidate === 'number' && !words.isExplicit(candidate))
-        .map(words.textOf)
-        .find((word) => listenTo(word).readingCount === 1);
-      if (hint) return hint;
-    }
-    return undefined;
+  /** How any heard text stands to the query: `{ type, variant }`, with a rhyme's `kind` and a near rhyme's `cost`. */
+  function judge(query, other) {
+    const same = sameWayOf(query, other);
+    if (same) return { type: 'homophone', variant: same.variant };
+    const perfect = perfectWayOf(query, other);
+    if (perfect) return { type: 'perfect', variant: perfect.variant, kind: 'exact', cost: 0 };
+    const near = other.ways.length > 0 ? rhymer.judgeTails(query, tailsOfWay(other.ways[0])) : undefined;
+    return near && { type: 'near', variant: 0, ...near };
   }
 
-  const readingsOf = (sound) =>
-    sound.readingCount > 1
-      ? Array.from({ length: sound.readingCount }, (_, id) => ({ id, hint: hintFor(sound, id) }))
-      : [{ id: 0, hint: undefined }];
-
-  /** The group for a text that another source lists under `type`, or undefined if it is known not to fit any. */
-  function groupOf(query, text, type) {
-    const other = listenTo(text);
-    if (soundsTheSame(query, other)) return 'homophone';
-    if (type === 'soundAlike') return type;
-    // A guess is trusted only as far as its stressed vowel: enough to tell that fribble is no perfect rhyme for double.
-    const isUnsure = query.isGuess || (other.isGuess && (type !== 'perfect' || mayShareVowel(query, other)));
-    if (isUnsure && type !== 'near') return type;
-    return rhymesPerfectly(query, other) ? 'perfect' : 'near';
-  }
-
-  return { hear: (text, reading) => queryFor(listenTo(text), reading), rank, readingsOf, groupOf };
+  return { find, judge, seat: createSeating(index) };
 }

@@ -104,3 +104,8 @@ export function phraseTailsOf(words, sounds) {
   const isWithinReach = earlierBeat >= 0 && countSyllables(whole) - earlierBeat <= 3;
   return { short, long: isWithinReach ? [tailFrom(whole, earlierBeat, BEAT.primary, true)] : [] };
 }
+
+const lastVowelsOf = (phones, count) => phones.filter(isVowel).slice(-count).map(withoutStress).join();
+
+/** Whether two heard pronunciations end in the same `count` vowels. */
+export const lastVowelsMatch = (a, b, count) => lastVowelsOf(a, count) === lastVowelsOf(b, count);

@@ -1,9 +1,9 @@
 // Works out once how a word or phrase sounds, for every kind of search.
 import { PHONE, isPrimary, isVowel, phoneIndexOf } from '../../lexicon/phones.js';
 import { asHeard } from './as-heard.js';
+import { HANDICAPS } from './limits.js';
 import { beatWordOf, phraseTailsOf, withoutMainStress } from './phrases.js';
 import { tailsOf } from './tails.js';
-import { PAIR_COSTS } from './weights.js';
 
 const VOICING_PAIRS = { [PHONE.Z]: 'z', [PHONE.DH]: 'dh' };
 
@@ -11,13 +11,14 @@ const VOICING_PAIRS = { [PHONE.Z]: 'z', [PHONE.DH]: 'dh' };
  * Equal for pronunciations that a writer would call the same: it ignores weak syllables and the cot–caught merger,
  * and keeps the stressed vowel (tear), its place (record) and a voiced ending (use).
  */
-function readingKeyOf(phones) {
+function readingKeyOf(phones, accent) {
   const vowels = phones.filter(isVowel);
   const main = vowels.findIndex(isPrimary);
   const vowel = phoneIndexOf(vowels[main]);
   const isLast = main === vowels.length - 1;
   const ending = isLast ? (VOICING_PAIRS[phones[phones.length - 1]] ?? '') : 'more';
-  return `${vowel === phoneIndexOf(PHONE.AO) ? phoneIndexOf(PHONE.AA) : vowel} ${ending}`;
+  const isMerged = accent !== 'gb' && vowel === phoneIndexOf(PHONE.AO);
+  return `${isMerged ? phoneIndexOf(PHONE.AA) : vowel} ${ending}`;
 }
 
 export function createListener(words, pronounce) {
@@ -31,41 +32,44 @@ export function createListener(words, pronounce) {
       .filter(({ pronunciations }) => pronunciations.length > 0);
 
   function waysOfWord(word, heard) {
-    return heard.map(({ phones, isUsual }) => ({
+    return heard.map(({ phones, variant }) => ({
       phones,
-      isUsual,
+      variant,
+      parts: [{ word, phones }],
       beatPhones: phones,
-      short: tailsOf(phones, word),
+      short: tailsOf(phones),
       long: [],
     }));
   }
 
   /** One way for each pronunciation of the word on the beat; the other words keep their usual one. */
   function waysOfPhrase(texts, heard, beatWord) {
-    return heard[beatWord].map(({ phones: beatPhones, isUsual }) => {
+    return heard[beatWord].map(({ phones: beatPhones, variant }) => {
       const sounds = heard.map((ways, at) => (at === beatWord ? beatPhones : ways[0].phones));
       const phones = sounds.flatMap((sound, at) => (at === beatWord ? sound : withoutMainStress(sound)));
-      return { phones, isUsual, beatPhones, ...phraseTailsOf(texts, sounds) };
+      const parts = texts.map((word, at) => ({ word, phones: sounds[at] }));
+      return { phones, variant, parts, beatPhones, ...phraseTailsOf(texts, sounds) };
     });
   }
 
   /**
-   * `{ text, lastWord, beatWord, isPhrase, isGuess, ways, readingCount }`. Each way of saying the text has its `phones`,
-   * its `short` and `long` tails and the number of its `reading`.
+   * `{ text, lastWord, beatWord, beatId, isPhrase, isGuess, ways, readingCount }`. Each way of saying the text has its
+   * `phones`, its `parts` word by word, its `short` and `long` tails, and the numbers of its `variant` and `reading`.
    */
   function listenTo(text) {
     const parts = pronounceAll(text);
     const texts = parts.map(({ word }) => word);
-    const heard = parts.map(({ word, pronunciations }) => asHeard(word, pronunciations, isWord));
+    const heard = parts.map(({ word, pronunciations }) => asHeard(word, pronunciations, isWord, words.accent));
     const beatWord = beatWordOf(texts);
     const ways = parts.length > 1 ? waysOfPhrase(texts, heard, beatWord) : waysOfWord(texts[0], heard[0] ?? []);
-    const keys = ways.map(({ beatPhones }) => readingKeyOf(beatPhones));
+    const keys = ways.map(({ beatPhones }) => readingKeyOf(beatPhones, words.accent));
     const readingKeys = [...new Set(keys)];
     ways.forEach((way, at) => (way.reading = readingKeys.indexOf(keys[at])));
     return {
       text,
       lastWord: texts[texts.length - 1] ?? text,
       beatWord: texts[beatWord] ?? text,
+      beatId: words.offeredIdOf(texts[beatWord] ?? text),
       isPhrase: parts.length > 1,
       isGuess: parts.length === 0 || parts.slice(beatWord).some(({ isGuess }) => isGuess),
       ways,
@@ -73,13 +77,19 @@ export function createListener(words, pronounce) {
     };
   }
 
-  return { listenTo, pronounceAll };
+  /** The phones of one pronunciation of a word of the lexicon, as they are heard. */
+  const heardAs = (id, variant) =>
+    asHeard(words.textOf(id), [words.pronunciationsOf(id)[variant]], isWord, words.accent)[0].phones;
+
+  return { listenTo, pronounceAll, heardAs };
 }
 
+const DROPPED_G = /in'$/;
+
 /**
- * What is searched for: the text as heard in one reading, or in all of them if `reading` names none. `spoken` lists its
- * pronunciations, and `tails` its distinct tails, each with the `cost` of rhyming on it. Only the first pronunciation of
- * each reading `isMain`: the others differ too little to have near rhymes or sound-alikes of their own.
+ * What is searched for: the text as heard in one reading, or in all of them if `reading` names none. `tails` lists its
+ * distinct tails, each with the `handicap` of its pronunciation. Only the first pronunciation of each reading `isMain`:
+ * the others differ too little to have near rhymes or sound-alikes of their own.
  */
 export function queryFor(sound, reading) {
   const chosen = sound.ways.filter((way) => way.reading === reading);
@@ -88,15 +98,30 @@ export function queryFor(sound, reading) {
   const tails = [];
   for (const way of ways) {
     const isMain = mainWays.includes(way);
-    const wayCost =
-      way.isUsual || way === ways[0] ? 0 : isMain ? PAIR_COSTS.otherReading : PAIR_COSTS.rarerPronunciation;
-    const add = (tail, cost) => {
+    const rarity = isMain ? HANDICAPS.otherReading : HANDICAPS.rarerPronunciation;
+    const handicap = way.variant === ways[0].variant ? 0 : rarity;
+    const add = (tail, isLong) => {
       if (!tails.some((own) => own.tail.key === tail.key && own.tail.beat <= tail.beat))
-        tails.push({ tail, cost, isMain, number: undefined });
+        tails.push({ tail, isLong, handicap, isMain, number: undefined });
     };
-    for (const tail of way.long) add(tail, wayCost + PAIR_COSTS.longerMatch);
-    for (const tail of way.short) add(tail, wayCost);
+    for (const tail of way.long) add(tail, true);
+    for (const tail of way.short) add(tail, false);
   }
-  const { lastWord, beatWord, isPhrase, isGuess, readingCount } = sound;
-  return { sound, lastWord, beatWord, isPhrase, isGuess, readingCount, ways, mainWays, tails, homophones: undefined };
+  const { lastWord, beatWord, beatId, isPhrase, isGuess, readingCount } = sound;
+  return {
+    sound,
+    lastWord,
+    beatWord,
+    beatId,
+    isPhrase,
+    isGuess,
+    readingCount,
+    ways,
+    mainWays,
+    tails,
+    /** Whether it ends in a word of the lexicon, said in its usual way. */
+    isUsualWord: beatId >= 0 && beatWord === lastWord && ways[0].variant === 0,
+    dropsG: DROPPED_G.test(lastWord),
+    homophones: undefined,
+  };
 }

@@ -1,131 +1,186 @@
-// Scores the words and phrases listed under a query's tails, and under the tails close to them.
-import { offerNearTails } from './near-tails.js';
-import { KIND } from './ranking.js';
-import { FIRST_PHRASE, TRAITS, USABILITY_STEP } from './rhyme-index.js';
-import { BEAT, NO_LEAD, isStressedBeat } from './tails.js';
-import { PAIR_COSTS, SOUND_COSTS, TAIL_SHARES } from './weights.js';
+// Gathers the words that are listed under a query's tails, and under the tails close to them.
+import { bestOf } from '../../order/best-of.js';
+import { OUT_OF_REACH } from './distance.js';
+import { isOffBeat } from './kinds.js';
+import { LIMITS } from './limits.js';
+import { findNearTails } from './near-tails.js';
+import { createPricer, spellingRewardFor } from './pair-costs.js';
+import { USABILITY_STEP, WORD_TRAITS } from './rhyme-index.js';
+import { createShortlist } from './shortlist.js';
+import { createTailMeters } from './tail-distance.js';
+import { BEAT, isPerfectOn, isStressedBeat } from './tails.js';
+import { PAIR_COSTS } from './weights.js';
 
-const { beat: BEAT_BITS, phrase: PHRASE, lastWordOnly: LAST_WORD_ONLY, rarerPronunciation: RARER } = TRAITS;
-const VOWEL_LETTERS = Array.from('aeiou', (letter) => letter.charCodeAt(0));
-
-/** The letters of a word's last `length` syllables, from the vowel on: "oved" in loved, "even" in seven. */
-function spellingOfTail(word, length) {
-  const syllables = word.match(/[aeiouy]+(?:[^aeiouy]+e[sd]?$|[^aeiouy]*)/g) ?? [word];
-  return Array.from(syllables.slice(-length).join(''), (letter) => letter.charCodeAt(0));
+/**
+ * The kind of rhyme between a tail of the query and a listing on `beat`, whose sounds alone would make it `kind`; or
+ * undefined if the two are no rhyme.
+ */
+function kindOnBeats(ownBeat, beat, kind) {
+  if (ownBeat >= BEAT.light || beat >= BEAT.light) {
+    const isCarried = isStressedBeat(ownBeat) || isStressedBeat(beat) || (ownBeat === BEAT.light && beat === ownBeat);
+    return isCarried && kind === 'exact' ? 'weakEnding' : undefined;
+  }
+  if (kind === 'consonant') return ownBeat === BEAT.primary && beat === BEAT.primary ? kind : undefined;
+  if (ownBeat === BEAT.accent || beat === BEAT.accent) {
+    if (ownBeat !== BEAT.primary && beat !== BEAT.primary) return undefined;
+    return kind === 'exact' ? 'otherAccent' : kind;
+  }
+  // The same sounds that are no perfect rhyme are a shared suffix: radio, studio.
+  return kind === 'exact' ? 'weakEnding' : kind;
 }
 
-/** What one of the query's tails asks of a listing. Beats past `lastBeat` are not taken. */
-function aimFor(query, { tail, cost }, lastBeat) {
-  const { secondaryStress, otherAccent, lightEnding, weakEnding, sameEnding } = PAIR_COSTS;
-  const beatCosts = [0, secondaryStress, otherAccent, lightEnding, weakEnding];
-  const ownCost = cost + beatCosts[tail.beat];
-  const isUnstressed = tail.beat >= BEAT.light;
-  if (isUnstressed) beatCosts[tail.beat] = sameEnding;
-  const leadReward = query.isPhrase ? PAIR_COSTS.phraseLeadVowel : PAIR_COSTS.leadVowel;
-  return {
-    ownCost,
-    beatCosts,
-    lastBeat,
-    isUnstressed,
-    isLong: tail.syllables.length > 1,
-    onset: tail.onset,
-    lead: tail.lead === NO_LEAD ? -1 : tail.lead,
-    leadReward: tail.lead === NO_LEAD ? 0 : leadReward,
-    spelling: spellingOfTail(query.lastWord, tail.syllables.length),
-  };
-}
+/**
+ * Each search gives a shortlist of about `size` matches, `{ id, variant, kind, cost }`, that pass `admits(id, variant)`.
+ * A word may be in it more than once.
+ */
+export function createRhymer(index) {
+  const { tailListings, listingIds, listingBeats, listingVariants, listingOnsets } = index;
+  const { wordCosts, wordTraits, wordFullForms, syllableVowels, syllableClusters } = index;
+  const meterFor = createTailMeters(index);
 
-const spellingRewardFor = (vowelCost) => (((TAIL_SHARES.eyeRhyme - 100) * vowelCost) / 100) | 0;
+  const numberOf = (own) => (own.number ??= index.findTail(own.tail));
 
-export function createRhymer(index, words, distance, ranking) {
-  const { tailListings, listingIds, listingTraits, listingOnsets, listingLeads, wordCosts, phraseCosts } = index;
-  const { records, starts } = words;
-  const { repeatedOnset, rarerPronunciation, sameSpelling } = PAIR_COSTS;
-  let aim;
+  const matchOf = (listing, kind, cost, own, near) => ({
+    id: listingIds[listing],
+    variant: listingVariants[listing],
+    kind,
+    cost,
+    own,
+    near,
+    listing,
+    row: undefined,
+  });
 
-  function isSpeltAlike(id, spelling) {
-    let at = starts[id + 1];
-    for (let letter = spelling.length - 1; letter >= 0; letter--) if (records[--at] !== spelling[letter]) return false;
-    return !VOWEL_LETTERS.includes(records[at - 1]);
-  }
-
-  /** Offers a tail's listings. `vowelCost` is the part of `tailCost` that its first vowel accounts for. */
-  function offerListings(tail, tailCost, vowelCost) {
-    const { beatCosts, lastBeat, onset, lead, leadReward } = aim;
-    const baseCost = aim.ownCost + tailCost;
-    const spellingReward = tailCost === 0 ? sameSpelling : spellingRewardFor(vowelCost);
-    const room = ranking.ceiling - baseCost - leadReward - spellingReward;
-    const vowelKind = vowelCost > SOUND_COSTS.mergedVowel ? KIND.consonantRhyme : KIND.plain;
-    const tailKind = aim.isUnstressed ? KIND.unstressedEnding : vowelKind;
-    for (let at = tailListings[tail], end = tailListings[tail + 1]; at < end; at++) {
-      const id = listingIds[at];
-      const traits = listingTraits[at];
-      const beat = traits & BEAT_BITS;
-      let cost = (traits & PHRASE ? phraseCosts[id] : wordCosts[id]) * USABILITY_STEP;
-      if (cost > room) break;
-      cost += beatCosts[beat];
-      if (cost > room || beat > lastBeat) continue;
-      const isSameLead = listingLeads[at] === lead;
-      cost += isSameLead ? baseCost + leadReward : baseCost;
-      if (traits & RARER) cost += rarerPronunciation;
-      if (listingOnsets[at] === onset) cost += repeatedOnset;
-      if ((traits & PHRASE) === 0) {
-        if (spellingReward !== 0 && isSpeltAlike(id, aim.spelling)) cost += spellingReward;
-        ranking.offer(id, cost, beat >= BEAT.light ? KIND.unstressedEnding : tailKind);
-      } else if (tailKind === KIND.plain && (traits & LAST_WORD_ONLY ? isSameLead : aim.isLong)) {
-        // A phrase has to match on more than one syllable to be worth its extra words.
-        ranking.offer(FIRST_PHRASE + id, cost, KIND.phrase);
-      }
+  /** Calls `visit(listing)` for each listing that rhymes perfectly on one of the query's tails, until it says false. */
+  function visitPerfect(own, visit) {
+    const tail = isStressedBeat(own.tail.beat) ? numberOf(own) : -1;
+    if (tail < 0) return;
+    for (let listing = tailListings[2 * tail], end = tailListings[2 * tail + 1]; listing < end; listing++) {
+      if (isPerfectOn(own.tail, listingBeats[listing], listingOnsets[listing]) && visit(listing) === false) return;
     }
   }
 
-  /** The most that a tail's distance and a word's usability may cost together and still be placed. */
-  const roomFor = (vowelCost) => ranking.ceiling - aim.ownCost - aim.leadReward - spellingRewardFor(vowelCost);
-  const scorer = { roomFor, offerListings };
-
-  /** Calls `visit(number, own)` for each of the query's stressed tails that the index holds. */
-  function visitOwnTails(query, visit) {
+  function findPerfect(query, { size, admits }) {
+    const shortlist = createShortlist(size, OUT_OF_REACH);
+    const spellingReward = spellingRewardFor('exact');
     for (const own of query.tails) {
-      if (!isStressedBeat(own.tail.beat)) continue;
-      own.number ??= index.findTail(own.tail.syllables);
-      if (own.number >= 0) visit(own.number, own);
+      const { costOf, least } = createPricer(index, query, own);
+      visitPerfect(own, (listing) => {
+        const id = listingIds[listing];
+        if (least + spellingReward + wordCosts[id] * USABILITY_STEP > shortlist.ceiling) return false;
+        const cost = costOf(listing, spellingReward);
+        if (cost <= shortlist.ceiling && (!admits || admits(id, listingVariants[listing])))
+          shortlist.add(matchOf(listing, 'exact', cost, own, undefined));
+        return true;
+      });
     }
+    return shortlist;
   }
 
-  function offerPerfect(query) {
-    visitOwnTails(query, (tail, own) => {
-      aim = aimFor(query, own, BEAT.secondary);
-      offerListings(tail, 0, 0);
-    });
-  }
-
-  function offerNear(query) {
-    visitOwnTails(query, (tail) => {
-      for (let at = tailListings[tail]; at < tailListings[tail + 1]; at++) {
-        const traits = listingTraits[at];
-        if (isStressedBeat(traits & BEAT_BITS)) ranking.exclude(listingIds[at] + (traits & PHRASE ? FIRST_PHRASE : 0));
-      }
-    });
+  /** By id, 1 for the words that are perfect rhymes, with or without their g. */
+  function markPerfect(query) {
+    const isTaken = new Uint8Array(wordCosts.length);
     for (const own of query.tails) {
-      if (!own.isMain) continue;
-      aim = aimFor(query, own, BEAT.weak);
-      if (roomFor(0) > 0) offerNearTails(index, distance, own.tail, scorer);
+      visitPerfect(own, (listing) => {
+        const id = listingIds[listing];
+        isTaken[id] = 1;
+        if (wordFullForms[id]) isTaken[index.fullFormOf(id)] = 1;
+      });
+    }
+    return isTaken;
+  }
+
+  const isNearWord = (query, id) =>
+    (wordTraits[id] & WORD_TRAITS.opening) === 0 && (query.dropsG || wordFullForms[id] === 0);
+
+  function addOtherAccent(query, isTaken, shortlist, { admits, kinds }) {
+    for (const id of query.isUsualWord ? index.otherAccentRhymesOf(query.beatId) : []) {
+      if (isTaken[id] || !isNearWord(query, id)) continue;
+      isTaken[id] = 1;
+      const cost = PAIR_COSTS.otherAccent + wordCosts[id] * USABILITY_STEP;
+      if (cost <= shortlist.ceiling && (!kinds || kinds.includes('otherAccent')) && (!admits || admits(id, 0)))
+        shortlist.add({ ...matchOf(0, 'otherAccent', cost), id, variant: 0 });
     }
   }
 
-  /** The ids of the words that match the query from the vowel before their main stress on. Every homophone is one. */
-  function identicalRhymesOf(query) {
-    const tails = query.ways.flatMap(({ long, short }) => [...long, ...short]);
-    const openings = tails.map(({ onset, lead }) => onset * 256 + lead);
-    const ids = new Set();
-    visitOwnTails(query, (tail) => {
-      for (let at = tailListings[tail]; at < tailListings[tail + 1]; at++) {
-        if (listingTraits[at] & (BEAT_BITS | PHRASE)) continue;
-        if (openings.includes(listingOnsets[at] * 256 + listingLeads[at])) ids.add(listingIds[at]);
+  function addNearTo(own, query, isTaken, shortlist, { admits, kinds }) {
+    const { costOf, least } = createPricer(index, query, own);
+    const ownBeat = own.tail.beat;
+
+    function addListings(first, end, near) {
+      const kindsByBeat = Object.values(BEAT).map((beat) => kindOnBeats(ownBeat, beat, near.kind));
+      const mostReward = Math.min(0, spellingRewardFor(near.kind));
+      const room = Math.min(LIMITS.obscure, shortlist.ceiling - least - mostReward - near.distance) / USABILITY_STEP;
+      for (let listing = first; listing < end; listing++) {
+        const id = listingIds[listing];
+        if (wordCosts[id] > room) return;
+        const kind = kindsByBeat[listingBeats[listing]];
+        if (kind === undefined || isTaken[id]) continue;
+        const cost = near.distance + costOf(listing, isOffBeat(kind) ? spellingRewardFor(kind) : 0);
+        if (cost > shortlist.ceiling || !isNearWord(query, id) || (kinds && !kinds.includes(kind))) continue;
+        if (!admits || admits(id, listingVariants[listing])) shortlist.add(matchOf(listing, kind, cost, own, near));
       }
+    }
+
+    function take(near) {
+      addListings(tailListings[2 * near.tail], tailListings[2 * near.tail + 1], near);
+      if (near.distance === 0) addListings(tailListings[2 * near.tail + 1], tailListings[2 * near.tail + 2], near);
+    }
+
+    if (ownBeat >= BEAT.light) {
+      if (numberOf(own) >= 0) take({ tail: own.number, shape: undefined, start: 0, distance: 0, kind: 'exact' });
+      return;
+    }
+    const meter = meterFor(own.tail);
+    // Whoever asks for consonant rhymes wants them on every vowel.
+    const offBeatReach = ownBeat !== BEAT.primary ? -1 : meter.furthest + (kinds ? LIMITS.furthest[0] : 0);
+    findNearTails(index, meter, {
+      take,
+      furthestFor: ({ isOnBeat }) => (isOnBeat ? meter.furthest : offBeatReach),
+      roomFor: ({ isOnBeat }) => shortlist.ceiling - least - (isOnBeat ? 0 : spellingRewardFor('consonant')),
     });
-    return [...ids];
   }
 
-  return { offerPerfect, offerNear, identicalRhymesOf };
+  /** With `kinds`, only those are found, and the list runs on past its usual end. */
+  function findNear(query, options) {
+    const shortlist = createShortlist(options.size, options.kinds ? OUT_OF_REACH : LIMITS.ceiling);
+    const isTaken = markPerfect(query);
+    addOtherAccent(query, isTaken, shortlist, options);
+    for (const own of query.tails) if (own.isMain) addNearTo(own, query, isTaken, shortlist, options);
+    return shortlist;
+  }
+
+  /** `(match) => cost` for the matches found for a query, by the weights as they now are. */
+  function repricerFor(query) {
+    const tools = new Map(
+      query.tails.map((own) => [own, { ...createPricer(index, query, own), ...meterFor(own.tail) }]),
+    );
+    return ({ id, kind, own, near, listing }) => {
+      if (!own) return PAIR_COSTS.otherAccent + wordCosts[id] * USABILITY_STEP;
+      const { costOf, shapeOf, distanceTo } = tools.get(own);
+      const shape = near?.shape && shapeOf(near.shape.vowel, near.shape.length);
+      const distance = shape ? distanceTo(shape, syllableVowels, syllableClusters, near.start, Infinity) : 0;
+      return distance + costOf(listing, spellingRewardFor(kind));
+    };
+  }
+
+  /** The cheapest near rhyme, `{ kind, cost }` apart from usability, that tails from outside the index make; if any. */
+  function judgeTails(query, tails) {
+    const verdicts = query.tails.flatMap((own) => {
+      const meter = meterFor(own.tail);
+      const { ownCost } = createPricer(index, query, own);
+      return tails.map(({ beat, syllables }) => {
+        const vowels = syllables.map(({ vowel }) => vowel);
+        const clusters = syllables.map(({ consonants }) => index.clusterOf(consonants));
+        const shape = meter.shapeOf(vowels[0], vowels.length);
+        if (clusters.includes(-1) || (shape.needsOwnConsonants && clusters[0] !== meter.firstCluster)) return undefined;
+        const distance = meter.distanceTo(shape, vowels, clusters, 0, meter.furthest);
+        const kind = kindOnBeats(own.tail.beat, beat, meter.kindOf(shape, vowels, clusters, 0, distance));
+        return kind && distance <= meter.furthest ? { kind, cost: ownCost + distance } : undefined;
+      });
+    });
+    return bestOf(verdicts.filter(Boolean), ({ cost }) => -cost);
+  }
+
+  return { findPerfect, findNear, visitPerfect, repricerFor, judgeTails };
 }

@@ -1,7 +1,7 @@
 // Compares whole words. The index lists words in order of their sounds, so it is walked like a tree of prefixes.
-import { canReach, costOfRow, createAlignment, extend, isVowelSound, soundOf } from './distance.js';
-import { KIND } from './ranking.js';
+import { canReach, costOfRow, createAlignment, createDistance, extend, isVowelSound, soundOf } from './distance.js';
 import { USABILITY_STEP } from './rhyme-index.js';
+import { sortByCost } from './shortlist.js';
 
 // How far a word may have strayed after each of its sounds. One that opens differently is heard as a rhyme instead.
 const REACH_BY_SOUND = [130, 230, 290, 360, 430, 490, 540, 580];
@@ -11,7 +11,8 @@ const MOST_EXTRA_SOUNDS = 3;
 const VOWEL_SHARE = 0.4;
 const CLOSENESS_WEIGHT = 3;
 
-export function createSoundAlikeFinder(index, words, distance, ranking) {
+export function createSoundAlikeFinder(index, words) {
+  const distance = createDistance();
   const { soundOrder, soundShared, soundSkips, wordCosts } = index;
   const { records, starts } = words;
   const swapRows = [];
@@ -21,7 +22,7 @@ export function createSoundAlikeFinder(index, words, distance, ranking) {
     return isVowelSound(sound) ? (swapRows[sound] ??= swaps.map((cost) => cost * VOWEL_SHARE)) : swaps;
   }
 
-  function offerCloseTo(phones) {
+  function offerCloseTo(phones, matches) {
     const sounds = phones.map(soundOf);
     const maxLength = sounds.length + MOST_EXTRA_SOUNDS;
     const alignment = createAlignment(sounds, sounds.map(swapsFor), distance.gaps, maxLength + 1);
@@ -43,12 +44,14 @@ export function createSoundAlikeFinder(index, words, distance, ranking) {
       if (depth < length) {
         while (place < end && soundShared[place] > depth) place += soundSkips[place];
       } else if (costOfRow(alignment, length) <= reaches[maxLength - 1]) {
-        ranking.offer(id, costOfRow(alignment, length) * CLOSENESS_WEIGHT + wordCosts[id] * USABILITY_STEP, KIND.plain);
+        matches.push({ id, cost: costOfRow(alignment, length) * CLOSENESS_WEIGHT + wordCosts[id] * USABILITY_STEP });
       }
     }
   }
 
-  return function offerSoundAlikes(query) {
-    for (const { phones } of query.mainWays) if (phones.length <= LONGEST_WORD) offerCloseTo(phones);
+  return function findSoundAlikes(query) {
+    const matches = [];
+    for (const { phones } of query.mainWays) if (phones.length <= LONGEST_WORD) offerCloseTo(phones, matches);
+    return sortByCost(matches).map(({ id }) => id);
   };
 }

@@ -12,8 +12,9 @@ import {
   phoneIndexOf,
   stressOf,
 } from '../../lexicon/phones.js';
+import { firstSlotOf } from '../../lexicon/word-table.js';
 import { SCHWA } from './as-heard.js';
-import { soundOf } from './distance.js';
+import { SOUND_COUNT, soundOf } from './distance.js';
 
 const { AA, AE, AH, AO, EH, EY, IH, IY, L, M, N, NG, OW, R, UH, Z } = PHONE;
 
@@ -26,8 +27,15 @@ export const BEAT = { primary: 0, secondary: 1, accent: 2, light: 3, weak: 4 };
 
 export const isStressedBeat = (beat) => beat <= BEAT.secondary;
 
+/**
+ * Whether a tail rhymes perfectly with the same sounds on `beat` after `onset`. Two words that share only a later
+ * syllable, onset and all, do not: sunlight and moonlight, radio and studio.
+ */
+export const isPerfectOn = (tail, beat, onset) =>
+  tail.beat + beat <= BEAT.secondary || (tail.beat === BEAT.secondary && beat === tail.beat && onset !== tail.onset);
+
 /** The lead vowel of a tail that starts on the first syllable. */
-export const NO_LEAD = 63;
+export const NO_LEAD = SOUND_COUNT;
 
 const ONSET_PAIRS = `P R,B R,T R,D R,K R,G R,F R,TH R,SH R,P L,B L,K L,G L,F L,S L,T W,D W,K W,S W,S P,S T,S K,S M,S N,
   P Y,B Y,K Y,F Y,V Y,M Y,HH Y`
@@ -71,23 +79,17 @@ export function tailFrom(phones, first, beat, endsOnBeat = false) {
   };
 }
 
-// A line that leans on a weak vowel sings it as it is spelt: loveliNESS rhymes with guess, and festiVAL with call.
-const SUNG_VOWELS = [
-  [/als?$/, AO],
-  [/fuls?$/, UH],
-  [/a[gt]e[sd]?$/, EY],
-  [/a[^aeiou]+(?:e[sd]?)?$/, AE],
-  [/(?:ou|u|io)[^aeiou]+(?:e[sd]?)?$|ion(?:s|ed)?$/, AH],
-  [/[iy][^aeiou]+e?$/, IH],
-  [/o[^aeiou]+$/, AA],
-  [/e(?:[^aeiou]+|nce[sd]?)$/, EH],
-  [/as?$/, AA],
-];
+// A line that leans on a schwa sings it as a short vowel (happiNESS: guess, miss), and before an L as a dark one.
+const sungVowelsBefore = (consonant) => (consonant === L ? [AH, UH] : consonant === undefined ? [] : [AH, IH, EH]);
 
-function asSung(phones, word) {
-  const at = vowelsIn(phones).pop();
-  const sung = phones[at] === SCHWA ? SUNG_VOWELS.find(([spelling]) => spelling.test(word)) : undefined;
-  return sung ? phones.map((code, place) => (place === at ? sung[1] + SECONDARY : code)) : phones;
+/** The tails of an unstressed last syllable. Straight after a stress, a schwa is too faint to carry a rhyme. */
+function endingTailsOf(phones, syllable, beat) {
+  const at = vowelsIn(phones)[syllable];
+  if (phones[at] !== SCHWA) return [tailFrom(phones, syllable, beat)];
+  const vowels = beat === BEAT.light ? sungVowelsBefore(phones[at + 1]) : [];
+  return vowels.map((vowel) =>
+    tailFrom([...phones.slice(0, at), vowel + SECONDARY, ...phones.slice(at + 1)], syllable, beat),
+  );
 }
 
 // How other accents say a stressed vowel `before` certain consonants. An R then falls silent, in some only at the end.
@@ -96,6 +98,7 @@ const ACCENT_SHIFTS = [
   { vowel: AA, before: [R], becomes: AA, dropsR: true, isFinal: true }, // spar, spa
   { vowel: AO, before: [R], becomes: OW, dropsR: true, isFinal: true }, // door, dough
   { vowel: UH, before: [R], becomes: AO }, // sure, shore
+  { vowel: EH, before: [R], becomes: EY }, // Mary, maybe
   { vowel: EH, before: [N, M], becomes: IH }, // pen, pin
   { vowel: IY, before: [L], becomes: IH }, // steel, still
   { vowel: AE, before: [NG], becomes: EY }, // gang, gain
@@ -118,8 +121,8 @@ function accentTailsOf(phones, syllable) {
   );
 }
 
-/** Every tail that a heard pronunciation of `word` can rhyme on, the longest first. */
-export function tailsOf(phones, word) {
+/** Every tail that a heard pronunciation can rhyme on, the longest first. */
+export function tailsOf(phones) {
   const vowels = phones.filter(isVowel);
   const main = vowels.findIndex(isPrimary);
   const last = vowels.length - 1;
@@ -130,5 +133,11 @@ export function tailsOf(phones, word) {
   tails.push(...accentTailsOf(phones, main));
   if (stressOf(vowels[last]) !== UNSTRESSED) return tails;
   const beat = stressOf(vowels[last - 1]) === UNSTRESSED ? BEAT.light : BEAT.weak;
-  return [...tails, tailFrom(asSung(phones, word), last, beat)];
+  return [...tails, ...endingTailsOf(phones, last, beat)];
+}
+
+/** A byte that is equal for tails that are spelt alike: "oved" in loved and moved, "even" in seven and even. */
+export function spellingOfTail(word, { syllables }) {
+  const spelt = word.match(/[aeiouy]+(?:[^aeiouy]+e[sd]?$|[^aeiouy]*)/g) ?? [word];
+  return firstSlotOf(spelt.slice(-syllables.length).join(''), 256);
 }

@@ -1,4 +1,5 @@
 // What the bundled dictionaries show about how words are used.
+import once from 'lodash/once.js';
 import { readMoby } from '../meaning/moby.js';
 import { readPackageFile } from '../package-files.js';
 
@@ -13,7 +14,7 @@ const readCliches = () =>
  * `breadth` counts the Moby entries that list a word or phrase. `endings` counts the set phrases and WordNet example
  * sentences that end in a word.
  */
-export function gatherEvidence(wordNet) {
+export const gatherEvidence = once((wordNet) => {
   const breadth = new Map();
   const headwords = new Set();
   for (const [headword, related] of readMoby()) {
@@ -27,4 +28,4 @@ export function gatherEvidence(wordNet) {
     if (lastSpace > 0) count(endings, text.slice(lastSpace + 1).replace(/[.?!]+$/, ''));
   }
   return { breadth, headwords, endings, cliches };
-}
+});

@@ -1,11 +1,15 @@
 import { soundOf } from '../../../api/words/sound/distance.js';
 
+// A sound-alike is only of use if it is a word that people know.
+const MOST_COST = 640;
+
 /**
  * Words (`{ id, phones }`) in order of their sounds. `soundShared` counts the sounds that each shares with the word
  * before, and `soundSkips` is the step to the next word that shares fewer.
  */
 export function buildSoundOrder(words) {
   const sorted = words
+    .filter(({ cost }) => cost <= MOST_COST)
     .map(({ id, phones }) => ({ id, key: String.fromCharCode(...Array.from(phones, soundOf)) }))
     .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : a.id - b.id));
   const soundShared = Uint8Array.from(sorted, ({ key }, place) => {

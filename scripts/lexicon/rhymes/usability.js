@@ -1,69 +1,75 @@
 // How usable a word is at the end of a line, as a cost in the engine's points.
 import maxBy from 'lodash/maxBy.js';
+import mean from 'lodash/mean.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { ADVERB } from '../../../api/lexicon/parts-of-speech.js';
+import { ADJECTIVE, ADVERB, VERB } from '../../../api/lexicon/parts-of-speech.js';
 import { countSyllables, stressPatternOf } from '../../../api/lexicon/phones.js';
 import { weightOfSense } from '../meaning/lemmas.js';
+import { TRAIT_COSTS } from './usability-weights.js';
 import { LINKING_WORDS, NOISES, OPENING_WORDS } from './word-classes.js';
 
-const BASE_COST = 230;
+/** The writers' pairs hold only dictionary words, so they cannot say what these should cost. */
+const MARK_COSTS = { isProper: 120, isSlang: 120, isClinical: 250, isNoise: 200, dropsG: 60 };
 
-/** Points for each unit of a trait. */
-const TRAIT_COSTS = {
-  rarity: 100,
-  breadth: -8,
-  endings: -25,
-  syllables: 42,
-  imagery: -50,
-  isAdverb: -45,
-  isPrefixed: -30,
-  isPast: 35,
-  missingSources: 30,
-  isProper: 100,
-  isOpening: 280,
-  isLinking: 100,
-  isNoise: 110,
-};
-
-// WordNet's fields for what songs and poems are about: qualities, the body, feelings, nature, states, motion, weather.
-const IMAGERY_FIELDS = [7, 8, 11, 12, 17, 19, 22, 26, 28, 29, 37, 38, 43];
-// The commonest words are about equally familiar, so rarity only starts to tell past this rank.
+// Costs are shifted so that the commonest words average this, and a limit means the same after any fit.
+const FAMILIAR_COST = 250;
 const FAMILIAR_WORDS = 1000;
+
+// WordNet's fields for what songs and poems are about: qualities, the body, nature, states, motion and weather.
+const IMAGERY_FIELDS = [7, 8, 11, 17, 19, 22, 26, 28, 29, 38, 43];
+const FEELING_FIELDS = [12, 37];
 // WordNet and Moby leave out the words of grammar, which are all commoner than this.
 const GRAMMAR_WORDS = 300;
 // Below, away, despair: the iambs that verse is built from.
 const WEAK_PREFIX = /^(?:a|be|de|dis|re|un)/;
+const UNHEARD = { perMillion: 0, endShare: 0.08 };
 
-function traitsOf({ word, id, pronunciations, isProper = false }, { lemmaOf, wordNet, evidence }) {
+const shareIn = (fields, senses) =>
+  sumBy(senses, (sense) => (fields.includes(sense.synset.field) ? weightOfSense(sense) : 0)) /
+  (sumBy(senses, weightOfSense) || 1);
+
+/** What TRAIT_COSTS prices. */
+export function traitsOf({ word, id, stem, pronunciations }, { lemmaOf, wordNet, evidence, wordUse }) {
   const lemma = lemmaOf.get(word) ?? word;
   const senses = wordNet.sensesOf.get(lemma)?.filter(({ isName }) => !isName) ?? [];
-  const mainSynset = maxBy(senses, 'count')?.synset;
+  const part = maxBy(senses, 'count')?.synset.part;
   const breadth = evidence.breadth.get(lemma) ?? 0;
   const lemmaEndings = lemma === word ? 0 : (evidence.endings.get(lemma) ?? 0);
+  const { perMillion, endShare } = wordUse.get(word) ?? UNHEARD;
   return {
+    // The commonest words are about equally familiar, so rarity only starts to tell past them.
     rarity: Math.log1p(id / FAMILIAR_WORDS),
+    rank: Math.log1p(id / 100),
+    spokenRarity: -Math.log(Math.min(perMillion, 300) + 0.3),
+    midSentence: -Math.log(endShare + 0.01),
     breadth: Math.log1p(breadth / 10),
     endings: Math.log1p((evidence.endings.get(word) ?? 0) + lemmaEndings / 10),
+    senses: Math.log1p(senses.length),
     syllables: countSyllables(pronunciations[0]) - 1,
-    imagery:
-      sumBy(
-        senses.filter(({ synset }) => IMAGERY_FIELDS.includes(synset.field)),
-        weightOfSense,
-      ) / (sumBy(senses, weightOfSense) || 1),
-    isAdverb: mainSynset?.part === ADVERB && !word.endsWith('ly'),
+    letters: word.length,
+    imagery: shareIn(IMAGERY_FIELDS, senses),
+    feeling: shareIn(FEELING_FIELDS, senses),
+    isAdverb: part === ADVERB && !word.endsWith('ly'),
+    isVerb: part === VERB,
+    isAdjective: part === ADJECTIVE,
     isPrefixed: WEAK_PREFIX.test(word) && stressPatternOf(pronunciations[0]) === '01',
     isPast: lemma !== word && word.endsWith('ed'),
-    missingSources: id > GRAMMAR_WORDS ? !mainSynset + !evidence.headwords.has(lemma) + (breadth === 0) : 0,
-    isProper,
+    isPlural: lemma !== word && word.endsWith('s'),
+    isParticiple: lemma !== word && word.endsWith('ing'),
+    isCompound: stem !== lemma,
+    missingSources: id > GRAMMAR_WORDS ? (senses.length === 0) + !evidence.headwords.has(lemma) + (breadth === 0) : 0,
     isOpening: OPENING_WORDS.has(word),
     isLinking: LINKING_WORDS.has(word),
-    isNoise: NOISES.has(word),
   };
 }
 
-export const usabilityCostOf = (entry, sources) =>
-  Object.entries(traitsOf(entry, sources)).reduce(
-    (cost, [name, amount]) => cost + TRAIT_COSTS[name] * amount,
-    BASE_COST,
-  );
+const priceOf = (amounts, costs) => sumBy(Object.keys(costs), (name) => costs[name] * (amounts[name] ?? 0));
+
+/** By id, the cost of each word from its `traits`. */
+export function usabilityCostsOf(words) {
+  const marksOf = (word) => ({ ...word, isNoise: NOISES.has(word.word), dropsG: word.fullForm !== undefined });
+  const costs = words.map((word) => priceOf(word.traits, TRAIT_COSTS) + priceOf(marksOf(word), MARK_COSTS));
+  const shift = FAMILIAR_COST - mean(costs.slice(0, FAMILIAR_WORDS));
+  return costs.map((cost) => cost + shift);
+}

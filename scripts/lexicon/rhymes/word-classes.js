@@ -14,7 +14,13 @@ export const LINKING_WORDS = wordSet(`i he she we they his am is are was were be
   wouldn't can't couldn't shouldn't mustn't ain't cannot at to for from with till until toward towards onto during
   what when whom how this these those each any some just also quite rather`);
 
-/** Fillers and the sound captions of subtitles, which the frequency ranking overrates. */
+/** Words of grammar that end a line readily. */
+const PLAIN_WORDS = wordSet('me you him her it us them that be do can will may in on by so then not no');
+
+/** Interjections and the sound captions of subtitles, which the frequency ranking overrates. */
 export const NOISES = wordSet(`ah aah ahem aw eh er erm ha hah heh hey hi hm hmm ho huh mm ooh oops ow oy shh uh ugh um
   whoa whew wow yeah yep yup nope nah yo ya okay sighs chuckles groans grunts gasps exhales inhales laughs scoffs
   grunting groaning panting chattering indistinct indistinctly beeping beeps chuckling screaming sniffles`);
+
+/** Pronouns, articles, helping verbs and the plainest prepositions. As a near rhyme, one is no help to anyone. */
+export const isFiller = (word) => OPENING_WORDS.has(word) || LINKING_WORDS.has(word) || PLAIN_WORDS.has(word);

@@ -1,0 +1,103 @@
+// Turns what the finders give into the rows of one group.
+import { GROUP_LIMIT } from './result-types.js';
+import { lastVowelsMatch } from './sound/phrases.js';
+
+const acceptsAll = () => true;
+
+/** Words and phrases in one list. Each phrase knows the `place`, from 0, that it deserves. */
+function interleave(wordMatches, phraseMatches) {
+  if (phraseMatches.length === 0) return wordMatches;
+  const merged = [];
+  let next = 0;
+  for (const match of wordMatches) {
+    while (next < phraseMatches.length && phraseMatches[next].place <= merged.length)
+      merged.push(phraseMatches[next++]);
+    merged.push(match);
+  }
+  return merged.concat(phraseMatches.slice(next));
+}
+
+/**
+ * `list(search, type, options)` gives a group's first `limit` matches, each with a `row` that passes `accepts`.
+ *
+ * - `isStrict` says that `accepts` drops most rows, so that it has to choose among them as they are found.
+ * - `kinds` keeps only those kinds of rhyme, and `match` those whose last so many vowels are the query's.
+ * - `sense` keeps the synonyms of one sense.
+ */
+export function createLister({ words, spellings, listener, sounds, phrases, thesaurus, rowOf }) {
+  /** An offered word's id, or any other text. Words are told apart by id, which is far quicker. */
+  function keyOf(text) {
+    const id = words.offeredIdOf(text);
+    return id < 0 ? text : id;
+  }
+
+  const respelt = (text, { variety }) => (variety ? spellings.listedSpellingOf(text, variety) : text);
+
+  /** Gives each match its row, and leaves out the query, second spellings and the rows that are not accepted. */
+  function withRows(matches, search, accepts, limit) {
+    const seen = new Set((search.ownKeys ??= [...search.ownForms].map(keyOf)));
+    const kept = [];
+    for (let at = 0; at < matches.length && kept.length < limit; at++) {
+      const match = matches[at];
+      const { id } = match;
+      const key = id === undefined ? keyOf(respelt(match.text, search)) : spellings.listedIdOf(id, search.variety);
+      if (seen.has(key)) continue;
+      seen.add(key);
+      const row =
+        typeof key === 'number' ? words.rowOf(key, match.variant) : key === match.row?.word ? match.row : rowOf(key);
+      row.kind = match.kind;
+      match.row = row;
+      if (accepts(row)) kept.push(match);
+    }
+    return kept;
+  }
+
+  function listSynonyms(search, { sense, accepts, limit }) {
+    const matches = thesaurus.synonymsOf(search.text, { ...search.said, sense }).map((synonym) => {
+      const word = synonym.word ?? synonym;
+      return typeof word === 'number' ? { id: word, synonym, row: undefined } : { text: word, synonym, row: undefined };
+    });
+    const kept = withRows(matches, search, accepts, limit);
+    for (const { row, synonym } of kept) {
+      row.sense = synonym.sense;
+      row.partOfSpeech = synonym.partOfSpeech;
+    }
+    return kept;
+  }
+
+  const sharesLastVowels = ({ mainWays }, id, variant, count) =>
+    mainWays.some(({ phones }) => lastVowelsMatch(phones, listener.heardAs(id, variant), count));
+
+  function listRhymingWords(search, type, { kinds, match, accepts, isStrict, limit }) {
+    const { query } = search;
+    if (kinds && !kinds.some((kind) => kind !== 'phrase' && (kind === 'exact') === (type === 'perfect'))) return [];
+    const admits =
+      (isStrict || match) &&
+      ((id, variant) => accepts(words.rowOf(id, variant)) && (!match || sharesLastVowels(query, id, variant, match)));
+    // A few matches are always dropped. If too many are, the search is widened.
+    for (let size = Math.ceil(limit * 1.1) + 30; ; size *= 10) {
+      const { matches, hasMore } = sounds.find(query, type, { size, admits, kinds });
+      const seated = sounds.seat(withRows(matches, search, accepts, Infinity), { kinds, isFiltered: isStrict });
+      if (seated.length >= limit || !hasMore) return seated;
+    }
+  }
+
+  function listRhymingPhrases(search, type, { kinds, match, accepts, isStrict, limit }) {
+    if (kinds && !kinds.includes('phrase')) return [];
+    const admits = isStrict ? (text) => accepts(rowOf(text)) : undefined;
+    const found = phrases.find(search.query, type, { match, limit, admits, isAlone: kinds?.length === 1 });
+    const matches = found.map(({ text, place, row }) => ({ text, place, row, kind: 'phrase' }));
+    return withRows(matches, search, accepts, limit);
+  }
+
+  return function list(search, type, { accepts = acceptsAll, limit = GROUP_LIMIT, sense, kinds, match, isStrict }) {
+    if (type === 'synonym') return listSynonyms(search, { sense, accepts, limit });
+    if (type !== 'perfect' && type !== 'near')
+      return withRows(sounds.find(search.query, type).matches, search, accepts, limit);
+    const options = { kinds: kinds?.length ? kinds : undefined, match, accepts, isStrict, limit };
+    return interleave(listRhymingWords(search, type, options), listRhymingPhrases(search, type, options)).slice(
+      0,
+      limit,
+    );
+  };
+}

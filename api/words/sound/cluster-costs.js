@@ -1,0 +1,63 @@
+// What it costs to hear one run of consonants in place of another.
+import { PHONE } from '../../lexicon/phones.js';
+import { costOfRow, createAlignment, createDistance, extend, soundOf } from './distance.js';
+
+/** In `known`, a cluster that has not been worked out yet. */
+export const UNKNOWN = -1;
+
+const COLOURING_SOUNDS = [PHONE.R, PHONE.L].map(soundOf);
+// Consonants that are far apart are simply different, so points past the knee count for less.
+const KNEE = 200;
+const SHARE_PAST_KNEE = 0.6;
+// Queries share few runs of consonants, so their costs are kept, up to this many.
+const MOST_KEPT = 100;
+
+function firstSoundOf({ clusterParents, clusterSounds }, cluster) {
+  if (cluster === 0) return undefined;
+  while (clusterParents[cluster] > 0) cluster = clusterParents[cluster];
+  return clusterSounds[cluster];
+}
+
+function firstSoundCost(own, other, costs) {
+  if (own === other) return 0;
+  const colouring = COLOURING_SOUNDS.includes(own) || COLOURING_SOUNDS.includes(other) ? costs.colouring : 0;
+  return colouring + (own === undefined || other === undefined ? costs.openSyllable : costs.firstSound);
+}
+
+/**
+ * `costsFor(consonants)` gives `{ known, workOut }` for one place in a word: by cluster, the cost of hearing it in
+ * place of those consonants, and the function that fills in one that is still UNKNOWN.
+ */
+export function createClusterCosts(index, costs) {
+  const { clusterParents, clusterSounds, clusterCount } = index;
+  const { swapsFor, gaps } = createDistance(costs);
+  const kept = new Map();
+
+  function startCostsFor(consonants) {
+    const known = new Int16Array(clusterCount).fill(UNKNOWN);
+    const alignment = createAlignment(consonants, consonants.map(swapsFor), gaps, clusterCount);
+
+    function workOut(cluster) {
+      if (cluster > 0) {
+        const parent = clusterParents[cluster];
+        if (known[parent] === UNKNOWN) workOut(parent);
+        extend(alignment, parent, cluster, clusterSounds[cluster]);
+      }
+      const changes = costOfRow(alignment, cluster);
+      const softened = changes > KNEE ? KNEE + (changes - KNEE) * SHARE_PAST_KNEE : changes;
+      const extra = costs.anyChange + firstSoundCost(consonants[0], firstSoundOf(index, cluster), costs);
+      known[cluster] = changes === 0 ? 0 : softened + extra;
+      return known[cluster];
+    }
+    return { known, workOut };
+  }
+
+  return function costsFor(consonants) {
+    const key = String.fromCharCode(...consonants);
+    if (!kept.has(key)) {
+      if (kept.size === MOST_KEPT) kept.delete(kept.keys().next().value);
+      kept.set(key, startCostsFor(consonants));
+    }
+    return kept.get(key);
+  };
+}

@@ -1,0 +1,30 @@
+// What is set by reading the lists, not fitted: a writer's choices say what to show, but not what to keep out.
+// Costs are in the points of weights.js.
+
+/** Where a list of near rhymes ends. */
+export const LIMITS = {
+  /** The greatest distance between tails of one, two, and three or more syllables. */
+  furthest: [700, 700, 760],
+  /** Past this distance, rhymes share only their vowels. */
+  close: 260,
+  /** Past this cost a word is too obscure for anything but a perfect rhyme. */
+  obscure: 800,
+  /** Past this cost a near rhyme is both remote and rare. */
+  ceiling: 1200,
+};
+
+/** What keeps a weaker reason for a rhyme behind a stronger one. */
+export const HANDICAPS = {
+  otherReading: 60,
+  rarerPronunciation: 200,
+  laterStress: 100,
+  sameStem: 150,
+};
+
+/** What each further row from one stem, or of one kind, costs, so that none crowds out the rest. */
+export const CROWDING_COSTS = {
+  stem: 40,
+  consonant: 10,
+  weakEnding: 12,
+  otherAccent: 10,
+};

@@ -1,0 +1,50 @@
+// The first screenful of a list is what a writer judges it by, so some rows have to wait however well they score.
+import { isOffBeat } from './kinds.js';
+import { WORD_TRAITS } from './rhyme-index.js';
+
+const FIRST_SCREEN = 18;
+
+/** Of the first screen, each sort of row may take only `most` places, and none of the first `after`. */
+const SEATS = {
+  offBeat: { after: 3, most: 2 },
+  filler: { after: FIRST_SCREEN, most: 0 },
+  clinical: { after: 3, most: 2 },
+};
+
+/** The place, from 1, of the first row that a kind of rhyme can count on. */
+export const firstPlaceFor = (kind) => (isOffBeat(kind) ? FIRST_SCREEN + 1 : 1);
+
+/**
+ * `seat(matches, choices)` reorders ranked matches by SEATS. Those still waiting when the others run out are left off,
+ * since they would only pad a short list, unless a filter has picked them out. A kind that was asked for never waits.
+ */
+export function createSeating({ wordTraits }) {
+  function sortOf({ id, kind }, kinds) {
+    if (wordTraits[id] & WORD_TRAITS.filler && kind !== 'exact') return 'filler';
+    if (wordTraits[id] & WORD_TRAITS.clinical) return 'clinical';
+    return isOffBeat(kind) && !kinds ? 'offBeat' : undefined;
+  }
+
+  return function seat(matches, { kinds, isFiltered }) {
+    const seated = [];
+    const waiting = [];
+    const taken = { offBeat: 0, filler: 0, clinical: 0 };
+
+    function maySit(match) {
+      const sort = sortOf(match, kinds);
+      return !sort || (seated.length >= SEATS[sort].after && taken[sort] < SEATS[sort].most);
+    }
+
+    let next = 0;
+    while (seated.length < FIRST_SCREEN) {
+      const ready = waiting.findIndex(maySit);
+      while (ready < 0 && next < matches.length && !maySit(matches[next])) waiting.push(matches[next++]);
+      const match = ready < 0 ? matches[next++] : waiting.splice(ready, 1)[0];
+      if (!match) return isFiltered ? [...seated, ...waiting.filter(({ kind }) => isOffBeat(kind))] : seated;
+      seated.push(match);
+      const sort = sortOf(match, kinds);
+      if (sort) taken[sort]++;
+    }
+    return seated.concat(waiting, matches.slice(next));
+  };
+}

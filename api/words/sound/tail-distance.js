@@ -1,0 +1,130 @@
+// How far one tail is from another, and what kind of rhyme that makes.
+import { PHONE } from '../../lexicon/phones.js';
+import { UNKNOWN, createClusterCosts } from './cluster-costs.js';
+import {
+  OUT_OF_REACH,
+  SCHWA_SOUND,
+  canBeWeak,
+  costsBySound,
+  isSameVowel,
+  isVowelSound,
+  soundOf,
+  vowelCost,
+  weakVowelCost,
+} from './distance.js';
+import { LIMITS } from './limits.js';
+import { CODA_COSTS, INNER_COSTS, SYLLABLE_COSTS, VOWEL_COSTS, WEAK_CODA_COSTS } from './weights.js';
+
+const R = soundOf(PHONE.R);
+const IS_WEAK = costsBySound(canBeWeak);
+
+/** By its role in the query's tail, what it costs to hear `other` in place of a `vowel`. */
+const VOWEL_RULES = {
+  first: (vowel, other) => (other === SCHWA_SOUND ? OUT_OF_REACH : vowelCost(vowel, other)),
+  weak: weakVowelCost,
+  stressed: (vowel, other) => (isSameVowel(vowel, other) ? vowelCost(vowel, other) : VOWEL_COSTS.otherFull),
+  lastBeat: (vowel, other) => (isSameVowel(vowel, other) ? vowelCost(vowel, other) : OUT_OF_REACH),
+};
+
+function vowelRoleAt({ syllables, endsOnBeat }, at) {
+  if (at === 0) return 'first';
+  if (endsOnBeat && at === syllables.length - 1) return 'lastBeat';
+  return syllables[at].isStressed ? 'stressed' : 'weak';
+}
+
+/** The cost of a tail's having `length` syllables. Only the second may be added or dropped, and only if it is weak. */
+function lengthCost({ syllables, endsOnBeat }, length) {
+  if (length === syllables.length) return 0;
+  if (endsOnBeat) return OUT_OF_REACH;
+  if (length === syllables.length + 1) return length === 2 ? SYLLABLE_COSTS.addedLast : SYLLABLE_COSTS.addedInner;
+  if (length !== syllables.length - 1 || syllables[1].isStressed) return OUT_OF_REACH;
+  return length === 1 ? SYLLABLE_COSTS.droppedLast : SYLLABLE_COSTS.droppedInner;
+}
+
+/** `meterFor(tail)` measures other tails against that one. They are given as the index lays them out. */
+export function createTailMeters(index) {
+  const [codaCosts, innerCosts, weakCodaCosts] = [CODA_COSTS, INNER_COSTS, WEAK_CODA_COSTS].map((costs) =>
+    createClusterCosts(index, costs),
+  );
+  const vowelRows = {};
+  const vowelCostsFor = (role, vowel) =>
+    (vowelRows[role + vowel] ??= costsBySound((other) =>
+      isVowelSound(other) ? VOWEL_RULES[role](vowel, other) : OUT_OF_REACH,
+    ));
+
+  function syllableAt(tail, at) {
+    const { vowel, consonants, isStressed } = tail.syllables[at];
+    const lastCosts = at === 0 || isStressed ? codaCosts : weakCodaCosts;
+    const { known, workOut } = (at === tail.syllables.length - 1 ? lastCosts : innerCosts)(consonants);
+    const vowelCosts = vowelCostsFor(vowelRoleAt(tail, at), vowel);
+    return { vowel, cluster: index.clusterOf(consonants), vowelCosts, known, workOut };
+  }
+
+  const isOneSoundMore = (a, b) => index.clusterParents[a] === b || index.clusterParents[b] === a;
+
+  return function meterFor(tail) {
+    const own = tail.syllables.map((_, at) => syllableAt(tail, at));
+    const [first] = own;
+    const last = own.length - 1;
+    // Accents that merge two vowels (cot, caught) keep them apart before R (heart, short).
+    const isBeforeR = tail.syllables[0].consonants[0] === R;
+    const keepsVowel = (vowel) => (isBeforeR ? vowel === first.vowel : isSameVowel(vowel, first.vowel));
+
+    /**
+     * What the tails that start on `vowel` and have `length` syllables have in common: the `least` distance, and
+     * whether they rhyme only if their first consonants are the query's own.
+     */
+    function shapeOf(vowel, length) {
+      const isOnBeat = keepsVowel(vowel);
+      // Without a consonant to share, another vowel is no rhyme (see, so).
+      const isRhyme = length === own.length ? isOnBeat || first.cluster !== 0 : vowel === first.vowel;
+      const change = isOnBeat || !isSameVowel(vowel, first.vowel) ? 0 : VOWEL_COSTS.kindred;
+      const least = isRhyme ? first.vowelCosts[vowel] + change + lengthCost(tail, length) : OUT_OF_REACH;
+      const needsOwnConsonants = !isOnBeat || (length !== own.length && Math.min(length, own.length) === 1);
+      return { vowel, length, least, isOnBeat, needsOwnConsonants };
+    }
+
+    /**
+     * The distance to the tail at `start`, or any number past `limit` once it is known to be that far. The first
+     * syllables are compared with each other and the rest from the end, so that a dropped middle one (ev'ry) is cheap.
+     */
+    function distanceTo({ length, least }, vowels, clusters, start, limit) {
+      if (length > own.length && !IS_WEAK[vowels[start + 1]]) return OUT_OF_REACH;
+      let distance = least;
+      for (let at = last, other = start + length - 1; at > 0 && other > start; at--, other--) {
+        const syllable = own[at];
+        distance += syllable.vowelCosts[vowels[other]];
+        if (distance > limit) return distance;
+        const cost = syllable.known[clusters[other]];
+        distance += cost === UNKNOWN ? syllable.workOut(clusters[other]) : cost;
+        if (distance > limit) return distance;
+      }
+      const cost = first.known[clusters[start]];
+      return distance + (cost === UNKNOWN ? first.workOut(clusters[start]) : cost);
+    }
+
+    /** The kind of rhyme that the tail at `start` makes, from `distance` away. */
+    function kindOf({ length, isOnBeat }, vowels, clusters, start, distance) {
+      if (!isOnBeat) return 'consonant';
+      if (distance === 0) return 'exact';
+      if (length !== own.length) return length === 1 || last === 0 ? 'ending' : 'close';
+      let same = 0;
+      while (same < last && vowels[start + same] === own[same].vowel && clusters[start + same] === own[same].cluster)
+        same++;
+      const differsOnlyAtEnd = same === last && vowels[start + last] === own[last].vowel;
+      if (differsOnlyAtEnd && isOneSoundMore(clusters[start + last], own[last].cluster)) return 'ending';
+      return distance <= LIMITS.close ? 'close' : 'sameVowels';
+    }
+
+    const furthest = LIMITS.furthest[Math.min(last, LIMITS.furthest.length - 1)];
+    return {
+      vowel: first.vowel,
+      length: own.length,
+      firstCluster: first.cluster,
+      furthest,
+      shapeOf,
+      distanceTo,
+      kindOf,
+    };
+  };
+}

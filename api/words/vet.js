@@ -1,0 +1,99 @@
+// Judges the rows of online services by the engine's own standards.
+import { isNameOrJunk, isSlur } from '../text/offensive.js';
+import { LIMITS } from './sound/limits.js';
+import { firstPlaceFor } from './sound/seating.js';
+
+// The usability of a word that only a service knows: a rare word's, less so much for each e times that it is used more.
+const UNKNOWN_COSTS = { word: 700, perUse: -100, ordinaryPhrase: 350 };
+const RARE_FREQUENCY = 0.3;
+
+function usabilityOf({ word, isCommon }, frequency = 0) {
+  if (isCommon && word.includes(' ')) return UNKNOWN_COSTS.ordinaryPhrase;
+  return Math.max(
+    UNKNOWN_COSTS.ordinaryPhrase,
+    UNKNOWN_COSTS.word + UNKNOWN_COSTS.perUse * Math.log1p(frequency / RARE_FREQUENCY),
+  );
+}
+
+const vowelsOf = ({ ways }) => ways.flatMap(({ short }) => short.map(({ syllables }) => syllables[0].vowel));
+
+const mayShareVowel = (query, other) =>
+  other.ways.length === 0 || vowelsOf(other).some((vowel) => vowelsOf(query).includes(vowel));
+
+export function createVetter({ words, spellings, listener, sounds, phrases, thesaurus, rowOf }, list) {
+  /** The engine's own list of one type, with each word's place in it. Made once for a search. */
+  function ownList(search, type, sense) {
+    const key = type === 'synonym' ? `${type} ${sense}` : type;
+    search.ownLists ??= new Map();
+    if (!search.ownLists.has(key)) {
+      const matches = list(search, type, { sense });
+      search.ownLists.set(key, { matches, places: new Map(matches.map(({ row }, at) => [row.word, at + 1])) });
+    }
+    return search.ownLists.get(key);
+  }
+
+  function findInOwnList(search, type, text, sense) {
+    const { matches, places } = ownList(search, type, sense);
+    const place = places.get(text);
+    const { variant, kind, sense: ownSense, partOfSpeech } = matches[place - 1]?.row ?? {};
+    return place && { type, place, variant, kind, sense: ownSense, partOfSpeech };
+  }
+
+  const atEndOf = (search, type) => ({ type, place: ownList(search, type).matches.length + 1 });
+
+  /** A rhyme that the engine does not list goes before the first that costs more. */
+  function placeRhyme(search, verdict, usability) {
+    const cost = verdict.cost + usability;
+    if (verdict.type === 'near' && cost > LIMITS.ceiling) return undefined;
+    const { matches } = ownList(search, verdict.type);
+    const place = matches.filter((match) => !(match.cost > cost)).length + 1;
+    return { ...verdict, place: Math.max(place, firstPlaceFor(verdict.kind)) };
+  }
+
+  function judgeSynonym(search, text, options) {
+    const own = findInOwnList(search, 'synonym', text, options.sense);
+    const verdict = own ?? thesaurus.judge?.(search.text, text, { ...options, ...search.said });
+    return verdict === null ? undefined : { ...verdict, type: 'synonym' };
+  }
+
+  function judgeBySound(search, type, text, { frequency }, isKnown) {
+    const { query } = search;
+    const ownTypes = type === 'soundAlike' ? ['homophone', type] : ['homophone', 'perfect', 'near'];
+    const own = ownTypes.map((ownType) => findInOwnList(search, ownType, text)).find(Boolean);
+    if (own) return own;
+
+    const other = listener.listenTo(text);
+    const verdict = sounds.judge(query, other);
+    if (verdict?.type === 'homophone') return { ...verdict, ...atEndOf(search, 'homophone') };
+    if (type === 'soundAlike') return isKnown && !query.isGuess ? undefined : atEndOf(search, type);
+    const phraseVerdict = other.isPhrase && phrases.judge?.(query, text);
+    if (phraseVerdict) return { ...phraseVerdict, kind: 'phrase' };
+
+    const usability = usabilityOf(rowOf(text), frequency);
+    const kind = other.isPhrase ? 'phrase' : verdict?.kind;
+    if (verdict?.type === 'perfect')
+      return isKnown
+        ? { ...verdict, ...atEndOf(search, 'perfect') }
+        : { ...placeRhyme(search, verdict, usability), kind };
+    // A guess is trusted only as far as its stressed vowel: enough to tell that fribble is no perfect rhyme for double.
+    if (query.isGuess || (other.isGuess && mayShareVowel(query, other)))
+      return { ...atEndOf(search, type), kind: { perfect: 'exact', near: kind ?? 'close' }[type] };
+    // The engine has weighed every word that it knows, and this one came after the end of the list.
+    const near = verdict && !isKnown && placeRhyme(search, verdict, usability);
+    return near ? { ...near, kind } : undefined;
+  }
+
+  return function vet(search, listedType, listedText, options) {
+    const text = spellings.listedSpellingOf(listedText, search.variety);
+    const { ownForms } = search;
+    if (ownForms.has(listedText) || ownForms.has(text) || isSlur(listedText) || isNameOrJunk(text, words)) return null;
+    const isKnown = words.offeredIdOf(text) >= 0;
+    const verdict =
+      listedType === 'synonym'
+        ? judgeSynonym(search, text, options)
+        : judgeBySound(search, listedType, text, options, isKnown);
+    if (!verdict) return null;
+    const { type, place, variant, kind, sense, partOfSpeech } = verdict;
+    return { type, row: { ...rowOf(text, variant), kind, sense, partOfSpeech }, isKnown, place };
+  };
+}
