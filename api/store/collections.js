@@ -1,3 +1,4 @@
+import { damagedDrafts } from './damaged-drafts.js';
 import { drafts } from './drafts.js';
 import { entitlementLoaded, savedEntitlementSchema, selectSavedEntitlement } from './entitlement.js';
 import { favourites } from './favourites.js';
@@ -6,7 +7,7 @@ import { pictures } from './pictures.js';
 import { settings } from './settings.js';
 
 /** What the writer owns. Each has a place in the state and in storage, and with `backup` in the backup file. */
-export const COLLECTIONS = [settings, pictures, favourites, history, drafts];
+export const COLLECTIONS = [settings, pictures, favourites, history, drafts, damagedDrafts];
 
 const ENTITLEMENT_ID = 'current';
 

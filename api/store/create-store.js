@@ -2,9 +2,11 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 
 import { COLLECTIONS, savedEntitlement } from './collections.js';
 import { entitlementReducer } from './entitlement.js';
+import { unstarredReducer } from './favourites.js';
 import { selectSettledHistoryLimit, settleHistory } from './history.js';
 import { createCaches } from './persistence/caches.js';
 import { createPersistence } from './persistence/persistence.js';
+import { dropPictureAfterPro } from './pictures.js';
 import { statusReducer } from './status.js';
 
 // The history limit applies whenever it changes: on loading, on the store's first answer, on upgrade and on downgrade.
@@ -23,6 +25,7 @@ export function createStore(storage, collections = COLLECTIONS) {
   const reducer = combineReducers({
     storage: statusReducer,
     entitlement: entitlementReducer,
+    unstarred: unstarredReducer,
     ...Object.fromEntries(collections.map((collection) => [collection.name, collection.reducer])),
   });
   const services = { caches: createCaches(storage) };
@@ -39,7 +42,7 @@ export function createStore(storage, collections = COLLECTIONS) {
         // Both checks walk every record on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(historyLimit),
+      }).concat(historyLimit, dropPictureAfterPro),
     devTools: false,
   });
   services.persistence = createPersistence({

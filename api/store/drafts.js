@@ -1,7 +1,8 @@
 import { createSelector, nanoid } from '@reduxjs/toolkit';
+import pick from 'lodash/pick.js';
 
-import { draftSchema, editTimeOf } from './draft/draft.js';
-import { withPlainBreaks } from './draft/lines.js';
+import { draftSchema, editTimeOf, makeBlankDraft } from './draft/draft.js';
+import { firstFilledLine, withPlainBreaks } from './draft/lines.js';
 import { mergeImported, mergeVersions } from './draft/versions.js';
 import { defineCollection } from './define-collection.js';
 import { selectPlan } from './entitlement.js';
@@ -14,9 +15,11 @@ export const drafts = defineCollection({
   timeOf: editTimeOf,
   resolveConflict: mergeVersions,
   backup: {
-    clean: (draft) => ({ ...draft, body: withPlainBreaks(draft.body) }),
-    merge: (imported, existing, state) =>
-      mergeImported(imported, (id) => (id === imported.id ? existing : drafts.selectById(state, id))),
+    clean({ caret, ...draft }) {
+      const body = withPlainBreaks(draft.body);
+      return { ...draft, body, ...(caret <= body.length && { caret: caret ?? undefined }) };
+    },
+    merge: (imported, existing, find) => mergeImported(imported, find),
   },
 });
 
@@ -29,9 +32,20 @@ export function stampEdit({ sortsAt, copyOf, ...draft }, state) {
 
 /** Adds an empty draft and returns its id. */
 export const createDraft = () => (dispatch, getState) => {
-  const draft = stampEdit({ id: nanoid(), title: '', form: 'free', body: '', pinned: false }, getState());
-  dispatch(drafts.changed({ put: [{ ...draft, createdAt: draft.updatedAt }] }));
+  const draft = stampEdit(makeBlankDraft(nanoid()), getState());
+  dispatch(drafts.changed({ put: [draft] }));
   return draft.id;
+};
+
+/** Undoes a deletion, with the draft's id, pin and place, or the emptying of its body. No newer text is dropped. */
+export const restoreDraft = (draft) => (dispatch, getState) => {
+  const find = (id) => drafts.selectById(getState(), id);
+  const here = find(draft.id);
+  let put = [draft];
+  if (here && firstFilledLine(here.body)) put = mergeImported(draft, find);
+  else if (here)
+    put = [stampEdit({ ...here, title: here.title || draft.title, ...pick(draft, 'body', 'caret') }, getState())];
+  dispatch(drafts.changed({ put }));
 };
 
 export const selectPinnedDrafts = createSelector([drafts.selectAll], (all) => all.filter(({ pinned }) => pinned));

@@ -1,5 +1,6 @@
 // An immutable set of records, found by id and listed newest first. A change copies one bucket and one flat
 // array, where Immer or an object spread would walk every record.
+import { firstIndexWhere } from '../order/first-index-where.js';
 
 const BUCKET_COUNT = 512;
 
@@ -23,16 +24,8 @@ export const findRecord = (set, id) => set.buckets[bucketOf(id)].find((record) =
 export const recordsOnPage = (set, page, pageCount) =>
   set.buckets.filter((_, index) => index % pageCount === page).flat();
 
-function insertionIndex(list, record, compare) {
-  let low = 0;
-  let high = list.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (compare(list[middle], record) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+const insertionIndex = (list, record, compare) =>
+  firstIndexWhere(0, list.length, (index) => compare(list[index], record) >= 0);
 
 function changeList(list, gone, added, compare) {
   if (gone.size + added.length <= FEW) {

@@ -11,5 +11,7 @@ export const listTimeOf = (record) => record.sortsAt ?? record.createdAt;
 export function stampAbove(newest) {
   const createdAt = new Date().toISOString();
   if (!newest || listTimeOf(newest) < createdAt) return { createdAt };
-  return { createdAt, sortsAt: new Date(Date.parse(listTimeOf(newest)) + 1).toISOString() };
+  const sortsAt = new Date(Date.parse(listTimeOf(newest)) + 1).toISOString();
+  // Nothing lists above the last moment of 9999: the next has a longer year, which could not be read back.
+  return timeSchema.safeParse(sortsAt).success ? { createdAt, sortsAt } : { createdAt };
 }

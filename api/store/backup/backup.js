@@ -32,7 +32,7 @@ function mergeCollection(collection, imported, state) {
   const changed = new Map();
   const current = (id) => changed.get(id) ?? collection.selectById(state, id);
   for (const record of imported) {
-    for (const merged of collection.backup.merge(record, current(record.id), state)) {
+    for (const merged of collection.backup.merge(record, current(record.id), current)) {
       if (merged !== current(merged.id)) changed.set(merged.id, merged);
     }
   }

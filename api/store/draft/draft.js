@@ -28,9 +28,16 @@ export const draftSchema = z.object({
   updatedAt: timeSchema,
   // Stands in for `updatedAt` in the order of drafts, after the clock has been set back.
   sortsAt: timeSchema.optional(),
+  // The index in `body` at which its last edit ended.
+  caret: z.int().nonnegative().optional(),
   // The draft that this is another version of, until this one is edited.
   copyOf: idSchema.optional(),
 });
+
+export function makeBlankDraft(id) {
+  const now = new Date().toISOString();
+  return { id, title: '', form: 'free', body: '', pinned: false, createdAt: now, updatedAt: now };
+}
 
 export const isDraftId = (id) => idSchema.safeParse(id).success;
 

@@ -15,7 +15,7 @@ const whenIdle = () =>
   );
 
 /** Reads collections into memory, a few pages at a time, and keeps trying whatever could not be read. */
-export function createLoader({ storage, collections, store, enqueue, isUnsaved, isRunning }) {
+export function createLoader({ storage, collections, store, enqueue, showSetAside, isUnsaved, isRunning }) {
   const unreadKeys = new Map();
   const retryTimer = createRetryTimer(load);
   let currentLoad;
@@ -56,7 +56,8 @@ export function createLoader({ storage, collections, store, enqueue, isUnsaved, 
       const pages = keys.map((key, index) => readPage(collection, key, texts[index]));
       const records = pages.flatMap((page) => page.records);
       adopt(collection, keys, records);
-      for (const [index, { damagedCount }] of pages.entries()) {
+      for (const [index, { repairs, damagedCount }] of pages.entries()) {
+        showSetAside(repairs);
         if (damagedCount > 0) await setDamageAside(collection, keys[index], damagedCount);
       }
       return texts.reduce((sum, text) => sum + (text?.length ?? 0), 0);

@@ -5,7 +5,10 @@ import isEqual from 'lodash/isEqual.js';
 import { hashText } from '../record-set.js';
 import { FORMAT, migrate } from './format.js';
 
-export const keyPrefixOf = (collection) => `${collection.name}/`;
+/** A collection with a `rawPrefix` has no pages: each value under that prefix is one `{ id, text }` record. */
+export const keyPrefixOf = (collection) => collection.rawPrefix ?? `${collection.name}/`;
+
+export const setAsidePrefixOf = (name) => `set-aside/${name}/`;
 
 /** A collection with no `pageCount` gives each record a page of its own. */
 export const keyOf = (collection, id) =>
@@ -38,10 +41,17 @@ const splitLines = (text) => (text ? text.split('\n') : []);
 const joinLines = (lines) => (lines.length > 0 ? lines.join('\n') : null);
 
 // The key comes from the text, so setting the same damage aside twice makes one copy.
-const setAside = (key, text) => [`set-aside/${key}/${hashText(text)}`, text];
+const setAside = (key, text) => [`${setAsidePrefixOf(key)}${hashText(text)}`, text];
 
 /** A page's records, and the writes that set its damaged lines aside. Lines of a newer format stay where they are. */
 export function readPage(collection, key, text) {
+  if (collection.rawPrefix) {
+    return {
+      records: text ? [{ id: key.slice(collection.rawPrefix.length), text }] : [],
+      repairs: [],
+      damagedCount: 0,
+    };
+  }
   const records = [];
   const sound = [];
   const damaged = [];
@@ -72,6 +82,7 @@ function resolve(collection, { base, ours, theirs }) {
  * and the records that conflicts produced.
  */
 export function changePage(collection, key, text, changes) {
+  if (collection.rawPrefix) return { writes: [[key, changes.at(-1).ours?.text ?? null]], resolved: [] };
   const lines = splitLines(text);
   const stored = new Map(lines.map(parseLine).map((parsed, index) => [parsed?.id, { parsed, index }]));
   const writes = [];

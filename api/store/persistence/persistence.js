@@ -1,12 +1,25 @@
+import pLimit from 'p-limit';
+
 import { createLoader } from './loader.js';
-import { createQueue } from './queue.js';
+import { keyPrefixOf, readPage, setAsidePrefixOf } from './pages.js';
 import { createSaver } from './saver.js';
 
 /** Keeps the collections in `store` and in `storage` the same. */
 export function createPersistence({ storage, collections, store, caches }) {
   let stopListening;
+
+  // Damage is set aside in the course of other reads and writes, so memory is told of it here.
+  function showSetAside(writes) {
+    for (const collection of collections.filter(({ rawPrefix }) => rawPrefix)) {
+      const own = writes.filter(([key]) => key.startsWith(keyPrefixOf(collection)));
+      const put = own.flatMap(([key, text]) => readPage(collection, key, text).records);
+      if (put.length > 0) store.dispatch(collection.synced({ put }));
+    }
+  }
+
   // Reads and writes share one queue, so that a slow read can never undo a later write.
-  const shared = { storage, collections, store, enqueue: createQueue(), isRunning: () => Boolean(stopListening) };
+  const enqueue = pLimit(1);
+  const shared = { storage, collections, store, enqueue, showSetAside, isRunning: () => Boolean(stopListening) };
   const saver = createSaver({ ...shared, makeRoom: () => Promise.all(caches.map((cache) => cache.clear())) });
   const loader = createLoader({ ...shared, isUnsaved: saver.isUnsaved });
 
@@ -44,5 +57,12 @@ export function createPersistence({ storage, collections, store, caches }) {
      * memory. Rejects with storage's error.
      */
     commit: saver.commit,
+
+    /** Deletes the lines of the named collection that were set aside as damaged. */
+    dropSetAside: (name) =>
+      enqueue(async () => {
+        const keys = await storage.keys(setAsidePrefixOf(name));
+        if (keys.length > 0) await storage.update([], () => keys.map((key) => [key, null]));
+      }).catch(() => {}),
   };
 }

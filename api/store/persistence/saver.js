@@ -13,7 +13,7 @@ function groupByPage(changes) {
 }
 
 /** Keeps track of the records that storage does not have yet, and writes them. */
-export function createSaver({ storage, collections, store, enqueue, makeRoom, isRunning }) {
+export function createSaver({ storage, collections, store, enqueue, showSetAside, makeRoom, isRunning }) {
   // For each collection, id → the version that the unsaved change was made from.
   const unsaved = new Map(collections.map((collection) => [collection, new Map()]));
   const retryTimer = createRetryTimer(save);
@@ -34,6 +34,7 @@ export function createSaver({ storage, collections, store, enqueue, makeRoom, is
       });
       return results.flatMap(({ writes }) => writes);
     });
+    showSetAside(results.filter(({ collection }) => !collection.rawPrefix).flatMap(({ writes }) => writes));
     return results.flatMap(({ collection, resolved }) => resolved.map((record) => ({ collection, record })));
   }
 
@@ -90,10 +91,13 @@ export function createSaver({ storage, collections, store, enqueue, makeRoom, is
         ours: collection.selectById(state, id),
       })),
     );
-    const isSaved =
-      changes.length === 0 || (await saveChanges(changes, writeMakingRoom)) || (await savePageByPage(changes));
+    // What could not be read back must not replace what can. It stays in memory, as a change that is not saved.
+    const sound = changes.filter(({ collection, ours }) => !ours || collection.schema.safeParse(ours).success);
+    const isWritten =
+      sound.length === 0 || (await saveChanges(sound, writeMakingRoom)) || (await savePageByPage(sound));
+    const isSaved = isWritten && sound.length === changes.length;
 
-    if (isSaved) retryTimer.cancel();
+    if (isWritten) retryTimer.cancel();
     else if (isRunning()) retryTimer.schedule();
     if (selectHasUnsavedChanges(store.getState()) === isSaved) store.dispatch(saveEnded(isSaved));
     waiting = waiting.filter(({ collection, id, resolve }) => isUnsaved(collection, id) || resolve());

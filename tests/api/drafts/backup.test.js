@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
+import { openDraft } from '../../../api/drafts/open-draft.js';
 import { FORMS } from '../../../api/store/draft/draft.js';
 import { drafts } from '../../../api/store/drafts.js';
-import { makeDraft } from '../../support/drafts.js';
+import { createMemoryCopies, makeDraft } from '../../support/drafts.js';
 import { closeApps, launch, restart } from '../../support/saved-work.js';
 import { assertProperty } from '../../support/property.js';
 
@@ -33,25 +34,79 @@ test('any drafts come through a backup file and a restart unchanged', async () =
   );
 });
 
-test('an import keeps both versions of a draft that differs, once', async () => {
-  const here = makeDraft('song', { body: 'here', pinned: true });
-  const app = await deviceWith(here);
-  const other = await deviceWith(makeDraft('song', { body: 'there', pinned: true, age: -1 }));
-  const file = await other.exportText();
+describe('a draft that is on two devices', () => {
+  const transfer = async (from, to) => to.importText(await from.exportText());
+  const edit = (app, body) => {
+    const editor = openDraft(app, 'song', createMemoryCopies());
+    editor.edit('body', body);
+    editor.close();
+  };
 
-  expect((await app.importText(file)).added.drafts).toBe(1);
-  expect(allOf(app)).toMatchObject([{ body: 'there', pinned: false, copyOf: 'song' }, here]);
-  expect((await app.importText(file)).added.drafts).toBe(0);
+  test('stays one pinned draft as it is extended on each in turn', async () => {
+    const devices = [await deviceWith(makeDraft('song', { body: 'the tide is out', pinned: true })), await launch()];
+    await transfer(...devices);
+    const bodies = [
+      'the tide is out\nand I am here',
+      'the tide is far out,\nand I am here',
+      '[Verse]\n  the tide is far out,\n\nand I am still here',
+      'and I am still here\n[Verse]\nthe tide is far out,\nla',
+      'and I am still here\n[Verse]\nthe tide is far out,\nlast',
+    ];
+    for (const body of bodies) {
+      devices.reverse();
+      edit(devices[0], body);
+      expect(await transfer(...devices)).toMatchObject({ added: { drafts: 0 }, updated: { drafts: 1 } });
+      expect(allOf(devices[1])).toMatchObject([{ id: 'song', body, pinned: true }]);
+    }
+  });
 
-  await other.importText(await app.exportText());
-  expect(bodiesOf(other)).toEqual(['there', 'here']);
+  test('gives the newer text the id and the pin, and keeps an older one that has more, once', async () => {
+    const app = await deviceWith(makeDraft('song', { body: 'here', pinned: true }));
+    const other = await deviceWith(makeDraft('song', { body: 'there', age: -1 }));
+    const oldFile = await app.exportText();
+    for (const [from, to] of [
+      [other, app],
+      [other, app],
+      [app, other],
+      [other, app],
+    ])
+      await transfer(from, to);
+    await app.importText(oldFile);
+
+    expect(allOf(app)).toMatchObject([
+      { id: 'song', body: 'there', pinned: true },
+      { body: 'here', pinned: false, copyOf: 'song' },
+    ]);
+    expect(bodiesOf(other)).toEqual(['there', 'here']);
+  });
+
+  test('loses no word, whatever the edits and transfers', async () => {
+    const step = fc.record({ side: fc.nat(1), action: fc.constantFrom('add', 'replace', 'send') });
+    await assertProperty(
+      fc.asyncProperty(fc.array(step, { maxLength: 12 }), async (steps) => {
+        const devices = [await deviceWith(makeDraft('song')), await deviceWith(makeDraft('song'))];
+        const wordsOn = (app) => bodiesOf(app).flatMap((body) => body.split(/\s/));
+        for (const [index, { side, action }] of steps.entries()) {
+          const [app, other] = [devices[side], devices[1 - side]];
+          const { body } = app.select(drafts.selectById, 'song');
+          if (action !== 'send') edit(app, `${action === 'add' ? `${body}\n` : ''}<${index}>`);
+          else {
+            const words = devices.flatMap(wordsOn);
+            await transfer(app, other);
+            expect(wordsOn(other)).toEqual(expect.arrayContaining(words));
+          }
+        }
+      }),
+      { numRuns: 60 },
+    );
+  });
 });
 
 test('a second import does not overwrite a copy that has been edited', async () => {
   const app = await deviceWith(makeDraft('song', { body: 'here' }));
-  const file = await (await deviceWith(makeDraft('song', { body: 'there', age: -1 }))).exportText();
+  const file = await (await deviceWith(makeDraft('song', { body: 'there', age: 1 }))).exportText();
   await app.importText(file);
-  app.dispatch(drafts.changed({ put: [{ ...allOf(app)[0], body: 'reworked' }] }));
+  app.dispatch(drafts.changed({ put: [{ ...allOf(app)[1], body: 'reworked' }] }));
   await app.importText(file);
   expect(bodiesOf(app).sort()).toEqual(['here', 'reworked', 'there']);
 });

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { openDraft } from '../../../api/drafts/open-draft.js';
 import { recoverDrafts } from '../../../api/drafts/recovery.js';
-import { createDraft, drafts } from '../../../api/store/drafts.js';
+import { createDraft, drafts, restoreDraft } from '../../../api/store/drafts.js';
 import { createMemoryCopies, makeDraft, storedValuesOf } from '../../support/drafts.js';
 import { closeApps, launch } from '../../support/saved-work.js';
 import { createMemoryDisk } from '../../support/memory-storage.js';
@@ -89,7 +89,11 @@ describe('autosave', () => {
 
 describe('recovery', () => {
   test('gives exactly the last text after a kill at any moment, with storage failing or not', async () => {
-    const step = fc.record({ body: fc.string({ minLength: 1 }), pause: fc.nat(2500), isFailing: fc.boolean() });
+    const step = fc.record({
+      body: fc.string().filter((text) => text.trim()),
+      pause: fc.nat(2500),
+      isFailing: fc.boolean(),
+    });
     await assertProperty(
       fc.asyncProperty(fc.array(step, { minLength: 1 }), async (steps) => {
         const tab = await openTab();
@@ -124,10 +128,10 @@ describe('recovery', () => {
     expect(bodiesOf(await afterKill(closed))).toEqual(['one other', 'one closed']);
   });
 
-  test('leaves a copy in place when it, or its draft, cannot be read', async () => {
+  test('leaves a copy in place when it is from a newer release, or its draft cannot be read', async () => {
     const tab = await openTab();
     tab.type(' two');
-    tab.copies.write('damaged', '{"format":1,"dra');
+    tab.copies.write('newer', '{"format":99}');
     const disk = createMemoryDisk(tab.disk.values);
     disk.failsRead = (key) => key === 'drafts/song';
     const next = await openTab(disk, { copies: createMemoryCopies(tab.copies.texts) });
@@ -135,6 +139,97 @@ describe('recovery', () => {
     expect([bodiesOf(next), next.copies.texts.size]).toEqual([[], 2]);
     expect(bodiesOf(await afterKill(next))).toEqual(['one two']);
   });
+});
+
+describe('a deletion', () => {
+  test.each([0, 500, 1000])('stands after a kill at any moment, %i ms after typing', async (pause) => {
+    const tab = await openTab();
+    tab.type(' two');
+    await wait(pause);
+    tab.editor.remove();
+    const atOnce = { disk: createMemoryDisk(tab.disk.values), copies: createMemoryCopies(tab.copies.texts) };
+    await wait();
+    for (const left of [atOnce, { ...atOnce, disk: tab.disk }, tab]) {
+      const next = await afterKill(left);
+      expect([bodiesOf(next), next.copies.texts.size]).toEqual([[], 0]);
+    }
+  });
+
+  test.each([true, false])('is undone for good, unsaved words included (storage failing: %s)', async (isFailing) => {
+    const tab = await openTab(diskWith({ ...SONG, pinned: true }));
+    tab.disk.failsWrite = () => isFailing;
+    tab.type(' two');
+    const removed = tab.editor.remove();
+    await wait();
+    tab.dispatch(restoreDraft(removed));
+    await wait();
+    expect((await afterKill(tab)).select(drafts.selectAll)).toMatchObject([
+      { id: 'song', body: 'one two', pinned: true },
+    ]);
+  });
+});
+
+describe('an empty draft', () => {
+  const body = 'first line\nsecond line';
+  const keyByKey = [...body].map((_, index) => body.slice(0, -index - 1));
+
+  test.each([
+    ['at one stroke', ['']],
+    ['key by key', keyByKey],
+    ['by typing over it', ['x', 'xy', 'x', '']],
+    ['down to spaces', [' ', ' \n']],
+  ])('that was emptied %s comes back with Undo, or after a kill', async (_, bodies) => {
+    for (const fields of [{}, { title: 'Song' }, { pinned: true }]) {
+      const tab = await openTab(diskWith(makeDraft('song', { body, ...fields })));
+      bodies.forEach((each) => tab.editor.edit('body', each));
+      await wait(3000);
+      const isKept = Object.keys(fields).length > 0;
+      expect(bodiesOf(await afterKill(tab))).toEqual([isKept ? bodies.at(-1) : body]);
+
+      const emptied = tab.editor.close();
+      await wait();
+      expect([tab.editor.close(), bodiesOf(await afterKill(tab)).length]).toEqual([undefined, Number(isKept)]);
+      tab.dispatch(restoreDraft(emptied));
+      await wait();
+      expect((await afterKill(tab)).select(drafts.selectAll)).toMatchObject([{ id: 'song', body, ...fields }]);
+    }
+  });
+
+  test.each([
+    ['is gone after a kill', () => {}, 1],
+    ['is gone after a kill, though its form was chosen', (editor) => editor.edit('form', 'haiku'), 1],
+    ['stays if it was pinned', (editor) => editor.setPinned(true), 2],
+    ['stays once it has a word', (editor) => editor.edit('body', 'a'), 2],
+  ])('that is new %s', async (_, act, count) => {
+    const tab = await openTab();
+    const editor = openDraft(tab, tab.dispatch(createDraft()), tab.copies);
+    act(editor);
+    for (const pause of [0, 3000]) {
+      await wait(pause);
+      expect(bodiesOf(await afterKill(tab))).toHaveLength(count);
+    }
+    expect(editor.close()).toBeUndefined();
+  });
+});
+
+test('a draft remembers where its last edit ended', async () => {
+  const part = fc.string({ unit: fc.constantFrom(...'ab\n') });
+  await assertProperty(
+    fc.asyncProperty(part, part, part, fc.constantFrom('', 'x', 'xyz'), async (head, cut, tail, typed) => {
+      const tab = await openTab(diskWith(makeDraft('song', { title: 'Song', body: `${head}(${cut})${tail}` })));
+      tab.editor.edit('body', head + typed + tail);
+      tab.editor.edit('title', 'Tune');
+      expect((await afterKill(tab)).editor.current().caret).toBe(head.length + typed.length);
+    }),
+    { numRuns: 50 },
+  );
+});
+
+test('a draft dated at the end of time spoils no later edit', async () => {
+  const tab = await openTab(diskWith(SONG, makeDraft('last', { updatedAt: '9999-12-31T23:59:59.999Z' })));
+  tab.type(' two');
+  await wait(1000);
+  expect(bodiesOf(await afterKill(tab))).toContain('one two');
 });
 
 describe.each([true, false])('two tabs (hearing each other: %s)', (hearsOtherTabs) => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { defineCollection } from '../../../api/store/define-collection.js';
+import { pictures } from '../../../api/store/pictures.js';
 import { closeApps, launch, open, restart } from '../../support/saved-work.js';
 import { createMemoryDisk } from '../../support/memory-storage.js';
 
@@ -10,7 +11,7 @@ const notes = defineCollection({
   timeOf: () => '',
   resolveConflict: ({ ours, theirs }) => [ours, { ...theirs, id: `${theirs.id}+` }],
 });
-const options = { collections: [notes], hearsOtherTabs: false };
+const options = { collections: [pictures, notes], hearsOtherTabs: false };
 
 const write = (app, id, text) => app.dispatch(notes.changed({ put: [{ id, text }] }));
 const texts = (app) => Object.fromEntries(app.select(notes.selectAll).map(({ id, text }) => [id, text]));

@@ -176,7 +176,7 @@ describe('a corrupt record', () => {
   });
 
   test('from a newer release stays in place for that release', async () => {
-    const newer = damage((line) => line.replace('[1,', '[99,'));
+    const newer = damage((line) => line.replace(/\d+/, '99'));
     const app = await launch(disk);
     app.allQueries().forEach((query) => app.dispatch(deleteSearch(query)));
     await app.persistence.save();

@@ -1,9 +1,0 @@
-/** Returns a function that runs async jobs one at a time, in the order given. */
-export function createQueue() {
-  let last = Promise.resolve();
-  return (job) => {
-    const result = last.then(job);
-    last = result.catch(() => {});
-    return result;
-  };
-}
