@@ -55,7 +55,7 @@ export function composeDefinition({ word, entry, spoken, online, recording }, pl
     antonyms: relatedWords('antonyms', meaning, samePartIn(onlineMeanings, meaning)),
   }));
 
-  const hasOnlinePhonetic = Boolean(online?.phonetic) && (!spoken?.ipa || spoken.isGuess);
+  const hasOnlinePhonetic = Boolean(online?.phonetics?.us) && (!spoken?.ipa || spoken.isGuess);
   const hasOnlineRelatedWords = own.some((meaning, index) =>
     ['synonyms', 'antonyms'].some((kind) => meanings[index][kind].length > relatedWords(kind, meaning).length),
   );
@@ -65,7 +65,7 @@ export function composeDefinition({ word, entry, spoken, online, recording }, pl
   return {
     isGuess: !hasOnlinePhonetic && Boolean(ownPhonetic && spoken.isGuess),
     definition: {
-      phonetic: hasOnlinePhonetic ? online.phonetic : ownPhonetic,
+      phonetic: hasOnlinePhonetic ? online.phonetics.us : ownPhonetic,
       audioUrl: hasRecording ? recording.audioUrl : undefined,
       headword: entry?.headword,
       meanings,

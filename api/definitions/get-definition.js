@@ -15,7 +15,7 @@ const credit = z.object({ name: z.string(), url: webAddress, licence: z.string()
 
 const cachedDefinition = z.object({
   word: z.string(),
-  phonetic: z.string().optional(),
+  phonetics: z.record(z.string(), z.string().optional()).optional(),
   meanings: z.array(
     z.object({
       partOfSpeech: z.string(),
@@ -33,6 +33,7 @@ const cachedRecording = z.object({ audioUrl: webAddress, credit, fetchedAt: z.st
 
 /** A cached value under 30 days old; else a new one; else, if `fetchValue` gives null, the old one or null. */
 async function throughCache(cache, key, schema, fetchValue) {
+  const keep = cache?.writerFor(key);
   const cached = schema.safeParse(await cache?.get(key)).data ?? null;
   const age = Date.now() - Date.parse(cached?.fetchedAt);
   if (age >= 0 && age < CACHE_LIFE_MS) return cached;
@@ -40,7 +41,7 @@ async function throughCache(cache, key, schema, fetchValue) {
   const value = await fetchValue();
   if (!value) return cached;
   const dated = { ...value, fetchedAt: new Date().toISOString() };
-  await cache?.set(key, dated);
+  await keep?.(dated);
   return dated;
 }
 
@@ -72,10 +73,10 @@ export function getDefinition(word, { cache, sourcesOff = [], signal, timeoutMs 
 }
 
 /** `{ audioUrl, credit }` or null. Having none is never cached, since the service also denies words that it has. */
-export async function getRecording(word, { cache, sourcesOff = [], signal } = {}) {
+export async function getRecording(word, { cache, sourcesOff = [], signal, accent = 'us' } = {}) {
   // Playing a recording tells the service the word, so a cached one is no use while the service is off.
   if (sourcesOff.includes(dictionaryApi.id)) return null;
-  return throughCache(cache, `audio:${word}`, cachedRecording, () =>
-    orNull(withDeadline(PROVIDER_TIMEOUT_MS, signal, (inTime) => dictionaryApi.fetchRecording(word, inTime))),
+  return throughCache(cache, `audio-${accent}:${word}`, cachedRecording, () =>
+    orNull(withDeadline(PROVIDER_TIMEOUT_MS, signal, (inTime) => dictionaryApi.fetchRecording(word, inTime, accent))),
   );
 }

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { request } from './request.js';
-import { rowsOfWords } from './rows.js';
+import { rowsOfSenses } from './rows.js';
 import { licence, listOf, optional, optionalListOf, text, webAddress } from './schemas.js';
 import { onlineSource } from './sources.js';
 
 const source = onlineSource('dictionaryapi');
 
-const AMERICAN_RECORDING = /-us[-.][^/]*$/;
+const RECORDINGS = { us: /-us[-.][^/]*$/, gb: /-uk[-.][^/]*$/ };
 
 const synonyms = optionalListOf(text);
 
@@ -16,7 +16,9 @@ const schema = listOf(
     phonetics: optionalListOf(
       z.object({ audio: webAddress, sourceUrl: optional(webAddress), license: optional(licence) }),
     ),
-    meanings: listOf(z.object({ synonyms, definitions: optionalListOf(z.object({ synonyms })) })),
+    meanings: listOf(
+      z.object({ partOfSpeech: optional(text), synonyms, definitions: optionalListOf(z.object({ synonyms })) }),
+    ),
   }),
 );
 
@@ -33,16 +35,22 @@ async function fetchEntries(word, signal) {
 
 export const dictionaryApi = {
   ...source,
+  // It sometimes answers 404 for a word that it has, so an empty reply proves nothing.
+  deniesKnownWords: true,
 
   async fetchType(query, type, signal) {
     const meanings = (await fetchEntries(query, signal)).flatMap((entry) => entry.meanings);
-    return rowsOfWords(meanings.flatMap((meaning) => [meaning, ...meaning.definitions].flatMap((one) => one.synonyms)));
+    return rowsOfSenses(
+      meanings.flatMap(({ partOfSpeech, synonyms, definitions }) =>
+        [...definitions, { synonyms }].map((sense) => ({ ...sense, partOfSpeech })),
+      ),
+    );
   },
 
-  /** Resolves to `{ audioUrl, credit }`, or to null if it offers no recording. */
-  async fetchRecording(word, signal) {
+  /** Resolves to `{ audioUrl, credit }`, in the accent if it has one, or to null if it offers no recording. */
+  async fetchRecording(word, signal, accent = 'us') {
     const recordings = (await fetchEntries(word, signal)).flatMap((entry) => entry.phonetics);
-    const recording = recordings.find(({ audio }) => AMERICAN_RECORDING.test(audio)) ?? recordings[0];
+    const recording = recordings.find(({ audio }) => RECORDINGS[accent].test(audio)) ?? recordings[0];
     if (!recording) return null;
     return {
       audioUrl: recording.audio,

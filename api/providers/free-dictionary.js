@@ -1,13 +1,15 @@
+import mapValues from 'lodash/mapValues.js';
+import partition from 'lodash/partition.js';
 import { z } from 'zod';
 import { request } from './request.js';
-import { rowsOfWords } from './rows.js';
+import { rowsOfSenses } from './rows.js';
 import { licence, listOf, optional, optionalListOf, text, webAddress } from './schemas.js';
 import { onlineSource } from './sources.js';
 import { wiktionaryCredit } from './wiktionary.js';
 
 const source = onlineSource('freedictionary');
 
-const AMERICAN_ACCENTS = ['General American', 'US'];
+const ACCENT_TAGS = { us: ['General American', 'US'], gb: ['Received Pronunciation', 'UK'] };
 const DISUSED_TAGS = ['obsolete', 'archaic'];
 const OFFENSIVE_TAGS = ['offensive', 'slur', 'ethnic', 'vulgar'];
 
@@ -37,25 +39,31 @@ const fetchEntries = (word, config) =>
 
 const hasTag = ({ tags }, wanted) => tags.some((tag) => wanted.includes(tag));
 
-function meaningOf({ partOfSpeech, senses, synonyms, antonyms }) {
-  const all = senses.flatMap((sense) => [sense, ...sense.subsenses]);
-  const current = all.filter((sense) => !hasTag(sense, DISUSED_TAGS));
-  const disused = all.filter((sense) => hasTag(sense, DISUSED_TAGS));
-  const polite = current.filter((sense) => !hasTag(sense, OFFENSIVE_TAGS));
+const sensesOf = ({ senses }) => senses.flatMap((sense) => [sense, ...sense.subsenses]);
+
+/** The senses whose related words are worth listing, then the entry's own, which belong to no one sense. */
+const wordListsOf = (one) => [
+  ...sensesOf(one).filter((sense) => !hasTag(sense, [...DISUSED_TAGS, ...OFFENSIVE_TAGS])),
+  one,
+];
+
+function meaningOf(one) {
+  const [disused, current] = partition(sensesOf(one), (sense) => hasTag(sense, DISUSED_TAGS));
   return {
-    partOfSpeech,
+    partOfSpeech: one.partOfSpeech,
     definitions: [...current, ...disused].map(({ definition, examples }) => ({
       text: definition,
       example: examples[0],
     })),
-    synonyms: [...polite.flatMap((sense) => sense.synonyms), ...synonyms],
-    antonyms: [...polite.flatMap((sense) => sense.antonyms), ...antonyms],
+    synonyms: wordListsOf(one).flatMap(({ synonyms }) => synonyms),
+    antonyms: wordListsOf(one).flatMap(({ antonyms }) => antonyms),
   };
 }
 
-function phoneticOf(entries) {
+/** The phonetic spelling in each accent, or else the first that it has. */
+function phoneticsOf(entries) {
   const pronunciations = entries.flatMap((one) => one.pronunciations);
-  return (pronunciations.find((one) => hasTag(one, AMERICAN_ACCENTS)) ?? pronunciations[0])?.text;
+  return mapValues(ACCENT_TAGS, (tags) => (pronunciations.find((one) => hasTag(one, tags)) ?? pronunciations[0])?.text);
 }
 
 export const freeDictionary = {
@@ -63,15 +71,19 @@ export const freeDictionary = {
 
   async fetchType(query, type, signal) {
     const reply = await fetchEntries(query, { signal, isNotFoundAnAnswer: true });
-    return rowsOfWords((reply?.entries ?? []).flatMap((one) => meaningOf(one).synonyms));
+    return rowsOfSenses(
+      (reply?.entries ?? []).flatMap((one) =>
+        wordListsOf(one).map(({ synonyms }) => ({ partOfSpeech: one.partOfSpeech, synonyms })),
+      ),
+    );
   },
 
-  /** Resolves to `{ phonetic, meanings, credits }`. Only an empty list, never a 404, proves that it lacks a word. */
+  /** Resolves to `{ phonetics, meanings, credits }`. Only an empty list, never a 404, proves that it lacks a word. */
   async fetchDefinition(word, signal) {
     const { entries, source: origin } = await fetchEntries(word, { signal });
     const page = wiktionaryCredit(word);
     return {
-      phonetic: phoneticOf(entries),
+      phonetics: phoneticsOf(entries),
       meanings: entries.map(meaningOf),
       credits: [
         { name: page.name, url: origin?.url ?? page.url, licence: origin?.license?.name ?? page.licence },

@@ -1,6 +1,7 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
-import { createQueue, request } from './request.js';
-import { rowsOfWords } from './rows.js';
+import { request } from './request.js';
+import { scoredByPosition } from './rows.js';
 import { listOf, optionalListOf, text } from './schemas.js';
 import { onlineSource } from './sources.js';
 import { homophonesIn, plainTextOf } from './wiktionary-markup.js';
@@ -8,7 +9,7 @@ import { homophonesIn, plainTextOf } from './wiktionary-markup.js';
 const source = onlineSource('wiktionary');
 
 // Wikimedia asks clients for three requests at once at most.
-const inTurn = createQueue(3);
+const inTurn = pLimit(3);
 
 const pageSchema = z.union([
   z.object({ parse: z.object({ wikitext: z.string() }) }).transform(({ parse }) => parse.wikitext),
@@ -61,7 +62,7 @@ export const wiktionary = {
       schema: pageSchema,
       signal,
     });
-    return rowsOfWords(homophonesIn(wikitext));
+    return scoredByPosition([...new Set(homophonesIn(wikitext))].map((word) => ({ word })));
   },
 
   /** Resolves to `{ meanings, credits }`, with no meanings for a word that it does not have. */

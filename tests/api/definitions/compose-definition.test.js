@@ -13,7 +13,7 @@ const PARTS = {
   spoken: { ipa: 'laɪt', isGuess: false },
   entry: { meanings: [meaning('noun', ['n1', 'n2', 'n3', 'n4'], ['glow']), meaning('verb', ['v1', 'v2'])] },
   online: {
-    phonetic: '/lʌɪt/',
+    phonetics: { us: '/lʌɪt/', gb: '/lɑɪt/' },
     meanings: [meaning('adjective', ['a1']), meaning('noun', ['online'], ['glow', 'Light', 'lamp', 'shit', 'gypsy'])],
     credits: [{ name: 'Wiktionary' }],
   },

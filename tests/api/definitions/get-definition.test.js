@@ -19,7 +19,7 @@ afterEach(() => jest.useRealTimers());
 test('the first dictionary answers, with its credits', async () => {
   expect(await getDefinition('rain', { cache })).toMatchObject({
     word: 'rain',
-    phonetic: '/ɹeɪn/',
+    phonetics: { us: '/ɹeɪn/', gb: '/ɹeɪn/' },
     notFound: false,
     meanings: [{ partOfSpeech: 'noun', definitions: [RAIN_NOUN], antonyms: ['drought'] }, { partOfSpeech: 'verb' }],
     credits: [

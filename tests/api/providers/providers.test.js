@@ -101,10 +101,10 @@ test('the word, encoded, is all that is sent', async () => {
     '/api/v2/entries/en/black%20caf%C3%A9',
     '/talk?function=getRhymes&word=caf%C3%A9&lang=en',
     '/w/api.php?action=parse&page=black+caf%C3%A9&prop=wikitext&format=json&formatversion=2&origin=*',
+    '/words?ml=black+caf%C3%A9&max=100&md=fsp',
     '/words?rel_hom=black+caf%C3%A9&max=100&md=fsp',
     '/words?rel_nry=caf%C3%A9&max=100&md=fsp',
     '/words?rel_rhy=caf%C3%A9&max=300&md=fsp',
-    '/words?rel_syn=black+caf%C3%A9&max=100&md=fsp',
     '/words?sl=black+caf%C3%A9&max=100&md=fsp',
   ]);
   for (const { method, body, headers } of standIn.requests) {
@@ -141,6 +141,45 @@ test("Datamuse's syllables, frequency and name tag are read, and a bad field spo
   expect((await ask('datamuse')).reply.perfect).toEqual([
     { word: 'brain', syllables: 1, frequency: 71.5 },
     { word: 'duane', isName: true },
+  ]);
+});
+
+describe("Datamuse's synonyms", () => {
+  const synonymsOf = async (query, hints) =>
+    (await providerOf('datamuse').fetchType(query, 'synonym', undefined, hints)).map(({ word }) => word);
+
+  test.each([
+    ['rain', { isThesaurusThin: false }, 'rel_syn'],
+    ['rain', { isThesaurusThin: true }, 'ml'],
+    ['heavy rain', { isThesaurusThin: false }, 'ml'],
+  ])('for %s, given %j, come from %s', async (query, hints, relation) => {
+    await synonymsOf(query, hints);
+    expect(urls()).toEqual([expect.stringContaining(`/words?${relation}=`)]);
+  });
+
+  test('are only the tagged rows of a list by meaning, or its first five if it tags none', async () => {
+    const loose = [...'abcdefg'].map((word) => ({ word, tags: ['n'] }));
+    standIn.behave('datamuse', { body: [...loose, { word: 'downpour', tags: ['syn', 'n'] }] });
+    expect(await synonymsOf('heavy rain')).toEqual(['downpour']);
+    standIn.behave('datamuse', { body: loose });
+    expect(await synonymsOf('heavy rain')).toEqual([...'abcde']);
+  });
+});
+
+test.each([
+  ['freedictionary', (partOfSpeech, senses, synonyms) => ({ entries: [{ partOfSpeech, senses, synonyms }] })],
+  ['dictionaryapi', (partOfSpeech, definitions, synonyms) => [{ meanings: [{ partOfSpeech, definitions, synonyms }] }]],
+])("%s's synonyms keep the sense and word class that they came from", async (id, bodyOf) => {
+  const senses = [
+    { definition: 'To go.', synonyms: ['depart', 'go'] },
+    { definition: 'To give.', synonyms: ['bequeath', 'go'] },
+  ];
+  standIn.behave(id, { body: bodyOf('verb', senses, ['quit']) });
+  expect((await ask(id)).reply.synonym).toEqual([
+    { word: 'depart', partOfSpeech: 'verb', senseNumber: 0 },
+    { word: 'go', partOfSpeech: 'verb', senseNumber: 0 },
+    { word: 'bequeath', partOfSpeech: 'verb', senseNumber: 1 },
+    { word: 'quit', partOfSpeech: 'verb', senseNumber: 2 },
   ]);
 });
 

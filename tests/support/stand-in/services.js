@@ -9,6 +9,7 @@ const DATAMUSE_TYPES = {
   rel_rhy: 'perfect',
   rel_nry: 'near',
   rel_syn: 'synonym',
+  ml: 'synonym',
   sl: 'soundAlike',
   rel_hom: 'homophone',
 };
@@ -39,7 +40,7 @@ const datamuse = {
         word,
         ...(index < 3 && { score: 9000 - index * 1000 }),
         numSyllables: syllablesOf(word),
-        tags: ['n', `f:${word.includes(' ') ? '0.000000' : '12.500000'}`],
+        tags: [...(constraint === 'ml' ? ['syn'] : []), 'n', `f:${word.includes(' ') ? '0.000000' : '12.500000'}`],
       })),
     };
   },
