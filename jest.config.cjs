@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES =
 const nodeProject = {
   displayName: 'Node',
   testMatch: ['<rootDir>/tests/{api,scripts}/**/*.test.js'],
+  setupFiles: ['<rootDir>/tests/support/abort-signal.js'],
   transform: {
     '\\.js$': ['babel-jest', { configFile: false, presets: [['@babel/preset-env', { targets: { node: 'current' } }]] }],
   },
