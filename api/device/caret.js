@@ -10,3 +10,9 @@ export function ensureKeyboard(input) {
 
 /** A phone reports the caret's move with every edit, so there is nothing to add. */
 export function reportCaret() {}
+
+/** A phone's field keeps its caret when the app changes what was typed. */
+export function keepCaret() {}
+
+/** React Native does not tell when a keyboard is composing. */
+export const watchComposition = () => undefined;

@@ -7,6 +7,9 @@ export const detail = (schema) => schema.optional().catch(undefined);
 
 export const shortText = z.string().min(1).max(200);
 
+/** The engine's id for one pronunciation of a query. */
+export const readingSchema = detail(z.union([z.int().nonnegative(), shortText]));
+
 /** `record` without its fields that hold nothing, or undefined if that is all of them. */
 export function withoutBlanks(record) {
   const filled = pickBy(record, (value) => value !== undefined);
@@ -27,7 +30,7 @@ const filtersSchema = z.object({
 export const choicesSchema = detail(
   z
     .object({
-      reading: detail(z.int().nonnegative()),
+      reading: readingSchema,
       sense: detail(shortText),
       filters: detail(filtersSchema.transform(withoutBlanks)),
     })

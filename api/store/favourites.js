@@ -3,7 +3,7 @@ import without from 'lodash/without.js';
 import { z } from 'zod';
 
 import { RESULT_TYPES } from '../words/result-types.js';
-import { detail, shortText, withoutBlanks } from './choices.js';
+import { detail, readingSchema, shortText, withoutBlanks } from './choices.js';
 import { defineCollection } from './define-collection.js';
 import { selectIsEntitlementKnown, selectPlan } from './entitlement.js';
 import { listTimeOf, stampAbove, stampFields } from './stamp.js';
@@ -17,7 +17,7 @@ const NOTE_JOINT = ' / ';
 const shownAsSchema = z.object({
   display: detail(shortText),
   variant: detail(z.int().nonnegative()),
-  reading: detail(z.int().nonnegative()),
+  reading: readingSchema,
   sense: detail(shortText),
   partOfSpeech: detail(shortText),
   kind: detail(shortText),

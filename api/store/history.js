@@ -7,6 +7,8 @@ import { byType } from '../words/result-types.js';
 import { choicesSchema, withoutBlanks } from './choices.js';
 import { defineCollection } from './define-collection.js';
 import { selectIsEntitlementKnown, selectPlan } from './entitlement.js';
+import { foldText } from './find.js';
+import { forgetAllSearches, forgetSearch } from './forget.js';
 import { listTimeOf, stampAbove, stampFields } from './stamp.js';
 import { selectLoadStatus } from './status.js';
 
@@ -88,7 +90,7 @@ export const selectReturningHistoryCount = createSelector(
 
 /** The latest queries that start with `prefix`, newest first. */
 export const selectRecentQueries = createSelector(
-  [selectVisibleHistory, (state, prefix = '') => prefix.trimStart().toLowerCase().replaceAll('’', "'")],
+  [selectVisibleHistory, (state, prefix = '') => foldText(prefix)],
   (entries, prefix) => {
     const queries = [];
     for (let index = 0; index < entries.length && queries.length < RECENT_QUERY_COUNT; index++) {
@@ -153,18 +155,29 @@ export const updateSearch =
 
 export const updateSearchCounts = updateSearch;
 
-export const deleteSearch = (id) => history.changed({ remove: [id] });
-
-/** Undoes `deleteSearch`. */
-export const restoreSearch = (entry) => (dispatch, getState) => {
-  const repeat = history.selectById(getState(), entry.id);
-  dispatch(putEntry(repeat ? mergeEntries(repeat, entry) : entry));
+/** Deletes an entry, and what is cached of it. */
+export const deleteSearch = (id) => (dispatch) => {
+  dispatch(history.changed({ remove: [id] }));
+  return dispatch(forgetSearch(id));
 };
 
-/** Deletes every entry, hidden ones too, and the cached replies that would still tell what was searched. */
-export const clearHistory =
-  () =>
-  (dispatch, getState, { caches }) => {
-    dispatch(history.changed({ remove: history.selectAll(getState()).map(({ id }) => id) }));
-    return caches.replies.clear();
-  };
+/** Undoes the deletion of some entries. One that has been searched again meanwhile stays where that put it. */
+export const restoreSearches = (entries) => (dispatch, getState) => {
+  const put = entries.map((entry) => mergeEntries(history.selectById(getState(), entry.id) ?? entry, entry));
+  dispatch(history.changed({ put }));
+  dispatch(settleHistory());
+};
+
+/** Undoes `deleteSearch`. If newer searches have filled Free's list meanwhile, the entry comes back above them. */
+export const restoreSearch = (entry) => (dispatch, getState) => {
+  const shown = selectVisibleHistory(getState());
+  const lastShown = shown[selectLimit(getState()) - 1];
+  const isOutOfView = lastShown && listTimeOf(lastShown) > listTimeOf(entry);
+  dispatch(restoreSearches([isOutOfView ? { ...entry, sortsAt: listTimeOf(stampAbove(shown[0])) } : entry]));
+};
+
+/** Deletes every entry, hidden ones too, and the caches that would still tell what was searched. */
+export const clearHistory = () => (dispatch, getState) => {
+  dispatch(history.changed({ remove: history.selectAll(getState()).map(({ id }) => id) }));
+  return dispatch(forgetAllSearches());
+};

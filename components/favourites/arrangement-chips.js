@@ -1,18 +1,19 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { FAVOURITE_ORDERS } from '../../api/store/browse.js';
+import { drafts } from '../../api/store/drafts.js';
 import { RESULT_TYPES } from '../../api/words/result-types.js';
 import { createStyles } from '../theme/theme-context';
 import { ChipStrip } from '../ui/chip-strip';
 import { ChoiceGroup } from '../ui/choice-group';
-import { Text } from '../ui/text';
-
-export const DEFAULT_ARRANGEMENT = { type: null, order: 'newest' };
 
 export const ArrangementChips = memo(function ArrangementChips({ arrangement, onChange }) {
   const styles = useStyles();
   const { t } = useTranslation('favourites');
+  const hasDrafts = useSelector((state) => drafts.selectAll(state).length > 0);
+  const orders = FAVOURITE_ORDERS.filter((order) => order !== 'draft' || hasDrafts || order === arrangement.order);
   const types = RESULT_TYPES.map((type) => ({ value: type, title: t(`common:shortGroups.${type}`) }));
 
   return (
@@ -27,12 +28,9 @@ export const ArrangementChips = memo(function ArrangementChips({ arrangement, on
         />
       </ChipStrip>
       <ChipStrip>
-        <Text aria-hidden variant="small" tone="muted">
-          {t('order.label')}
-        </Text>
         <ChoiceGroup
           label={t('order.label')}
-          options={FAVOURITE_ORDERS.map((order) => ({ value: order, title: t(`order.${order}`) }))}
+          options={orders.map((order) => ({ value: order, title: t(`order.${order}`) }))}
           value={arrangement.order}
           onChange={(order) => onChange({ ...arrangement, order })}
           style={styles.line}

@@ -1,64 +1,61 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
-import { arrangeFavourites, findFavourites, listWords } from '../../api/store/browse.js';
-import { favourites, removeFavourite, restoreFavourite } from '../../api/store/favourites.js';
+import { useSelector } from 'react-redux';
+import { arrangeFavourites, createFavouriteFinder, selectListedDrafts, writeLines } from '../../api/store/browse.js';
+import { titleOf } from '../../api/store/draft/draft.js';
+import { favourites } from '../../api/store/favourites.js';
+import { listTimeOf } from '../../api/store/stamp.js';
 import { selectLoadStatus } from '../../api/store/status.js';
+import { usePlan } from '../data/use-plan';
 import { PlanNote } from '../saved/plan-note';
 import { SavedList } from '../saved/saved-list';
-import { usePlan } from '../data/use-plan';
+import { useWhenAdded } from '../saved/use-when-added';
 import { Button } from '../ui/button';
 import { Screen } from '../ui/screen';
-import { useToast } from '../ui/toast';
 import { useCopyWithToast } from '../word/use-copy';
+import { useRemoveFavourite } from '../word/use-toggle-favourite';
 import { useWordSheet } from '../word/word-sheet-context';
-import { ArrangementChips, DEFAULT_ARRANGEMENT } from './arrangement-chips';
+import { ArrangementChips } from './arrangement-chips';
 import { FavouriteRow } from './favourite-row';
 
 // A keystroke of find refills the mounted rows, which is far quicker than mounting their gestures again.
-const keyOfPlace = (_favourite, index) => String(index);
-
-function useRemoveWithUndo() {
-  const { t } = useTranslation('favourites');
-  const dispatch = useDispatch();
-  const showToast = useToast();
-  const showSheet = useWordSheet();
-  return useCallback(
-    (favourite) => {
-      const { word } = favourite;
-      const removal = dispatch(removeFavourite(favourite));
-      function undo() {
-        if (dispatch(restoreFavourite(removal)) === 'limit') showSheet('favouritesFull', { word });
-      }
-      showToast({ message: t('removed', { word }), action: { title: t('common:undo'), onPress: undo } });
-    },
-    [dispatch, showSheet, showToast, t],
-  );
-}
+const keyOfPlace = (_line, index) => String(index);
 
 export function FavouritesScreen() {
   const { t } = useTranslation('favourites');
   const showSheet = useWordSheet();
   const copy = useCopyWithToast();
-  const remove = useRemoveWithUndo();
+  const remove = useRemoveFavourite();
   const { favourites: limit } = usePlan();
   const all = useSelector(favourites.selectAll);
   const isLoading = useSelector((state) => selectLoadStatus(state, favourites.name) === 'loading');
   const [findText, setFindText] = useState('');
-  const [arrangement, setArrangement] = useState(DEFAULT_ARRANGEMENT);
-  const arranged = useMemo(() => arrangeFavourites(all, arrangement), [all, arrangement]);
-  const shown = useMemo(() => findFavourites(arranged, findText), [arranged, findText]);
+  const [arrangement, setArrangement] = useState({ type: null, order: 'newest' });
+  const drafts = useSelector((state) => (arrangement.order === 'draft' ? selectListedDrafts(state) : undefined));
+  const find = useMemo(
+    () => createFavouriteFinder(arrangeFavourites(all, arrangement, drafts)),
+    [all, arrangement, drafts],
+  );
+  const shown = useMemo(() => find(findText), [find, findText]);
 
-  // An old find or type must not hide the next word that is starred.
-  if (all.length === 0 && findText !== '') setFindText('');
-  if (all.length === 0 && arrangement !== DEFAULT_ARRANGEMENT) setArrangement(DEFAULT_ARRANGEMENT);
+  useWhenAdded(all[0] && listTimeOf(all[0]), () => {
+    if (shown.some(({ favourite }) => favourite === all[0])) return;
+    setFindText('');
+    setArrangement({ ...arrangement, type: null });
+  });
 
-  const open = useCallback(({ word, type, fromQuery }) => showSheet('detail', { word, type, fromQuery }), [showSheet]);
+  const open = useCallback((favourite) => showSheet('detail', favourite), [showSheet]);
 
-  const renderRow = ({ item, index }) => (
+  function nameOf({ query, draft }) {
+    if (query) return t('sourceHeading', { query });
+    return draft ? titleOf(draft) || t('workspace:untitled') : t('unfiled');
+  }
+
+  const renderRow = ({ item: { favourite, heading }, index }) => (
     <FavouriteRow
-      favourite={item}
-      startsSource={arrangement.order === 'source' && item.fromQuery !== shown[index - 1]?.fromQuery}
+      favourite={favourite}
+      heading={heading && heading !== shown[index - 1]?.heading ? nameOf(heading) : undefined}
+      namesDrafts={arrangement.order !== 'draft'}
       onOpen={open}
       onRemove={remove}
     />
@@ -70,7 +67,7 @@ export function FavouritesScreen() {
       icon="copy-outline"
       title={t('copyList')}
       isDisabled={shown.length === 0}
-      onPress={() => copy(listWords(shown))}
+      onPress={() => copy(writeLines(shown, nameOf))}
     />
   );
   const planNote = t(all.length > limit ? 'overLimit' : 'limit', { limit });

@@ -1,24 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
-import { clearHistory } from '../../api/store/history.js';
+import { useDispatch, useSelector } from 'react-redux';
+import { clearHistory, history, restoreSearches, selectHiddenHistoryCount } from '../../api/store/history.js';
 import { Button } from '../ui/button';
 import { ConfirmSheet } from '../ui/confirm-sheet';
-import { useToast } from '../ui/toast';
+import { useUndo } from '../ui/toast';
 
-export function DeleteAllButton({ shownCount, hiddenCount }) {
+export function DeleteAllButton() {
   const { t } = useTranslation('history');
   const dispatch = useDispatch();
-  const showToast = useToast();
+  const { offer } = useUndo();
+  const entries = useSelector(history.selectAll);
+  const hiddenCount = useSelector(selectHiddenHistoryCount);
   const [isAsking, setIsAsking] = useState(false);
 
   function deleteAll() {
     dispatch(clearHistory());
-    showToast({ message: t('deleteAll.done') });
+    offer({ key: entries, message: t('deleteAll.done'), undo: () => dispatch(restoreSearches(entries)) });
   }
 
   const sentences = [
-    t('deleteAll.count', { count: shownCount + hiddenCount }),
+    t('deleteAll.count', { count: entries.length }),
     hiddenCount > 0 && t('deleteAll.hidden', { count: hiddenCount }),
     t('deleteAll.effect'),
   ];

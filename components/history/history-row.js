@@ -3,18 +3,34 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RESULT_TYPES } from '../../api/words/result-types.js';
 import { ListHeading } from '../saved/list-heading';
+import { StarredLine } from '../saved/marked-line';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
 import { IconButton } from '../ui/icon-button';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
 
-export const HistoryRow = memo(function HistoryRow({ entry, startsDay, calendar, onRun, onDelete }) {
+/** `starred` is the words kept from the search, as text. With `hasOwnDay`, the row lies under no day's heading. */
+export const HistoryRow = memo(function HistoryRow({
+  entry,
+  starred,
+  startsDay,
+  hasOwnDay,
+  calendar,
+  onRun,
+  onDelete,
+}) {
   const styles = useStyles();
   const { t } = useTranslation('history');
-  const { query, counts, createdAt } = entry;
-  const time = calendar.formatTime(createdAt);
-  const spokenCounts = (counts ? RESULT_TYPES : []).map((type) => `${t(`common:groups.${type}`)} ${counts[type]}`);
+  const { query, counts, choices, createdAt } = entry;
+  const time = hasOwnDay ? calendar.formatDay(createdAt) : calendar.formatTime(createdAt);
+  const countedTypes = counts ? RESULT_TYPES : [];
+  const spoken = [
+    query,
+    time,
+    ...countedTypes.map((type) => `${t(`common:groups.${type}`)} ${counts[type]}`),
+    starred && t('starred', { words: starred }),
+  ];
 
   return (
     <>
@@ -22,13 +38,13 @@ export const HistoryRow = memo(function HistoryRow({ entry, startsDay, calendar,
       <View style={styles.row}>
         <Pressable
           testID="history-entry"
-          label={[query, time, ...spokenCounts].join(', ')}
+          label={spoken.filter(Boolean).join(', ')}
           accessibilityHint={t('runHint')}
-          onPress={() => onRun(query)}
+          onPress={() => onRun(query, choices)}
           style={styles.entry}
         >
           <View style={styles.firstLine}>
-            <Text variant="word" style={styles.query}>
+            <Text variant="word" lang="en" style={styles.query}>
               {query}
             </Text>
             <Text variant="small" tone="muted">
@@ -36,13 +52,13 @@ export const HistoryRow = memo(function HistoryRow({ entry, startsDay, calendar,
             </Text>
           </View>
           <View style={styles.counts}>
-            {counts &&
-              RESULT_TYPES.map((type) => (
-                <Text key={type} variant="caption" tone="muted">
-                  {`${counts[type]}\n${t(`common:shortGroups.${type}`)}`}
-                </Text>
-              ))}
+            {countedTypes.map((type) => (
+              <Text key={type} variant="caption" tone="muted">
+                {`${counts[type]}\n${t(`common:shortGroups.${type}`)}`}
+              </Text>
+            ))}
           </View>
+          {starred ? <StarredLine>{starred}</StarredLine> : null}
         </Pressable>
         <IconButton icon="close" size={18} label={t('delete', { query })} onPress={() => onDelete(entry)} />
       </View>
@@ -60,6 +76,6 @@ const useStyles = createStyles(({ colours }) => ({
     justifyContent: 'space-between',
     columnGap: SPACE.md,
   },
-  query: { flexShrink: 1 },
+  query: { flexShrink: 1, maxWidth: '100%' },
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, rowGap: SPACE.xs },
 }));

@@ -1,21 +1,23 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { findSearches } from '../../api/store/browse.js';
+import { createSearchFinder, listWords, selectStarredByQuery } from '../../api/store/browse.js';
 import {
   deleteSearch,
   history,
   restoreSearch,
-  selectHiddenHistoryCount,
+  selectReturningHistoryCount,
   selectVisibleHistory,
 } from '../../api/store/history.js';
+import { listTimeOf } from '../../api/store/stamp.js';
 import { selectLoadStatus } from '../../api/store/status.js';
 import { PlanNote } from '../saved/plan-note';
 import { SavedList } from '../saved/saved-list';
+import { useWhenAdded } from '../saved/use-when-added';
 import { usePlan } from '../data/use-plan';
 import { useRunSearch } from '../data/search-request';
 import { Screen } from '../ui/screen';
-import { useToast } from '../ui/toast';
+import { useUndo } from '../ui/toast';
 import { DeleteAllButton } from './delete-all-button';
 import { HistoryRow } from './history-row';
 import { dayOf, useCalendar } from '../i18n/use-calendar';
@@ -23,47 +25,47 @@ import { dayOf, useCalendar } from '../i18n/use-calendar';
 export function HistoryScreen() {
   const { t } = useTranslation('history');
   const dispatch = useDispatch();
-  const showToast = useToast();
+  const { offer } = useUndo();
   const runSearch = useRunSearch();
   const calendar = useCalendar();
   const { historyEntries: limit } = usePlan();
   const entries = useSelector(selectVisibleHistory);
-  const hiddenCount = useSelector(selectHiddenHistoryCount);
+  const returningCount = useSelector(selectReturningHistoryCount);
+  const starredByQuery = useSelector(selectStarredByQuery);
   const isLoaded = useSelector((state) => selectLoadStatus(state, history.name) === 'loaded');
   const [findText, setFindText] = useState('');
-  const shown = useMemo(() => findSearches(entries, findText), [entries, findText]);
+  const find = useMemo(() => createSearchFinder(entries, starredByQuery), [entries, starredByQuery]);
+  const shown = useMemo(() => find(findText), [find, findText]);
+  // Matches are listed best first, not by day.
+  const isByDay = shown === entries;
 
-  // An old find must not hide the next search that is saved.
-  if (entries.length === 0 && findText !== '') setFindText('');
+  useWhenAdded(entries[0] && listTimeOf(entries[0]), () => shown.includes(entries[0]) || setFindText(''));
 
   const deleteWithUndo = useCallback(
     (entry) => {
       dispatch(deleteSearch(entry.id));
-      const action = { title: t('common:undo'), onPress: () => dispatch(restoreSearch(entry)) };
-      showToast({ message: t('deleted', { query: entry.query }), action });
+      const message = t('deleted', { query: entry.query });
+      offer({ key: `search ${entry.id}`, message, undo: () => dispatch(restoreSearch(entry)) });
     },
-    [dispatch, showToast, t],
+    [dispatch, offer, t],
   );
 
   // Each row finds its own heading, so no work is done for the thousands that are not on screen.
   const renderRow = ({ item, index }) => (
     <HistoryRow
       entry={item}
-      startsDay={index === 0 || dayOf(item.createdAt) !== dayOf(shown[index - 1].createdAt)}
+      starred={listWords(starredByQuery.get(item.query) ?? [], findText).join(', ')}
+      startsDay={isByDay && (index === 0 || dayOf(item.createdAt) !== dayOf(shown[index - 1].createdAt))}
+      hasOwnDay={!isByDay}
       calendar={calendar}
       onRun={runSearch}
       onDelete={deleteWithUndo}
     />
   );
 
-  const planNote = hiddenCount > 0 ? t('hidden', { count: hiddenCount, limit }) : t('limit', { limit });
+  const planNote = returningCount > 0 ? t('hidden', { count: returningCount, limit }) : t('limit', { limit });
   return (
-    <Screen
-      title={t('common:tabs.history')}
-      actions={
-        isLoaded && entries.length > 0 && <DeleteAllButton shownCount={entries.length} hiddenCount={hiddenCount} />
-      }
-    >
+    <Screen title={t('common:tabs.history')} actions={isLoaded && entries.length > 0 && <DeleteAllButton />}>
       <SavedList
         name={history.name}
         isEmpty={entries.length === 0}

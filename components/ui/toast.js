@@ -1,20 +1,21 @@
 import { createContext, useContext, useEffect, useId, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/theme-context';
 import { PAGE_WIDTH, RADIUS, SPACE, TAB_BAR_HEIGHT } from '../theme/tokens';
 import { Button } from './button';
 import { Notice } from './notice';
 
-const SHOWN_MS = 4000;
+const SHORTEST_MS = 3500;
+const READING_MS_PER_CHARACTER = 70;
 const SHOWN_WITH_ACTION_MS = 10000;
 const NO_OFFERS = [];
 
 const ControlsContext = createContext(null);
 const ShownContext = createContext(null);
 
-/** Gives `showToast({ message, icon?, isError?, action?: { title, onPress } })`. A new toast replaces the last. */
+/** Gives `showToast({ message, icon?, isError?, action?: { title, onPress } })`. Another toast, or null, replaces it. */
 export const useToast = () => useContext(ControlsContext).setToast;
 
 /**
@@ -31,7 +32,8 @@ export function ToastProvider({ children }) {
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(() => setToast(null), toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const readingMs = SHORTEST_MS + READING_MS_PER_CHARACTER * toast.message.length;
+    const timer = setTimeout(() => setToast(null), Math.max(readingMs, toast.action ? SHOWN_WITH_ACTION_MS : 0));
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -63,14 +65,20 @@ export function ToastProvider({ children }) {
 
 /** Shows toasts in its own place, where floating ones would lie behind a sheet or the keyboard. The newest one wins. */
 export function ToastOutlet({ style }) {
+  const styles = useStyles();
   const id = useId();
   const { setOutlets } = useContext(ControlsContext);
-  const { outlet } = useContext(ShownContext);
+  const { toast, offers, outlet } = useContext(ShownContext);
   useEffect(() => {
     setOutlets((all) => [...all, id]);
     return () => setOutlets((all) => all.filter((each) => each !== id));
   }, [id, setOutlets]);
-  return outlet === id ? <Toasts style={style} /> : null;
+  if (outlet !== id || (!toast && offers.length === 0)) return null;
+  return (
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="always" style={[styles.outlet, style]}>
+      <Toasts />
+    </ScrollView>
+  );
 }
 
 /** Wraps a notice that sits on the tab bar. Toasts then float above it. */
@@ -141,6 +149,8 @@ const useStyles = createStyles(({ colours }) => ({
     gap: SPACE.xs,
     paddingHorizontal: SPACE.md,
   },
+  // Where room is short, it gives way before its neighbours do.
+  outlet: { flexGrow: 0, flexShrink: 100 },
   floating: { width: '100%', maxWidth: PAGE_WIDTH, borderWidth: 1, borderColor: colours.outline, borderRadius: RADIUS },
   undo: {
     flexDirection: 'row',

@@ -18,6 +18,8 @@ export function useCopy() {
   const attribute = useAttribution();
   return useCallback(
     async (text, { isOwnWriting } = {}) => {
+      // Copying nothing would wipe what the clipboard holds.
+      if (text.trim() === '') return { message: t('workspace:nothingToCopy') };
       const isCopied = await setStringAsync(isOwnWriting ? text : attribute(text)).catch(() => false);
       if (!isCopied) return { message: t('common:copyFailed'), isError: true };
       tapLightly();

@@ -1,20 +1,61 @@
 import { useCallback } from 'react';
-import { useDispatch } from 'react-redux';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import { tapLightly } from '../../api/device/haptics';
-import { toggleFavourite } from '../../api/store/favourites.js';
+import { spellingOf } from '../../api/store/browse.js';
+import {
+  addFavourite,
+  favouriteId,
+  removeFavourite,
+  restoreFavourite,
+  selectFavourite,
+} from '../../api/store/favourites.js';
+import { useUndo } from '../ui/toast';
 import { useWordSheet } from './word-sheet-context';
 
-/** Stars or unstars a word, or shows the upgrade prompt when the plan has no room. Resolves to whether it changed. */
-export function useToggleFavourite() {
-  const dispatch = useDispatch();
+const undoKeyOf = (row) => `favourite ${favouriteId(row)}`;
+
+/** Gives `remove(favourite)`, which offers to undo it. */
+export function useRemoveFavourite() {
+  const { t } = useTranslation('favourites');
+  const { dispatch } = useStore();
+  const { offer } = useUndo();
   const showSheet = useWordSheet();
   return useCallback(
-    async ({ word, type, fromQuery }) => {
-      const isRefused = (await dispatch(toggleFavourite({ word, type, fromQuery }))) === 'limit';
-      if (isRefused) showSheet('favouritesFull', { word });
-      else tapLightly();
-      return !isRefused;
+    (favourite) => {
+      const removal = dispatch(removeFavourite(favourite));
+      offer({
+        key: undoKeyOf(favourite),
+        icon: 'star-outline',
+        message: t('removed', { word: spellingOf(favourite) }),
+        undo: () => dispatch(restoreFavourite(removal)) === 'limit' && showSheet('favouritesFull', favourite),
+      });
     },
-    [dispatch, showSheet],
+    [dispatch, offer, showSheet, t],
+  );
+}
+
+/**
+ * Gives `toggle(row, { from })`, which stars or unstars a word and returns whether it did. When the plan has no room it
+ * shows the upgrade prompt, which leads back to the sheet view named `from`.
+ */
+export function useToggleFavourite() {
+  const store = useStore();
+  const { withdraw } = useUndo();
+  const showSheet = useWordSheet();
+  const remove = useRemoveFavourite();
+  return useCallback(
+    (row, { from } = {}) => {
+      const favourite = selectFavourite(store.getState(), row);
+      if (favourite) remove(favourite);
+      else if (store.dispatch(addFavourite(row)) === 'added') withdraw(undoKeyOf(row));
+      else {
+        showSheet('favouritesFull', { ...row, from });
+        return false;
+      }
+      tapLightly();
+      return true;
+    },
+    [store, remove, withdraw, showSheet],
   );
 }

@@ -23,7 +23,7 @@ export function BackupNote() {
         </Text>
         <Button kind="plain" title={t('backup.save')} isDisabled={isBusy} onPress={exportFile} />
       </View>
-      {outcome?.isError && <Notice {...outcome} />}
+      {outcome && <Notice {...outcome} />}
     </View>
   );
 }

@@ -2,26 +2,28 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { ensureKeyboard, reportCaret, revealCaret } from '../../api/device/caret';
-import { trackCaret } from '../../api/drafts/caret.js';
-import { insertWord, pickWord } from '../../api/drafts/words.js';
+import { fitsLimit } from '../../api/store/draft/draft.js';
 import { createStyles, useTheme } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
+import { useLimitedText } from '../ui/use-limited-text';
 import { useDraftValue } from './use-open-draft';
 
 // Time for a sheet to close and a screen to slide in, and for the keyboard to stop moving.
 const ARRIVAL_MS = 600;
 const SETTLING_MS = 80;
 
-/** The draft's text, which starts focused with the caret at its end. `ref` gets `focus`, `pickWord` and `insert`. */
-export function BodyField({ ref, opened, onEdit }) {
+/**
+ * The draft's text, which starts focused with the caret where `pen` is. `ref` gets `focus`, and `resume` for after the
+ * pen has moved.
+ */
+export function BodyField({ ref, opened, pen, onEdit }) {
   const styles = useStyles();
   const { colours } = useTheme();
   const { t } = useTranslation('workspace');
   const input = useRef(null);
   const body = useDraftValue(opened, (draft) => draft.body) ?? '';
-  const [caret] = useState(() => trackCaret(body.length));
   // Set only until the writer's next move, since a selection held from here would fight their keyboard.
-  const [forcedSelection, setForcedSelection] = useState(caret.selection);
+  const [forcedSelection, setForcedSelection] = useState(pen.selection);
   const size = useRef({ height: Infinity });
 
   useEffect(() => {
@@ -31,7 +33,7 @@ export function BodyField({ ref, opened, onEdit }) {
 
   function revealCaretSoon() {
     clearTimeout(size.current.timer);
-    size.current.timer = setTimeout(() => input.current && revealCaret(input.current, caret.selection()), SETTLING_MS);
+    size.current.timer = setTimeout(() => input.current && revealCaret(input.current, pen.selection()), SETTLING_MS);
   }
 
   function followHeight({ nativeEvent: { layout } }) {
@@ -39,31 +41,28 @@ export function BodyField({ ref, opened, onEdit }) {
     size.current.height = layout.height;
   }
 
-  function changeText(text) {
+  function write(text) {
     const isAccepted = onEdit(text);
     if (isAccepted) {
-      reportCaret(input.current, caret.selected);
-      caret.typed();
+      reportCaret(input.current, pen.selected);
+      pen.typed();
     }
-    setForcedSelection(isAccepted ? undefined : { ...caret.selection() });
+    setForcedSelection(isAccepted ? undefined : { ...pen.selection() });
   }
+  const text = useLimitedText(input, { value: body, fits: (typed) => fitsLimit('body', typed), write });
 
   function followSelection({ nativeEvent: { selection } }) {
     // A refused paste still reports a caret, which may lie past the end.
     if (selection.end > opened.current()?.body.length) return;
-    caret.selected(selection);
+    pen.selected(selection);
     // Setting it to what it already is would still cost a render for every key.
     if (forcedSelection) setForcedSelection(undefined);
   }
 
   useImperativeHandle(ref, () => ({
     focus: () => input.current.focus(),
-    pickWord: () => pickWord(body, caret.selection()),
-    insert(word) {
-      const inserted = insertWord(body, caret.insertionPoint(), word);
-      if (!onEdit(inserted.body)) return;
-      caret.place(inserted.caret);
-      setForcedSelection(caret.selection());
+    resume() {
+      setForcedSelection({ ...pen.selection() });
       input.current.focus();
       revealCaretSoon();
     },
@@ -80,12 +79,13 @@ export function BodyField({ ref, opened, onEdit }) {
       placeholderTextColor={colours.muted}
       selectionColor={colours.accent}
       keyboardAppearance={colours.scheme}
-      value={body}
+      {...text}
       selection={forcedSelection}
-      onChangeText={changeText}
       onSelectionChange={followSelection}
-      onPressIn={caret.pressed}
-      onPointerDown={caret.pressed}
+      onPressIn={pen.pressed}
+      onPressOut={pen.released}
+      onPointerDown={pen.pressed}
+      onPointerUp={pen.released}
       onBlur={opened.save}
       onLayout={followHeight}
       style={styles.body}

@@ -10,14 +10,16 @@ import { selectPinnedDrafts, selectShortcutDrafts } from '../../api/store/drafts
 import { Chip } from '../ui/chip';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 import { IconButton } from '../ui/icon-button';
-import { useCopy } from '../word/use-copy';
+import { useToast } from '../ui/toast';
+import { useCopyWithToast } from '../word/use-copy';
 import { useDraftValue } from './use-open-draft';
 
 /** Pin, copy and delete. */
-export function DraftActions({ opened, showNotice }) {
+export function DraftActions({ opened, onDelete }) {
   const { t } = useTranslation('workspace');
   const store = useStore();
-  const copy = useCopy();
+  const copy = useCopyWithToast();
+  const showToast = useToast();
   const isPinned = useDraftValue(opened, (draft) => draft.pinned);
   const [titleToDelete, setTitleToDelete] = useState(null);
   const closeSheet = useCallback(() => setTitleToDelete(null), []);
@@ -35,10 +37,10 @@ export function DraftActions({ opened, showNotice }) {
   function togglePin() {
     opened.setPinned(!isPinned);
     tapLightly();
-    showNotice(isPinned ? null : { icon: 'pin', message: describePin() });
+    showToast(isPinned ? null : { icon: 'pin', message: describePin() });
   }
 
-  const copyWhole = () => copy(wholeTextOf(opened.current()), { isOwnWriting: true }).then(showNotice);
+  const copyWhole = () => copy(wholeTextOf(opened.current()), { isOwnWriting: true });
   const askToDelete = () => setTitleToDelete(nameOf(opened.current()));
 
   return (
@@ -58,7 +60,7 @@ export function DraftActions({ opened, showNotice }) {
           title={t('delete.title')}
           message={t('delete.message', { title: titleToDelete })}
           confirmTitle={t('common:delete')}
-          onConfirm={opened.remove}
+          onConfirm={onDelete}
           onClose={closeSheet}
         />
       )}

@@ -1,19 +1,19 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FORMS } from '../../api/store/draft/draft.js';
+import { fitsLimit, FORMS } from '../../api/store/draft/draft.js';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
 import { ChipStrip } from '../ui/chip-strip';
 import { ChoiceGroup } from '../ui/choice-group';
 import { TextField } from '../ui/text-field';
+import { useLimitedText } from '../ui/use-limited-text';
 import { useDraftValue } from './use-open-draft';
 
 /** The title and the form. With `shouldMakeRoom` they give way to the text, unless the title is being typed. */
 export function DraftDetails({ opened, shouldMakeRoom, onEdit, onDone }) {
   const styles = useStyles();
   const { t } = useTranslation('workspace');
-  const title = useDraftValue(opened, (draft) => draft.title);
   const form = useDraftValue(opened, (draft) => draft.form);
   const [hasFocus, setHasFocus] = useState(false);
 
@@ -25,14 +25,9 @@ export function DraftDetails({ opened, shouldMakeRoom, onEdit, onDone }) {
   if (shouldMakeRoom && !hasFocus) return null;
   return (
     <View style={styles.details}>
-      <TextField
-        label={t('title')}
-        variant="subtitle"
-        value={title}
-        enterKeyHint="next"
-        blurOnSubmit={false}
-        autoComplete="off"
-        onChangeText={(text) => onEdit('title', text)}
+      <TitleField
+        opened={opened}
+        onEdit={onEdit}
         onFocus={() => setHasFocus(true)}
         onBlur={leaveTitle}
         onSubmitEditing={onDone}
@@ -48,6 +43,28 @@ export function DraftDetails({ opened, shouldMakeRoom, onEdit, onDone }) {
         />
       </ChipStrip>
     </View>
+  );
+}
+
+function TitleField({ opened, onEdit, ...field }) {
+  const { t } = useTranslation('workspace');
+  const input = useRef(null);
+  const text = useLimitedText(input, {
+    value: useDraftValue(opened, (draft) => draft.title),
+    fits: (typed) => fitsLimit('title', typed),
+    write: (typed) => onEdit('title', typed),
+  });
+  return (
+    <TextField
+      ref={input}
+      label={t('title')}
+      variant="subtitle"
+      enterKeyHint="next"
+      blurOnSubmit={false}
+      autoComplete="off"
+      {...text}
+      {...field}
+    />
   );
 }
 

@@ -3,8 +3,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { listWords, selectStarredByDraft } from '../../api/store/browse.js';
 import { pathOf, titleOf } from '../../api/store/draft/draft.js';
 import { selectShortcutDrafts } from '../../api/store/drafts.js';
+import { StarredLine } from '../saved/marked-line';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
 import { Icon } from '../ui/icon';
@@ -15,6 +17,7 @@ export const DraftRow = memo(function DraftRow({ draft, calendar }) {
   const styles = useStyles();
   const { t } = useTranslation('workspace');
   const hasShortcut = useSelector((state) => selectShortcutDrafts(state).includes(draft));
+  const starred = listWords(useSelector(selectStarredByDraft).get(draft.id) ?? []).join(', ');
   const title = titleOf(draft) || t('untitled');
   const details = [
     draft.copyOf && t('otherVersion'),
@@ -26,7 +29,9 @@ export const DraftRow = memo(function DraftRow({ draft, calendar }) {
   return (
     <Pressable
       testID="draft"
-      label={[title, ...details, marker].filter(Boolean).join(', ')}
+      label={[title, ...details, marker, starred && t('history:starred', { words: starred })]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => router.navigate(pathOf(draft.id))}
       style={styles.row}
     >
@@ -46,6 +51,7 @@ export const DraftRow = memo(function DraftRow({ draft, calendar }) {
           </View>
         )}
       </View>
+      {starred ? <StarredLine numberOfLines={1}>{starred}</StarredLine> : null}
     </Pressable>
   );
 });

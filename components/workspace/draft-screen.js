@@ -1,14 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { isDraftId } from '../../api/store/draft/draft.js';
+import { restoreDraft } from '../../api/store/drafts.js';
 import { selectIsEntitlementKnown } from '../../api/store/entitlement.js';
 import { usePlan } from '../data/use-plan';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { goBack, Screen } from '../ui/screen';
-import { useToast } from '../ui/toast';
+import { useToast, useUndo } from '../ui/toast';
+import { useStableCallback } from '../ui/use-stable-callback';
 import { useRecoveryCopies } from './drafts-provider';
 import { Editor } from './editor';
 import { ReadOnlyDraft } from './read-only-draft';
@@ -33,17 +35,25 @@ export function MalformedLink() {
 
 function Draft({ id, copies }) {
   const { t } = useTranslation('workspace');
+  const dispatch = useDispatch();
   const showToast = useToast();
+  const { offer } = useUndo();
   const { canEditDrafts } = usePlan();
   const isPlanKnown = useSelector(selectIsEntitlementKnown);
   const arrival = useArrival();
-  const { opened, status, retry } = useOpenDraft(id, copies);
+  const deletedHere = useRef(undefined);
+
+  const offerUndo = useStableCallback((draft, message = t('emptied')) =>
+    offer({ key: `draft ${id}`, message, undo: () => dispatch(restoreDraft(draft)) }),
+  );
+  const { opened, status, retry } = useOpenDraft(id, copies, offerUndo);
 
   useEffect(() => {
     if (status !== 'deleted') return;
     router.dismissTo('/workspace');
-    showToast({ message: t('deleted'), icon: 'trash-outline' });
-  }, [status, showToast, t]);
+    if (deletedHere.current) offerUndo(deletedHere.current, t('deleted'));
+    else showToast({ message: t('deleted'), icon: 'trash-outline' });
+  }, [status, offerUndo, showToast, t]);
 
   if (status === 'failed') {
     return (
@@ -55,8 +65,9 @@ function Draft({ id, copies }) {
     );
   }
   if (status !== 'open' || !isPlanKnown) return <BlankPage />;
-  // Each arrival starts the editor afresh: no sheet or panel, and the caret at the end.
-  return canEditDrafts ? <Editor key={arrival} opened={opened} /> : <ReadOnlyDraft opened={opened} />;
+  if (!canEditDrafts) return <ReadOnlyDraft opened={opened} />;
+  // Each arrival starts the editor afresh, at the line last edited.
+  return <Editor key={arrival} id={id} opened={opened} onDelete={() => (deletedHere.current = opened.remove())} />;
 }
 
 function BlankPage({ children }) {

@@ -1,80 +1,104 @@
+import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { createPen } from '../../api/drafts/pen.js';
+import { spellingOf } from '../../api/store/browse.js';
 import { LIMITS } from '../../api/store/draft/draft.js';
 import { MAX_QUERY_LENGTH } from '../../api/text/clean-query.js';
 import { SavingNotice } from '../saved/saving-notice';
 import { useTheme } from '../theme/theme-context';
-import { Notice } from '../ui/notice';
 import { goBack, Screen } from '../ui/screen';
+import { ToastOutlet, useToast } from '../ui/toast';
+import { useStableCallback } from '../ui/use-stable-callback';
+import { useWordSheet } from '../word/word-sheet-context';
 import { BodyField } from './body-field';
 import { DraftActions } from './draft-actions';
 import { DraftDetails } from './draft-details';
 import { LookUpBar } from './look-up-bar';
 import { LookUpResults } from './look-up-results';
-import { useEditorNotice } from './use-editor-notice';
+import { StarredWords } from './starred-words';
+import { useOtherVersionNotice } from './use-other-version-notice';
+import { usePanel } from './use-panel';
 
-// The height that holds the title, the forms, four lines and the bar, and what the results add, at normal text size.
+// The height that holds the title, the forms, four lines and the bar, and what each view adds, at normal text size.
 const ROOMY_HEIGHT = 290;
-const RESULTS_HEIGHT = 190;
+const VIEW_HEIGHTS = { results: 190, starred: 100 };
 
-export function Editor({ opened }) {
+export function Editor({ id, opened, onDelete }) {
   const { t } = useTranslation('workspace');
+  const showToast = useToast();
+  const showSheet = useWordSheet();
+  const isFocused = useIsFocused();
   const body = useRef(null);
-  const [notice, showNotice] = useEditorNotice(opened);
-  const [lookUp, setLookUp] = useState(null);
+  const panel = usePanel(id);
   const [height, setHeight] = useState(Infinity);
   const hasKeyboard = useKeyboardState(({ isVisible }) => isVisible);
   const scale = useTheme().textScale * useWindowDimensions().fontScale;
-  const isCramped = height < (ROOMY_HEIGHT + (lookUp ? RESULTS_HEIGHT : 0)) * scale;
+  const isCramped = height < (ROOMY_HEIGHT + (VIEW_HEIGHTS[panel.view] ?? 0)) * scale;
+  useOtherVersionNotice(id);
 
-  function edit(field, value) {
-    const isAccepted = opened.edit(field, value);
-    if (isAccepted) return true;
-    showNotice({ isError: true, message: t(`tooLong.${field}`, { max: LIMITS[field] }) });
-    return false;
-  }
+  const edit = useStableCallback((field, value, caret) => {
+    const isAccepted = opened.edit(field, value, caret);
+    if (!isAccepted) showToast({ isError: true, message: t(`tooLong.${field}`, { max: LIMITS[field] }) });
+    return isAccepted;
+  });
+  const [pen] = useState(() => createPen(opened, (text, caret) => edit('body', text, caret)));
 
   function lookUpWord() {
-    const { query, error } = body.current.pickWord();
-    showNotice(error ? { message: t(`lookUp.errors.${error}`, { max: MAX_QUERY_LENGTH }) } : null);
-    if (query) setLookUp({ query, runId: `draft-${Date.now()}` });
+    const { query, error } = pen.pick();
+    showToast(error ? { message: t(`lookUp.errors.${error}`, { max: MAX_QUERY_LENGTH }) } : null);
+    if (query) panel.search(query);
   }
 
-  function closeLookUp() {
-    setLookUp(null);
+  function closePanel() {
+    panel.close();
     body.current.focus();
   }
 
+  const words = {
+    pen,
+    draftId: id,
+    onChoose: (row, type) => pen.put(spellingOf(row), type) && body.current.resume(),
+    onMenu: (target) => showSheet('menu', { ...target, draftId: id, onSearch: panel.search }),
+  };
+
+  // The text alone gives way to a notice, so nothing below one ever moves.
   return (
     <Screen
       title={t('draft')}
       isTitleHidden
       onBack={goBack}
-      actions={<DraftActions opened={opened} showNotice={showNotice} />}
+      actions={<DraftActions opened={opened} onDelete={onDelete} />}
     >
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
         <View testID="editor" style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
           <DraftDetails
             opened={opened}
-            shouldMakeRoom={isCramped && (hasKeyboard || Boolean(lookUp))}
+            shouldMakeRoom={isCramped && (hasKeyboard || Boolean(panel.view))}
             onEdit={edit}
             onDone={() => body.current.focus()}
           />
-          <BodyField ref={body} opened={opened} onEdit={(text) => edit('body', text)} />
-          {notice && (
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="always" style={styles.notice}>
-              <Notice {...notice} />
-            </ScrollView>
+          <BodyField ref={body} opened={opened} pen={pen} onEdit={(text) => edit('body', text)} />
+          {isFocused && <ToastOutlet />}
+          <SavingNotice isOverTabs={false} />
+          {panel.lookUp && (
+            <LookUpResults key={panel.lookUp.runId} {...panel.lookUp} {...words} isShown={panel.view === 'results'} />
           )}
-          <SavingNotice />
-          <LookUpBar opened={opened} word={lookUp?.query} onLookUp={lookUpWord} onClose={closeLookUp} />
-          {lookUp && <LookUpResults key={lookUp.runId} {...lookUp} onChoose={(word) => body.current.insert(word)} />}
+          {panel.view === 'starred' && <StarredWords {...words} />}
+          <LookUpBar
+            opened={opened}
+            pen={pen}
+            panel={panel}
+            onLookUp={lookUpWord}
+            onUndo={() => pen.undo() && body.current.resume()}
+            onClose={closePanel}
+          />
         </View>
       </KeyboardAvoidingView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, notice: { flexGrow: 0, flexShrink: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,39 +1,56 @@
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { filledLines } from '../../api/store/draft/lines.js';
 import { createStyles } from '../theme/theme-context';
-import { SPACE } from '../theme/tokens';
+import { SPACE, TARGET } from '../theme/tokens';
 import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
 import { useDraftValue } from './use-open-draft';
 
-/** The bar over the keyboard: the look-up action, the word last looked up, and a haiku's line count. */
-export function LookUpBar({ opened, word, onLookUp, onClose }) {
+/** The bar over the keyboard: the panel's controls, the word last looked up, and a haiku's line count. */
+export function LookUpBar({ opened, pen, panel, onLookUp, onUndo, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation('workspace');
   const hasKeyboard = useKeyboardState(({ isVisible }) => isVisible);
   const lineCount = useDraftValue(opened, ({ form, body }) => (form === 'haiku' ? filledLines(body).length : null));
+  const canUndo = useSyncExternalStore(pen.subscribe, pen.canUndo);
+  const word = panel.view === 'results' && panel.lookUp.query;
+  const isStarredShown = panel.view === 'starred';
 
   return (
     <View style={styles.bar}>
+      <Button kind="plain" icon="search" title={t('lookUp.action')} onPress={onLookUp} style={styles.action} />
       <View style={styles.words}>
-        <Button kind="plain" icon="search" title={t('lookUp.action')} onPress={onLookUp} />
         {word && (
-          <Text variant="quote" level={2} numberOfLines={1} aria-label={t('lookUp.title', { word })}>
+          <Text variant="quote" level={2} lang="en" numberOfLines={1} aria-label={t('lookUp.title', { word })}>
             {word}
           </Text>
         )}
         {Number.isInteger(lineCount) && (
-          <Text variant="small" tone="muted" style={styles.count}>
+          <Text variant="caption" tone="muted" numberOfLines={1}>
             {t('lines', { count: lineCount })}
           </Text>
         )}
       </View>
-      {word && <IconButton icon="close" size={22} label={t('lookUp.close')} onPress={onClose} />}
-      {!word && hasKeyboard && (
-        <IconButton icon="chevron-down" size={22} label={t('hideKeyboard')} onPress={Keyboard.dismiss} />
+      {canUndo && <IconButton icon="arrow-undo-outline" tone="accent" label={t('lookUp.undo')} onPress={onUndo} />}
+      <IconButton
+        icon={isStarredShown ? 'star' : 'star-outline'}
+        tone="accent"
+        label={t('starred.title')}
+        aria-expanded={isStarredShown}
+        onPress={panel.toggleStarred}
+      />
+      {panel.view ? (
+        <IconButton icon="close" size={22} label={t('lookUp.close')} onPress={onClose} />
+      ) : (
+        <View style={styles.slot}>
+          {hasKeyboard && (
+            <IconButton icon="chevron-down" size={22} label={t('hideKeyboard')} onPress={Keyboard.dismiss} />
+          )}
+        </View>
       )}
     </View>
   );
@@ -42,12 +59,14 @@ export function LookUpBar({ opened, word, onLookUp, onClose }) {
 const useStyles = createStyles(({ colours }) => ({
   bar: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    alignItems: 'center',
     paddingHorizontal: SPACE.sm,
     borderTopWidth: 1,
     borderColor: colours.rule,
     backgroundColor: colours.surface,
   },
-  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  count: { marginLeft: 'auto', paddingHorizontal: SPACE.sm },
+  action: { flexShrink: 1 },
+  words: { flex: 1, minWidth: TARGET, paddingLeft: SPACE.xs },
+  // Kept when empty, so that the star stays where it was pressed.
+  slot: { width: TARGET },
 }));

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { SPACE } from '../theme/tokens';
 import { IconButton } from '../ui/icon-button';
 import { goBack, Screen } from '../ui/screen';
 import { Text } from '../ui/text';
+import { ToastOutlet } from '../ui/toast';
 import { useCopyWithToast } from '../word/use-copy';
 import { UpgradePanel } from './upgrade-panel';
 import { useDraftValue } from './use-open-draft';
@@ -14,6 +16,7 @@ import { useDraftValue } from './use-open-draft';
 export function ReadOnlyDraft({ opened }) {
   const { t } = useTranslation('workspace');
   const copy = useCopyWithToast();
+  const isFocused = useIsFocused();
   const title = useDraftValue(opened, (draft) => draft.title);
   const body = useDraftValue(opened, (draft) => draft.body);
 
@@ -42,7 +45,8 @@ export function ReadOnlyDraft({ opened }) {
           </Text>
         </View>
       </ScrollView>
-      <SavingNotice />
+      {isFocused && <ToastOutlet />}
+      <SavingNotice isOverTabs={false} />
     </Screen>
   );
 }

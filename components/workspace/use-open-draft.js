@@ -6,9 +6,10 @@ import { drafts } from '../../api/store/drafts.js';
 
 /**
  * Opens a draft without waiting for the others to load, and saves it on backgrounding, leaving or a crash.
- * `status` is 'loading', 'open', 'deleted', or 'failed' when storage did not answer.
+ * `status` is 'loading', 'open', 'deleted', or 'failed' when storage did not answer. `onEmptied` is given the draft as
+ * it was, if the writer leaves it empty.
  */
-export function useOpenDraft(id, copies) {
+export function useOpenDraft(id, copies, onEmptied) {
   const store = useStore();
   const [opened] = useState(() => openDraft(store, id, copies));
   const isPresent = useSyncExternalStore(opened.subscribe, () => Boolean(opened.current()));
@@ -23,9 +24,10 @@ export function useOpenDraft(id, copies) {
     const appState = AppState.addEventListener('change', opened.save);
     return () => {
       appState.remove();
-      opened.close();
+      const emptied = opened.close();
+      if (emptied) onEmptied(emptied);
     };
-  }, [opened]);
+  }, [opened, onEmptied]);
 
   // The loader keeps trying, so a draft can turn up after a failure.
   if (isPresent && reasonIfAbsent === 'failed') setReasonIfAbsent('deleted');

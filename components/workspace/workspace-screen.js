@@ -1,18 +1,23 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import maxBy from 'lodash/maxBy';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { pathOf } from '../../api/store/draft/draft.js';
-import { createDraft, drafts } from '../../api/store/drafts.js';
+import { createDraftFinder, selectListedDrafts } from '../../api/store/browse.js';
+import { editTimeOf, pathOf } from '../../api/store/draft/draft.js';
+import { createDraft } from '../../api/store/drafts.js';
 import { selectIsEntitlementKnown } from '../../api/store/entitlement.js';
 import { selectLoadStatus } from '../../api/store/status.js';
+import { DamagedDrafts } from '../backup/damaged-drafts';
 import { useCalendar } from '../i18n/use-calendar';
 import { usePlan } from '../data/use-plan';
 import { useStorage } from '../data/store-provider';
+import { FindList } from '../saved/find-list';
+import { useWhenAdded } from '../saved/use-when-added';
 import { SPACE } from '../theme/tokens';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
-import { List } from '../ui/list';
 import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
 import { BackupNote } from './backup-note';
@@ -20,14 +25,16 @@ import { DraftRow } from './draft-row';
 import { UpgradePanel } from './upgrade-panel';
 
 // Drafts are read in no useful order, so the list waits for all of them and never reshuffles.
-const selectListedDrafts = (state) =>
-  selectIsEntitlementKnown(state) && selectLoadStatus(state, 'drafts') !== 'loading' ? drafts.selectAll(state) : null;
+const selectLoadedDrafts = (state) =>
+  selectIsEntitlementKnown(state) && selectLoadStatus(state, 'drafts') !== 'loading' ? selectListedDrafts(state) : null;
 
 export function WorkspaceScreen() {
   const { t } = useTranslation('workspace');
   const dispatch = useDispatch();
   const { canEditDrafts } = usePlan();
-  const listed = useSelector(selectListedDrafts);
+  const isFocused = useIsFocused();
+  // The list lies still beneath the editor, where redrawing it at each save would only slow the typing.
+  const listed = useSelector(selectLoadedDrafts, (shown, next) => shown === next || (shown !== null && !isFocused));
 
   const newButton = canEditDrafts && (
     <Button
@@ -52,20 +59,34 @@ function DraftList({ listed, isReadOnly }) {
   const calendar = useCalendar();
   const isIncomplete = useSelector((state) => selectLoadStatus(state, 'drafts') === 'failed');
   const hasDrafts = listed.length > 0;
-  const showsWelcome = !isReadOnly && !isIncomplete;
+  const [findText, setFindText] = useState('');
+  const find = useMemo(() => createDraftFinder(listed), [listed]);
+  const shown = useMemo(() => find(findText), [find, findText]);
+  const newest = useMemo(() => maxBy(listed, editTimeOf), [listed]);
+  useWhenAdded(newest && editTimeOf(newest), () => shown.includes(newest) || setFindText(''));
+
+  const welcome =
+    !isReadOnly && !isIncomplete ? <EmptyState title={t('empty.title')} message={t('empty.message')} /> : null;
 
   return (
     <>
-      <List
-        data={listed}
+      <FindList
+        testID="drafts"
+        findLabel={hasDrafts && t('find')}
+        findText={findText}
+        onFind={setFindText}
+        data={shown}
         renderItem={({ item }) => <DraftRow draft={item} calendar={calendar} />}
         ListHeaderComponent={
           <>
             {isReadOnly && <UpgradePanel isLapsed={hasDrafts} />}
             {(hasDrafts || !isReadOnly) && <BackupNote />}
+            <DamagedDrafts />
           </>
         }
-        ListEmptyComponent={showsWelcome ? <EmptyState title={t('empty.title')} message={t('empty.message')} /> : null}
+        ListEmptyComponent={
+          hasDrafts ? <EmptyState title={t('noMatch.title')} message={t('history:noMatch.message')} /> : welcome
+        }
       />
       {isIncomplete && (
         <Notice isError message={t('incomplete')} action={{ title: t('common:retry'), onPress: storage.load }} />

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { trackCaret } from '../../../api/drafts/caret.js';
-import { insertWord, pickWord } from '../../../api/drafts/words.js';
+import { placeAt, putWord } from '../../../api/drafts/insertion.js';
+import { pickWord } from '../../../api/drafts/words.js';
 import { assertProperty } from '../../support/property.js';
 
 /** Reads text in which | marks the caret, or two of them a selection. */
@@ -11,7 +11,13 @@ function marked(text) {
   return [text.replaceAll('|', ''), { start, end: last > start ? last - 1 : start }];
 }
 
-const word = fc.stringMatching(/^[a-zé]{1,9}$/);
+function insertWord(text, position, word) {
+  const { body, end } = putWord(text, placeAt(text, position), word);
+  return { body, caret: end };
+}
+
+// With no English vowel, none is a pronoun or a label.
+const word = fc.stringMatching(/^[b-df-hj-né]{1,9}$/);
 const gap = fc.constantFrom(' ', '  ', ', ', '—', ' – ', '--', '\u00A0', '… ', '\t', ' / ');
 const ending = fc.constantFrom('', ' ', '.', '?!', ',”', ')', ' —', '…', ' 🎵', '"  ');
 const line = fc.array(fc.tuple(word, gap), { maxLength: 6 }).map((parts) => parts.flat().join(''));
@@ -34,7 +40,38 @@ describe('the word to look up', () => {
     ['above\nthe |“rain,” |falls', 'rain'],
     ['mid|night|', 'night'],
     ['|a secret line\nand its end|', 'end'],
+    ['above\nthe mid|night train', 'midnight'],
+    ['above\nthe |midnight train', 'above'],
+    ['come and hold me\n|', 'hold me'],
+    ['come and |hold me,| dear', 'hold me'],
+    ['come and hold |me|', 'me'],
+    ['we can’t doubt ’em (ooh)\n|', "doubt 'em"],
+    ['I did it for you\n|', 'you'],
+    ['who, me?\n|', 'me'],
+    ['let it be\n|', 'be'],
+    ['over the bridge\n|', 'bridge'],
+    ['and then she said:\n|', 'said'],
+    ['Chorus: all night long x2\n|', 'long'],
+    ['and so am\nI\n|', 'i'],
   ])('in %j is %j', (text, query) => expect(pickWord(...marked(text))).toEqual({ query }));
+
+  test.each([
+    'Chorus:',
+    'VERSE 2',
+    'Verse two (Ann):',
+    '-- Pre-Chorus --',
+    'Final chorus x2',
+    'Repeat chorus',
+    '2nd verse',
+    'Strophe 1',
+    '(x2)',
+    '×3',
+    '(ooh, ooh)',
+    'II.',
+    '3',
+  ])('is not in the label or aside %j', (label) => {
+    expect(pickWord(...marked(`into the night\n${label}\n|`))).toEqual({ query: 'night' });
+  });
 
   test.each([
     ['|', 'empty'],
@@ -45,22 +82,23 @@ describe('the word to look up', () => {
     [`${'a'.repeat(41)}\n|`, 'tooLong'],
   ])('in %j is refused as %s', (text, error) => expect(pickWord(...marked(text))).toEqual({ error }));
 
-  test('is the last word above the caret, however that line ends and wherever the caret is on its own', () => {
+  test('is the last word above the caret, however that line ends and between whichever words the caret is', () => {
     const blankLines = fc.constantFrom('\n', '\n\n', '\n \t\n');
     assertProperty(
       fc.property(line, word, ending, blankLines, line, fc.nat(), (start, last, end, breaks, current, offset) => {
         const above = `earlier line\n${start}${last.toUpperCase()}${end}${breaks}`;
         const caret = above.length + (offset % (current.length + 1));
+        fc.pre(!/\p{L}{2}/u.test(`${above}${current}`.slice(caret - 1, caret + 1)));
         expect(pickWord(`${above}${current}\nlater`, { start: caret, end: caret })).toEqual({ query: last });
       }),
     );
   });
 
-  test('is never more than one word', () => {
+  test('is never more than two words', () => {
     assertProperty(
       fc.property(textAndPosition, fc.nat(), ([text, end], offset) => {
         const { query, error } = pickWord(text, { start: offset % (end + 1), end });
-        expect(query ?? error).toMatch(/^\S+$/);
+        expect(query ?? error).toMatch(/^\S+( \S+)?$/);
       }),
     );
   });
@@ -109,59 +147,11 @@ describe('an inserted word', () => {
   });
 });
 
-describe('the place for a word', () => {
-  const move = (caret, ...positions) => positions.forEach((at) => caret.selected({ start: at, end: at }));
-
-  function tap(caret, position) {
-    caret.pressed();
-    move(caret, position);
-  }
-
-  function doubleTap(caret, start, end) {
-    tap(caret, start + 1);
-    caret.pressed();
-    caret.selected({ start, end });
-  }
-
-  test('stays where the writer was typing while they select one word, then another', () => {
-    const caret = trackCaret(40);
-    caret.typed();
-    move(caret, 41);
-    doubleTap(caret, 5, 10);
-    doubleTap(caret, 20, 25);
-    expect([caret.insertionPoint(), caret.selection()]).toEqual([41, { start: 20, end: 25 }]);
-  });
-
-  test('follows typing whose move of the caret is reported first', () => {
-    const caret = trackCaret(40);
-    move(caret, 41);
-    caret.typed();
-    doubleTap(caret, 5, 10);
-    expect(caret.insertionPoint()).toBe(41);
-  });
-
-  test('is where the caret was put before selecting, or has been put since', () => {
-    const caret = trackCaret(40);
-    tap(caret, 30);
-    doubleTap(caret, 5, 10);
-    expect(caret.insertionPoint()).toBe(30);
-    tap(caret, 7);
-    expect(caret.insertionPoint()).toBe(7);
-  });
-
-  test('is not anywhere that the caret passed on its way to the selection', () => {
-    const caret = trackCaret(40);
-    move(caret, 18, 12, 11, 10);
-    caret.selected({ start: 9, end: 10 });
-    caret.selected({ start: 5, end: 10 });
-    expect(caret.insertionPoint()).toBe(40);
-  });
-
-  test('ignores several taps on the word that is then selected', () => {
-    const caret = trackCaret(40);
-    tap(caret, 10);
-    tap(caret, 5);
-    doubleTap(caret, 5, 10);
-    expect(caret.insertionPoint()).toBe(40);
-  });
+test.each([
+  ['a |cold| day', 'a icy day'],
+  ['|Cold|, she said', 'Icy, she said'],
+  ['SO |COLD|!', 'SO ICY!'],
+  ['(|cold|)', '(icy)'],
+])('a word that replaces another turns %j into %j', (before, after) => {
+  expect(putWord(...marked(before), 'icy').body).toBe(after);
 });

@@ -4,6 +4,7 @@ import {
   history,
   recordSearch,
   restoreSearch,
+  restoreSearches,
   selectHiddenHistoryCount,
   selectRecentQueries,
   selectReturningHistoryCount,
@@ -123,6 +124,27 @@ test('undo puts an entry back in its place, and leaves a later repeat on top', a
   app.dispatch(restoreSearch(a));
   app.dispatch(restoreSearch(b));
   expect(app.shownQueries()).toEqual([...'acb']);
+});
+
+test('undo on a full Free history brings the entry into view, with its true time', async () => {
+  const app = await launch(undefined, { plan: 'free' });
+  app.search(...'abcde');
+  const oldest = app.select(history.selectById, 'a');
+  app.dispatch(deleteSearch('a'));
+  app.search('f');
+  app.dispatch(restoreSearch(oldest));
+  expect(app.shownQueries()).toEqual([...'afedc']);
+  expect(app.select(history.selectById, 'a').createdAt).toBe(oldest.createdAt);
+});
+
+test('deleting all can be undone, hidden entries too', async () => {
+  const app = await launch();
+  app.search(...'abcdefg');
+  app.setPlan('free');
+  const entries = app.select(history.selectAll);
+  await app.dispatch(clearHistory());
+  app.dispatch(restoreSearches(entries));
+  expect((await restart(app)).allQueries()).toEqual([...'gfedcba']);
 });
 
 test('deleting all clears hidden entries and cached replies, and nothing else', async () => {

@@ -24,7 +24,7 @@ const newestFirst = (map) => [...map].sort(([, a], [, b]) => b.time - a.time).ma
 
 /** The rules as plainly as they can be put, with no storage. */
 function createModel() {
-  const model = { isPro: false, searches: new Map(), stars: new Map() };
+  const model = { isPro: false, searches: new Map(), stars: new Map(), slips: new Map() };
 
   function applyPlan() {
     const loose = newestFirst(model.searches).filter((query) => !model.searches.get(query).isKept);
@@ -36,6 +36,15 @@ function createModel() {
   return Object.assign(model, {
     shown: () => newestFirst(model.searches).slice(0, model.isPro ? Infinity : 5),
     hasRoom: () => model.isPro || model.stars.size < 3,
+    unstar(id) {
+      const slip = { star: model.stars.get(id), countBefore: model.stars.size };
+      model.slips.set(id, slip);
+      model.stars.delete(id);
+      return slip;
+    },
+    restar(id, { star, countBefore }) {
+      if (!model.stars.has(id) && (model.hasRoom() || model.stars.size < countBefore)) model.stars.set(id, star);
+    },
     setPlan(plan) {
       model.isPro = plan === 'pro';
       applyPlan();
@@ -86,12 +95,10 @@ async function run(sequence) {
     },
     star([starred, type]) {
       const id = `${type}:${starred}`;
-      let expected = model.stars.delete(id) ? 'removed' : 'limit';
-      if (expected === 'limit' && model.hasRoom()) {
-        model.stars.set(id, { time: Date.now() });
-        expected = 'added';
-      }
-      expect(app.star(starred, type)).toBe(expected);
+      const wasStarred = model.stars.has(id);
+      if (wasStarred) model.unstar(id);
+      else model.restar(id, model.slips.get(id) ?? { star: { time: Date.now() }, countBefore: 0 });
+      expect(app.star(starred, type)).toBe(wasStarred ? 'removed' : model.stars.has(id) ? 'added' : 'limit');
     },
     deleteSearch(index) {
       const entry = app.select(selectVisibleHistory)[index % model.shown().length];
@@ -101,20 +108,19 @@ async function run(sequence) {
       model.searches.delete(entry.query);
       undo = () => {
         app.dispatch(restoreSearch(entry));
-        model.addSearch(entry.query, modelEntry);
+        const lastShown = !model.isPro && model.searches.get(model.shown()[4]);
+        const isOutOfView = lastShown && lastShown.time > modelEntry.time;
+        model.addSearch(entry.query, isOutOfView ? { ...modelEntry, time: Date.now() } : modelEntry);
       };
     },
     removeFavourite(index) {
-      const countBefore = model.stars.size;
-      const favourite = app.select(favourites.selectAll)[index % countBefore];
+      const favourite = app.select(favourites.selectAll)[index % model.stars.size];
       if (!favourite) return;
-      const modelStar = model.stars.get(favourite.id);
       const removal = app.dispatch(removeFavourite(favourite));
-      model.stars.delete(favourite.id);
+      const slip = model.unstar(favourite.id);
       undo = () => {
         app.dispatch(restoreFavourite(removal));
-        const hasPlace = model.hasRoom() || model.stars.size < countBefore;
-        if (hasPlace && !model.stars.has(favourite.id)) model.stars.set(favourite.id, modelStar);
+        model.restar(favourite.id, slip);
       };
     },
     undo() {
@@ -163,7 +169,9 @@ async function run(sequence) {
 
   for (const [name, argument] of [...sequence, ['restart']]) {
     jest.advanceTimersByTime(1000);
+    const before = app;
     await actions[name](argument);
+    if (app !== before) model.slips.clear();
     expect(app.shownQueries()).toEqual(model.shown());
     expect(app.allQueries()).toEqual(newestFirst(model.searches));
     expect(app.select(favourites.selectAll).map(({ id }) => id)).toEqual(newestFirst(model.stars));

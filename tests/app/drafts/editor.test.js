@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { saveJsonFile } from '../../../api/device/files';
 import { makeDraft } from '../../support/drafts.js';
 import { changeAppState, find, findText, launchApp, press, setPlan } from '../../support/render-app.js';
+import { expectRows, fillStorage } from '../../support/saved-screens.js';
 import { standIn } from '../../support/stand-in/jest.js';
 import {
   expectBody,
@@ -78,6 +79,38 @@ describe('the Workspace', () => {
     await findText('Draft was deleted');
     await forceQuitAndLaunch({ url: '/workspace' });
     await findText('No drafts yet');
+  });
+
+  test.each([
+    ['deleted', async () => [await press('Delete draft'), await press('Delete')]],
+    ['emptied', async () => [fireEvent.changeText(await find('Text'), ''), await pass(1500), await press('Back')]],
+  ])('offers to bring back a draft that was %s', async (name, lose) => {
+    await openSong({ title: '' });
+    await lose();
+    await findText('No drafts yet');
+    await press('Undo');
+    await press(/^A secret in the light, Lyrics/);
+    await expectBody(SONG.body);
+  });
+
+  test('lists pinned drafts first, finds by title or text, and never hides a new draft', async () => {
+    const old = makeDraft('old', { title: 'Lighthouse', pinned: true, age: 9 });
+    await launchWithDrafts([SONG, makeDraft('rain', { title: 'Rain', age: 1 }), old]);
+    await expectRows('draft', ['Lighthouse', 'Song', 'Rain']);
+    fireEvent.changeText(await find('Find in drafts'), 'light');
+    await expectRows('draft', ['Lighthouse', 'Song']);
+    await press('New draft');
+    await type('Snow');
+    await press('Back');
+    await expectRows('draft', ['Lighthouse', 'Snow', 'Song', 'Rain']);
+  });
+
+  test('leaves the clipboard alone when there is nothing to copy', async () => {
+    await launchApp({ plan: 'pro', url: '/workspace' });
+    await press('New draft');
+    await press('Copy draft');
+    await findText('Nothing to copy yet');
+    expect(setStringAsync).not.toHaveBeenCalled();
   });
 
   test.each(['pro', 'expired'])('copies a whole draft without attribution on %s', async (plan) => {
@@ -169,7 +202,7 @@ describe('saving', () => {
 });
 
 describe('the look-up', () => {
-  test('sends one word, only on the tap, keeps it while the writer goes on, and leaves History alone', async () => {
+  test('sends one word, only on the tap, keeps it while the writer goes on, and enters History', async () => {
     await openSong();
     await type(' the');
     select(2, 8);
@@ -188,9 +221,10 @@ describe('the look-up', () => {
 
     await press('Find rhymes');
     await find(/^Insert pain/);
-    expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('history/'))).toEqual([]);
     await press('Back');
     expect(listedDrafts()).toHaveLength(1);
+    await press('History');
+    await expectRows('history-entry', ['rain', 'light']);
   });
 
   test('inserts where the caret was before the word was selected, or has been put since', async () => {
@@ -207,6 +241,53 @@ describe('the look-up', () => {
     select(2);
     await press(/^Insert bright/);
     await expectBody('A bright secret in the light\nI wait all night');
+  });
+
+  test('replaces a selected word with a synonym, says so first, and can undo it', async () => {
+    const field = await openSong({ body: 'Happy, she said\nand left' });
+    select(0, 6);
+    await press('Find rhymes');
+    await find(/^Insert snappy/);
+    expect(screen.getByTestId('place')).toHaveTextContent(/^Goes here:.*said \/ and left$/);
+    await press(/^Synonyms/);
+    expect(screen.getByTestId('place')).toHaveTextContent('Replaces: Happy, she said');
+    await press(/^Insert glad/);
+    await expectBody('Glad, she said\nand left');
+    await press('Undo the insertion');
+    await expectBody('Happy, she said\nand left');
+    expect(field.props.selection).toEqual({ start: 0, end: 6 });
+  });
+
+  test('files a starred rhyme under the draft, which reopens at its line with that word beside it', async () => {
+    await fillStorage({ starred: [{ word: 'river', type: 'near', fromQuery: 'silver' }] });
+    await openSong();
+    expect(screen.queryByTestId('starred')).toBeNull();
+    await press('Find rhymes');
+    fireEvent(await find(/^Insert night/), 'longPress');
+    await press('Add to favourites');
+    fireEvent.changeText(screen.getByLabelText('Text'), SONG.body.replace('secret', 'dark'));
+    await pass(1500);
+
+    await forceQuitAndLaunch({ url: '/draft/song' });
+    await find('Insert night, For this draft');
+    const offered = screen.getAllByLabelText(/^Insert/).map(({ props }) => props.accessibilityLabel);
+    expect(offered).toEqual(['Insert night, For this draft', 'Insert river, Others']);
+    await press(/^Insert night/);
+    await expectBody('A dark night in the light\nI wait all');
+
+    await press('Delete draft');
+    await press('Delete');
+    await press('Favourites');
+    await expectRows('favourite', ['night', 'river']);
+  });
+
+  test('gives way to the read-only draft when Pro ends', async () => {
+    await openSong();
+    await press('Find rhymes');
+    await press(/^Insert night/);
+    await setPlan('expired');
+    await findText(`${SONG.body} night`);
+    expect(screen.queryByTestId('look-up')).toBeNull();
   });
 
   test('says what to do when there is no word', async () => {

@@ -54,10 +54,23 @@ test('the list is ordered, narrowed and copied as shown', async () => {
   expect(screen.getAllByText(/^From /)).toHaveLength(2);
   await press('Perfect');
   await press('Copy list');
-  expect(setStringAsync).toHaveBeenLastCalledWith('pain\nchime');
+  expect(setStringAsync).toHaveBeenLastCalledWith('From “rain”\npain\n\nFrom “time”\nchime');
 
   fireEvent.changeText(await find('Find in favourites'), 'time');
   await expectFavourites(['chime']);
+});
+
+test('a leftover find and type do not hide the word just starred', async () => {
+  await openSaved('pro');
+  await press('Near');
+  fireEvent.changeText(await find('Find in favourites'), 'mi');
+  await press('Search');
+  await search('light');
+  await press(resultLabel('night'));
+  await press('Add to favourites');
+  await press('Close');
+  await press('Favourites');
+  await expectFavourites(['night', 'mine', 'pain', 'chime']);
 });
 
 test('a list copied on Free carries the attribution', async () => {

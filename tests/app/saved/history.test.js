@@ -46,14 +46,45 @@ test('find narrows the list, and a deletion can be undone', async () => {
   await fillStorage({ searches: ['delight', 'rain', 'light'] });
   await launchApp({ plan: 'pro', url: '/history' });
   fireEvent.changeText(await find('Find in history'), 'LIGHT');
-  await expectHistory(['delight', 'light']);
+  await expectHistory(['light', 'delight']);
   await press('Delete delight');
   await expectHistory(['light']);
   await press('Undo');
-  await expectHistory(['delight', 'light']);
+  await expectHistory(['light', 'delight']);
 
   fireEvent.changeText(await find('Find in history'), 'snow');
   await screen.findByText('No searches match.');
+  await press('Search');
+  await search('heart');
+  await openHistory();
+  await expectHistory(['heart', 'delight', 'rain', 'light']);
+});
+
+test('deletions in a row are undone one by one or all at once, and so is "Delete all"', async () => {
+  await fillStorage({ searches: [...'abcd'] });
+  await launchApp({ plan: 'pro', url: '/history' });
+  for (const query of 'abc') await press(`Delete ${query}`);
+  await press('Undo');
+  await expectHistory([...'cd']);
+  await press('Undo all 2');
+  await expectHistory([...'abcd']);
+  expect(screen.queryByLabelText('Undo')).toBeNull();
+
+  await press('Delete all');
+  await press('Delete history');
+  await expectHistory([]);
+  await press('Undo');
+  await expectHistory([...'abcd']);
+});
+
+test('an entry shows the words starred from it, and is found by them', async () => {
+  const starred = ['night', 'kite'].map((word) => ({ word, type: 'perfect', fromQuery: 'light' }));
+  await fillStorage({ searches: ['rain', 'light'], starred });
+  await launchApp({ plan: 'pro', url: '/history' });
+  await find(/^light, .*Starred: night, kite$/);
+  fireEvent.changeText(await find('Find in history'), 'kite');
+  await expectHistory(['light']);
+  await find(/^light, Today, .*Starred: kite, night$/);
 });
 
 test('after a downgrade, "Delete all" asks first and names the hidden entries', async () => {
