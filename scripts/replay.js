@@ -6,7 +6,7 @@ import { parseArgs } from 'node:util';
 import { startSearch } from '../api/search/results.js';
 import { createEngine } from '../api/words/engine.js';
 import { GROUP_LIMIT } from '../api/words/result-types.js';
-import { CAPS, formatPercents, percentsShown, readPairs, RHYME_TYPES } from './gold-pairs.js';
+import { CAPS, formatPercents, percentsShown, readPairs, RHYME_TYPES } from './gold/pairs.js';
 import { readLexiconFileSync } from './lexicon-files.js';
 
 const USAGE = 'Usage: npm run replay -- --replies <folder> --gold <folder>';

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { cleanQuery } from '../api/text/clean-query.js';
 import { startSearch } from '../api/search/results.js';
 import { createEngine } from '../api/words/engine.js';
-import { CAPS, formatPercents, percentsShown, readPairs, RHYME_TYPES } from './gold-pairs.js';
+import { CAPS, formatPercents, percentsShown, readPairs, RHYME_TYPES } from './gold/pairs.js';
 import { readLexiconFileSync } from './lexicon-files.js';
 
 const SETS = {

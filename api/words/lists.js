@@ -66,7 +66,7 @@ export function createLister({ words, spellings, listener, sounds, phrases, thes
   }
 
   const sharesLastVowels = ({ mainWays }, id, variant, count) =>
-    mainWays.some(({ phones }) => lastVowelsMatch(phones, listener.heardAs(id, variant), count));
+    mainWays.some(({ phones }) => lastVowelsMatch(phones, listener.heardAs(id, variant), count, words.accent));
 
   function listRhymingWords(search, type, { kinds, match, accepts, isStrict, limit }) {
     const { query } = search;
@@ -84,8 +84,12 @@ export function createLister({ words, spellings, listener, sounds, phrases, thes
 
   function listRhymingPhrases(search, type, { kinds, match, accepts, isStrict, limit }) {
     if (kinds && !kinds.includes('phrase')) return [];
-    const admits = isStrict ? (text) => accepts(rowOf(text)) : undefined;
-    const found = phrases.find(search.query, type, { match, limit, admits, isAlone: kinds?.length === 1 });
+    const found = phrases.find(search.query, type, {
+      match,
+      limit,
+      accepts: isStrict ? accepts : undefined,
+      isAlone: kinds?.length === 1,
+    });
     const matches = found.map(({ text, place, row }) => ({ text, place, row, kind: 'phrase' }));
     return withRows(matches, search, accepts, limit);
   }

@@ -39,15 +39,13 @@ export function createVetter({ words, spellings, listener, sounds, phrases, thes
     return place && { type, place, variant, kind, sense: ownSense, partOfSpeech };
   }
 
-  const atEndOf = (search, type) => ({ type, place: ownList(search, type).matches.length + 1 });
-
-  /** A rhyme that the engine does not list goes before the first that costs more. */
+  /** A rhyme that the engine does not list goes before those that cost more, and has no place if none does. */
   function placeRhyme(search, verdict, usability) {
     const cost = verdict.cost + usability;
     if (verdict.type === 'near' && cost > LIMITS.ceiling) return undefined;
     const { matches } = ownList(search, verdict.type);
     const place = matches.filter((match) => !(match.cost > cost)).length + 1;
-    return { ...verdict, place: Math.max(place, firstPlaceFor(verdict.kind)) };
+    return { ...verdict, place: place > matches.length ? undefined : Math.max(place, firstPlaceFor(verdict.kind)) };
   }
 
   function judgeSynonym(search, text, options) {
@@ -64,20 +62,17 @@ export function createVetter({ words, spellings, listener, sounds, phrases, thes
 
     const other = listener.listenTo(text);
     const verdict = sounds.judge(query, other);
-    if (verdict?.type === 'homophone') return { ...verdict, ...atEndOf(search, 'homophone') };
-    if (type === 'soundAlike') return isKnown && !query.isGuess ? undefined : atEndOf(search, type);
+    if (verdict?.type === 'homophone') return verdict;
+    if (type === 'soundAlike') return isKnown && !query.isGuess ? undefined : { type };
     const phraseVerdict = other.isPhrase && phrases.judge?.(query, text);
     if (phraseVerdict) return { ...phraseVerdict, kind: 'phrase' };
 
     const usability = usabilityOf(rowOf(text), frequency);
     const kind = other.isPhrase ? 'phrase' : verdict?.kind;
-    if (verdict?.type === 'perfect')
-      return isKnown
-        ? { ...verdict, ...atEndOf(search, 'perfect') }
-        : { ...placeRhyme(search, verdict, usability), kind };
+    if (verdict?.type === 'perfect') return isKnown ? verdict : { ...placeRhyme(search, verdict, usability), kind };
     // A guess is trusted only as far as its stressed vowel: enough to tell that fribble is no perfect rhyme for double.
     if (query.isGuess || (other.isGuess && mayShareVowel(query, other)))
-      return { ...atEndOf(search, type), kind: { perfect: 'exact', near: kind ?? 'close' }[type] };
+      return { type, kind: { perfect: 'exact', near: kind ?? 'close' }[type] };
     // The engine has weighed every word that it knows, and this one came after the end of the list.
     const near = verdict && !isKnown && placeRhyme(search, verdict, usability);
     return near ? { ...near, kind } : undefined;

@@ -12,16 +12,19 @@ const SHARE_PAST_KNEE = 0.6;
 // Queries share few runs of consonants, so their costs are kept, up to this many.
 const MOST_KEPT = 100;
 
-function firstSoundOf({ clusterParents, clusterSounds }, cluster) {
-  if (cluster === 0) return undefined;
-  while (clusterParents[cluster] > 0) cluster = clusterParents[cluster];
-  return clusterSounds[cluster];
+function soundsOf({ clusterParents, clusterSounds }, cluster) {
+  const sounds = [];
+  for (let at = cluster; at > 0; at = clusterParents[at]) sounds.unshift(clusterSounds[at]);
+  return sounds;
 }
 
-function firstSoundCost(own, other, costs) {
-  if (own === other) return 0;
-  const colouring = COLOURING_SOUNDS.includes(own) || COLOURING_SOUNDS.includes(other) ? costs.colouring : 0;
-  return colouring + (own === undefined || other === undefined ? costs.openSyllable : costs.firstSound);
+/** What a change costs beyond the sounds that it swaps, adds and drops. */
+function shapeCost(own, other, costs) {
+  const size =
+    own.length === other.length ? costs.sameCount : own.length < other.length ? costs.moreSounds : costs.fewerSounds;
+  if (own[0] === other[0]) return size;
+  const colouring = COLOURING_SOUNDS.includes(own[0]) || COLOURING_SOUNDS.includes(other[0]) ? costs.colouring : 0;
+  return size + colouring + (own.length === 0 || other.length === 0 ? costs.openSyllable : costs.firstSound);
 }
 
 /**
@@ -31,6 +34,7 @@ function firstSoundCost(own, other, costs) {
 export function createClusterCosts(index, costs) {
   const { clusterParents, clusterSounds, clusterCount } = index;
   const { swapsFor, gaps } = createDistance(costs);
+  const soundsByCluster = new Array(clusterCount);
   const kept = new Map();
 
   function startCostsFor(consonants) {
@@ -45,8 +49,10 @@ export function createClusterCosts(index, costs) {
       }
       const changes = costOfRow(alignment, cluster);
       const softened = changes > KNEE ? KNEE + (changes - KNEE) * SHARE_PAST_KNEE : changes;
-      const extra = costs.anyChange + firstSoundCost(consonants[0], firstSoundOf(index, cluster), costs);
-      known[cluster] = changes === 0 ? 0 : softened + extra;
+      known[cluster] =
+        changes === 0
+          ? 0
+          : softened + shapeCost(consonants, (soundsByCluster[cluster] ??= soundsOf(index, cluster)), costs);
       return known[cluster];
     }
     return { known, workOut };

@@ -23,8 +23,8 @@ export const HANDICAPS = {
 
 /** What each further row from one stem, or of one kind, costs, so that none crowds out the rest. */
 export const CROWDING_COSTS = {
-  stem: 40,
-  consonant: 10,
-  weakEnding: 12,
+  stem: 25,
+  consonant: 3,
+  weakEnding: 3,
   otherAccent: 10,
 };

@@ -16,15 +16,16 @@ function shapesFor({ vowel, length, shapeOf }) {
 function searchShelf(index, meter, shape, taker) {
   const { shelfTails, syllableVowels, syllableClusters, tailCosts } = index;
   const { distanceTo, kindOf } = meter;
-  const { vowel, length, least } = shape;
+  const { vowel, length, least, cluster } = shape;
   const furthest = taker.furthestFor(shape);
   let room = taker.roomFor(shape);
   if (least > furthest || least > room) return;
 
   const shelf = shelfOf(vowel, length);
-  const [first, end] = shape.needsOwnConsonants
-    ? index.tailsStartingWith([{ vowel, cluster: meter.firstCluster }], length)
-    : [shelfTails[shelf], shelfTails[shelf + 1]];
+  const [first, end] =
+    cluster !== undefined
+      ? index.tailsStartingWith([{ vowel, cluster }], length)
+      : [shelfTails[shelf], shelfTails[shelf + 1]];
   for (let tail = first, start = index.startOf(shelf, length, first); tail < end; tail++, start += length) {
     let limit = room - tailCosts[tail] * USABILITY_STEP;
     if (limit < least) continue;

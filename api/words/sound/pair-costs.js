@@ -2,7 +2,7 @@
 import { SCHWA_SOUND } from './distance.js';
 import { HANDICAPS } from './limits.js';
 import { USABILITY_STEP } from './rhyme-index.js';
-import { BEAT, NO_LEAD, spellingOfTail } from './tails.js';
+import { BEAT, NO_LEAD, spellingOfEnding, spellingOfTail } from './tails.js';
 import { PAIR_COSTS } from './weights.js';
 
 /** The cost of rhyming on one of the query's tails at all. */
@@ -22,35 +22,40 @@ function leadCostsFor({ lead }, isPhrase) {
   return costs;
 }
 
-/** What a word earns for being spelt like the query. Between different vowels, that makes an eye rhyme. */
-export function spellingRewardFor(kind) {
-  if (kind === 'exact') return PAIR_COSTS.sameSpelling;
-  if (kind === 'consonant') return PAIR_COSTS.eyeRhyme;
-  return kind === 'weakEnding' ? PAIR_COSTS.speltEnding : 0;
-}
-
 /**
- * Prices listings against one of the query's tails. `costOf` includes the word's usability, `ownCost` is the part that
- * every listing pays, and `least` is about the lowest that any pays apart from its usability and spelling.
+ * Prices listings against one of the query's tails, their usability included. `pricesFor(kind)` gives `costOf(listing)`,
+ * and about the `least` that it comes to apart from usability. `ownCost` is the part that every listing pays.
  */
 export function createPricer(index, query, own) {
-  const { listingIds, listingBeats, listingVariants, listingOnsets, listingLeads, listingSpellings, wordCosts } = index;
-  const { secondaryStress, otherAccent, lightEnding, weakEnding, bothLight } = PAIR_COSTS;
-  const { rarerPronunciation, repeatedOnset } = PAIR_COSTS;
+  const { listingIds, listingBeats, listingVariants, listingOnsets, listingLeads, listingSpellings } = index;
+  const { wordCosts, wordVerseCosts, wordEndings } = index;
+  const { secondaryStress, otherAccent, lightEnding, weakEnding, bothLight, rarerPronunciation } = PAIR_COSTS;
   const { onset, beat, lead } = own.tail;
   const ownCost = costOfOwnTail(own);
   const beatCosts = [0, secondaryStress, otherAccent, beat === BEAT.light ? bothLight : lightEnding, weakEnding];
   const leadCosts = leadCostsFor(own.tail, query.isPhrase);
   const spelling = spellingOfTail(query.lastWord, own.tail);
+  const ending = spellingOfEnding(query.lastWord);
 
-  const costOf = (listing, spellingReward) =>
-    ownCost +
-    wordCosts[listingIds[listing]] * USABILITY_STEP +
-    beatCosts[listingBeats[listing]] +
-    leadCosts[listingLeads[listing]] +
-    (listingVariants[listing] > 0 ? rarerPronunciation : 0) +
-    (listingOnsets[listing] === onset ? repeatedOnset : 0) +
-    (listingSpellings[listing] === spelling ? spellingReward : 0);
+  const pricesWith = (usability, sameOnset, sameSpelling, sameEnding) => ({
+    least: ownCost + Math.min(0, leadCosts[lead], sameOnset, sameSpelling, sameEnding),
+    costOf: (listing) =>
+      ownCost +
+      usability[listingIds[listing]] * USABILITY_STEP +
+      beatCosts[listingBeats[listing]] +
+      leadCosts[listingLeads[listing]] +
+      (listingVariants[listing] > 0 ? rarerPronunciation : 0) +
+      (listingOnsets[listing] === onset ? sameOnset : 0) +
+      (listingSpellings[listing] === spelling ? sameSpelling : 0) +
+      (wordEndings[listingIds[listing]] === ending ? sameEnding : 0),
+  });
 
-  return { costOf, ownCost, least: ownCost + Math.min(0, leadCosts[lead]) };
+  // Verse favours these three kinds and song the rest, and each has its own stock of words.
+  const byKind = {
+    exact: pricesWith(wordVerseCosts, PAIR_COSTS.repeatedOnset, PAIR_COSTS.sameSpelling, 0),
+    consonant: pricesWith(wordVerseCosts, 0, PAIR_COSTS.eyeRhyme, 0),
+    weakEnding: pricesWith(wordVerseCosts, 0, PAIR_COSTS.speltEnding, 0),
+  };
+  const sung = pricesWith(wordCosts, PAIR_COSTS.alliteration, 0, PAIR_COSTS.sameLastLetters);
+  return { ownCost, pricesFor: (kind) => byKind[kind] ?? sung };
 }

@@ -1,10 +1,9 @@
 // Gathers the words that are listed under a query's tails, and under the tails close to them.
 import { bestOf } from '../../order/best-of.js';
 import { OUT_OF_REACH } from './distance.js';
-import { isOffBeat } from './kinds.js';
 import { LIMITS } from './limits.js';
 import { findNearTails } from './near-tails.js';
-import { createPricer, spellingRewardFor } from './pair-costs.js';
+import { createPricer } from './pair-costs.js';
 import { USABILITY_STEP, WORD_TRAITS } from './rhyme-index.js';
 import { createShortlist } from './shortlist.js';
 import { createTailMeters } from './tail-distance.js';
@@ -51,27 +50,23 @@ export function createRhymer(index) {
     row: undefined,
   });
 
-  /** Calls `visit(listing)` for each listing that rhymes perfectly on one of the query's tails, until it says false. */
+  /** Calls `visit(listing)` for each listing that rhymes perfectly on one of the query's tails. */
   function visitPerfect(own, visit) {
     const tail = isStressedBeat(own.tail.beat) ? numberOf(own) : -1;
     if (tail < 0) return;
     for (let listing = tailListings[2 * tail], end = tailListings[2 * tail + 1]; listing < end; listing++) {
-      if (isPerfectOn(own.tail, listingBeats[listing], listingOnsets[listing]) && visit(listing) === false) return;
+      if (isPerfectOn(own.tail, listingBeats[listing], listingOnsets[listing])) visit(listing);
     }
   }
 
   function findPerfect(query, { size, admits }) {
     const shortlist = createShortlist(size, OUT_OF_REACH);
-    const spellingReward = spellingRewardFor('exact');
     for (const own of query.tails) {
-      const { costOf, least } = createPricer(index, query, own);
+      const { costOf } = createPricer(index, query, own).pricesFor('exact');
       visitPerfect(own, (listing) => {
-        const id = listingIds[listing];
-        if (least + spellingReward + wordCosts[id] * USABILITY_STEP > shortlist.ceiling) return false;
-        const cost = costOf(listing, spellingReward);
-        if (cost <= shortlist.ceiling && (!admits || admits(id, listingVariants[listing])))
+        const cost = costOf(listing);
+        if (cost <= shortlist.ceiling && (!admits || admits(listingIds[listing], listingVariants[listing])))
           shortlist.add(matchOf(listing, 'exact', cost, own, undefined));
-        return true;
       });
     }
     return shortlist;
@@ -104,19 +99,19 @@ export function createRhymer(index) {
   }
 
   function addNearTo(own, query, isTaken, shortlist, { admits, kinds }) {
-    const { costOf, least } = createPricer(index, query, own);
+    const { pricesFor } = createPricer(index, query, own);
     const ownBeat = own.tail.beat;
 
     function addListings(first, end, near) {
       const kindsByBeat = Object.values(BEAT).map((beat) => kindOnBeats(ownBeat, beat, near.kind));
-      const mostReward = Math.min(0, spellingRewardFor(near.kind));
-      const room = Math.min(LIMITS.obscure, shortlist.ceiling - least - mostReward - near.distance) / USABILITY_STEP;
+      const { least } = pricesFor(near.distance === 0 ? 'weakEnding' : near.kind);
+      const room = Math.min(LIMITS.obscure, shortlist.ceiling - least - near.distance) / USABILITY_STEP;
       for (let listing = first; listing < end; listing++) {
         const id = listingIds[listing];
         if (wordCosts[id] > room) return;
         const kind = kindsByBeat[listingBeats[listing]];
         if (kind === undefined || isTaken[id]) continue;
-        const cost = near.distance + costOf(listing, isOffBeat(kind) ? spellingRewardFor(kind) : 0);
+        const cost = near.distance + pricesFor(kind).costOf(listing);
         if (cost > shortlist.ceiling || !isNearWord(query, id) || (kinds && !kinds.includes(kind))) continue;
         if (!admits || admits(id, listingVariants[listing])) shortlist.add(matchOf(listing, kind, cost, own, near));
       }
@@ -137,7 +132,7 @@ export function createRhymer(index) {
     findNearTails(index, meter, {
       take,
       furthestFor: ({ isOnBeat }) => (isOnBeat ? meter.furthest : offBeatReach),
-      roomFor: ({ isOnBeat }) => shortlist.ceiling - least - (isOnBeat ? 0 : spellingRewardFor('consonant')),
+      roomFor: ({ isOnBeat }) => shortlist.ceiling - pricesFor(isOnBeat ? 'close' : 'consonant').least,
     });
   }
 
@@ -157,10 +152,10 @@ export function createRhymer(index) {
     );
     return ({ id, kind, own, near, listing }) => {
       if (!own) return PAIR_COSTS.otherAccent + wordCosts[id] * USABILITY_STEP;
-      const { costOf, shapeOf, distanceTo } = tools.get(own);
+      const { pricesFor, shapeOf, distanceTo } = tools.get(own);
       const shape = near?.shape && shapeOf(near.shape.vowel, near.shape.length);
       const distance = shape ? distanceTo(shape, syllableVowels, syllableClusters, near.start, Infinity) : 0;
-      return distance + costOf(listing, spellingRewardFor(kind));
+      return distance + pricesFor(kind).costOf(listing);
     };
   }
 
@@ -173,7 +168,7 @@ export function createRhymer(index) {
         const vowels = syllables.map(({ vowel }) => vowel);
         const clusters = syllables.map(({ consonants }) => index.clusterOf(consonants));
         const shape = meter.shapeOf(vowels[0], vowels.length);
-        if (clusters.includes(-1) || (shape.needsOwnConsonants && clusters[0] !== meter.firstCluster)) return undefined;
+        if (clusters.includes(-1)) return undefined;
         const distance = meter.distanceTo(shape, vowels, clusters, 0, meter.furthest);
         const kind = kindOnBeats(own.tail.beat, beat, meter.kindOf(shape, vowels, clusters, 0, distance));
         return kind && distance <= meter.furthest ? { kind, cost: ownCost + distance } : undefined;

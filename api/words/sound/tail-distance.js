@@ -1,5 +1,5 @@
 // How far one tail is from another, and what kind of rhyme that makes.
-import { PHONE } from '../../lexicon/phones.js';
+import { PHONE, PRIMARY } from '../../lexicon/phones.js';
 import { UNKNOWN, createClusterCosts } from './cluster-costs.js';
 import {
   OUT_OF_REACH,
@@ -15,12 +15,12 @@ import {
 import { LIMITS } from './limits.js';
 import { CODA_COSTS, INNER_COSTS, SYLLABLE_COSTS, VOWEL_COSTS, WEAK_CODA_COSTS } from './weights.js';
 
-const R = soundOf(PHONE.R);
+const [D, ER, R] = [PHONE.D, PHONE.ER + PRIMARY, PHONE.R].map(soundOf);
 const IS_WEAK = costsBySound(canBeWeak);
 
 /** By its role in the query's tail, what it costs to hear `other` in place of a `vowel`. */
 const VOWEL_RULES = {
-  first: (vowel, other) => (other === SCHWA_SOUND ? OUT_OF_REACH : vowelCost(vowel, other)),
+  first: vowelCost,
   weak: weakVowelCost,
   stressed: (vowel, other) => (isSameVowel(vowel, other) ? vowelCost(vowel, other) : VOWEL_COSTS.otherFull),
   lastBeat: (vowel, other) => (isSameVowel(vowel, other) ? vowelCost(vowel, other) : OUT_OF_REACH),
@@ -60,35 +60,50 @@ export function createTailMeters(index) {
     return { vowel, cluster: index.clusterOf(consonants), vowelCosts, known, workOut };
   }
 
+  // Whether this accent says the R of "hard".
+  const soundsR = index.clusterOf([R, D]) >= 0;
   const isOneSoundMore = (a, b) => index.clusterParents[a] === b || index.clusterParents[b] === a;
 
   return function meterFor(tail) {
     const own = tail.syllables.map((_, at) => syllableAt(tail, at));
     const [first] = own;
     const last = own.length - 1;
+    const { consonants } = tail.syllables[0];
+    let withR;
     // Accents that merge two vowels (cot, caught) keep them apart before R (heart, short).
-    const isBeforeR = tail.syllables[0].consonants[0] === R;
+    const isBeforeR = consonants[0] === R;
     const keepsVowel = (vowel) => (isBeforeR ? vowel === first.vowel : isSameVowel(vowel, first.vowel));
 
+    /** The change of vowel that makes a consonant rhyme, and the `cluster` that has to follow. ER holds an R of its own. */
+    function consonantRhymeOn(vowel) {
+      if (soundsR && first.vowel === ER)
+        return { change: VOWEL_COSTS.beforeR, cluster: (withR ??= index.clusterOf([R, ...consonants])) };
+      if (soundsR && vowel === ER)
+        return { change: VOWEL_COSTS.beforeR, cluster: isBeforeR ? index.clusterOf(consonants.slice(1)) : -1 };
+      // Without a consonant to share, another vowel is no rhyme (see, so).
+      const cluster = consonants.length > 0 ? first.cluster : -1;
+      return { change: first.vowelCosts[vowel] + (isSameVowel(vowel, first.vowel) ? VOWEL_COSTS.kindred : 0), cluster };
+    }
+
     /**
-     * What the tails that start on `vowel` and have `length` syllables have in common: the `least` distance, and
-     * whether they rhyme only if their first consonants are the query's own.
+     * What the tails that start on `vowel` and have `length` syllables have in common: the `least` distance, and any
+     * first `cluster` that they must have to rhyme at all.
      */
     function shapeOf(vowel, length) {
       const isOnBeat = keepsVowel(vowel);
-      // Without a consonant to share, another vowel is no rhyme (see, so).
-      const isRhyme = length === own.length ? isOnBeat || first.cluster !== 0 : vowel === first.vowel;
-      const change = isOnBeat || !isSameVowel(vowel, first.vowel) ? 0 : VOWEL_COSTS.kindred;
-      const least = isRhyme ? first.vowelCosts[vowel] + change + lengthCost(tail, length) : OUT_OF_REACH;
-      const needsOwnConsonants = !isOnBeat || (length !== own.length && Math.min(length, own.length) === 1);
-      return { vowel, length, least, isOnBeat, needsOwnConsonants };
+      const isEnding = length !== own.length && Math.min(length, own.length) === 1;
+      const { change, cluster } = isOnBeat
+        ? { change: first.vowelCosts[vowel], cluster: isEnding ? first.cluster : undefined }
+        : consonantRhymeOn(vowel);
+      const isRhyme = cluster !== -1 && vowel !== SCHWA_SOUND && (length === own.length || vowel === first.vowel);
+      return { vowel, length, isOnBeat, cluster, least: isRhyme ? change + lengthCost(tail, length) : OUT_OF_REACH };
     }
 
     /**
      * The distance to the tail at `start`, or any number past `limit` once it is known to be that far. The first
      * syllables are compared with each other and the rest from the end, so that a dropped middle one (ev'ry) is cheap.
      */
-    function distanceTo({ length, least }, vowels, clusters, start, limit) {
+    function distanceTo({ length, least, cluster }, vowels, clusters, start, limit) {
       if (length > own.length && !IS_WEAK[vowels[start + 1]]) return OUT_OF_REACH;
       let distance = least;
       for (let at = last, other = start + length - 1; at > 0 && other > start; at--, other--) {
@@ -99,6 +114,7 @@ export function createTailMeters(index) {
         distance += cost === UNKNOWN ? syllable.workOut(clusters[other]) : cost;
         if (distance > limit) return distance;
       }
+      if (cluster !== undefined) return clusters[start] === cluster ? distance : OUT_OF_REACH;
       const cost = first.known[clusters[start]];
       return distance + (cost === UNKNOWN ? first.workOut(clusters[start]) : cost);
     }
@@ -120,7 +136,7 @@ export function createTailMeters(index) {
     return {
       vowel: first.vowel,
       length: own.length,
-      firstCluster: first.cluster,
+
       furthest,
       shapeOf,
       distanceTo,

@@ -136,6 +136,9 @@ export function tailsOf(phones) {
   return [...tails, ...endingTailsOf(phones, last, beat)];
 }
 
+/** A byte that is equal for words that end in the same two letters, as those with one suffix do. */
+export const spellingOfEnding = (word) => firstSlotOf(word.slice(-2), 256);
+
 /** A byte that is equal for tails that are spelt alike: "oved" in loved and moved, "even" in seven and even. */
 export function spellingOfTail(word, { syllables }) {
   const spelt = word.match(/[aeiouy]+(?:[^aeiouy]+e[sd]?$|[^aeiouy]*)/g) ?? [word];

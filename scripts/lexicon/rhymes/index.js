@@ -1,22 +1,22 @@
 import { LIMITS } from '../../../api/words/sound/limits.js';
 import { WORD_TRAITS } from '../../../api/words/sound/rhyme-index.js';
-import { BEAT, spellingOfTail, tailsOf } from '../../../api/words/sound/tails.js';
+import { BEAT, spellingOfEnding, spellingOfTail, tailsOf } from '../../../api/words/sound/tails.js';
 import { buildPhraseSections } from '../phrases/index.js';
 import { buildOtherAccentRing } from './other-accent.js';
 import { describeRhymeWords } from './rhyme-words.js';
 import { buildSoundOrder } from './sound-order.js';
 import { buildTailSections, toSteps } from './tail-sections.js';
-import { usabilityCostsOf } from './usability.js';
+import { priceWords } from './usability.js';
 import { OPENING_WORDS, isFiller } from './word-classes.js';
 
 // Thousands of words end in -ing or -y, so only the more usable are listed under an unstressed ending.
 const MOST_COST = { [BEAT.accent]: 600, [BEAT.light]: 640, [BEAT.weak]: 400 };
 
-function listingsOf({ id, word, cost, ways }) {
+function listingsOf({ id, word, cost, verseCost, ways }) {
   const listings = [];
   for (const { phones, variant } of ways) {
     for (const tail of tailsOf(phones)) {
-      if (cost > MOST_COST[tail.beat]) continue;
+      if (Math.min(cost, verseCost) > MOST_COST[tail.beat]) continue;
       if (listings.some((other) => other.tail.key === tail.key && other.tail.beat <= tail.beat)) continue;
       listings.push({ id, variant, cost, tail, spelling: spellingOfTail(word, tail) });
     }
@@ -28,12 +28,6 @@ const traitBitsOf = ({ word, isClinical }) =>
   (isFiller(word) ? WORD_TRAITS.filler : 0) |
   (OPENING_WORDS.has(word) ? WORD_TRAITS.opening : 0) |
   (isClinical ? WORD_TRAITS.clinical : 0);
-
-/** Words from describeRhymeWords, each with the `cost` of ending a line on it. */
-export function priceWords(words) {
-  const costs = usabilityCostsOf(words);
-  return words.map((word) => ({ ...word, cost: costs[word.id] }));
-}
 
 const isListed = ({ commonerSpelling }) => !commonerSpelling;
 
@@ -48,6 +42,8 @@ export function buildWordRhymeSections(words) {
       words.length,
     ),
     wordCosts: Uint8Array.from(words, ({ cost }) => toSteps(cost)),
+    wordVerseCosts: Uint8Array.from(words, ({ verseCost }) => toSteps(verseCost)),
+    wordEndings: Uint8Array.from(words, ({ word }) => spellingOfEnding(word)),
     wordTraits: Uint8Array.from(words, traitBitsOf),
     wordStems: idUnlessOwn('stemId'),
     wordFullForms: idUnlessOwn('fullId'),

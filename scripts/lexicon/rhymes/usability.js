@@ -6,7 +6,7 @@ import sumBy from 'lodash/sumBy.js';
 import { ADJECTIVE, ADVERB, VERB } from '../../../api/lexicon/parts-of-speech.js';
 import { countSyllables, stressPatternOf } from '../../../api/lexicon/phones.js';
 import { weightOfSense } from '../meaning/lemmas.js';
-import { TRAIT_COSTS } from './usability-weights.js';
+import { TRAIT_COSTS, VERSE_TRAIT_COSTS } from './usability-weights.js';
 import { LINKING_WORDS, NOISES, OPENING_WORDS } from './word-classes.js';
 
 /** The writers' pairs hold only dictionary words, so they cannot say what these should cost. */
@@ -61,15 +61,20 @@ export function traitsOf({ word, id, stem, pronunciations }, { lemmaOf, wordNet,
     missingSources: id > GRAMMAR_WORDS ? (senses.length === 0) + !evidence.headwords.has(lemma) + (breadth === 0) : 0,
     isOpening: OPENING_WORDS.has(word),
     isLinking: LINKING_WORDS.has(word),
+    anyWord: 1,
   };
 }
 
 const priceOf = (amounts, costs) => sumBy(Object.keys(costs), (name) => costs[name] * (amounts[name] ?? 0));
 
-/** By id, the cost of each word from its `traits`. */
-export function usabilityCostsOf(words) {
-  const marksOf = (word) => ({ ...word, isNoise: NOISES.has(word.word), dropsG: word.fullForm !== undefined });
-  const costs = words.map((word) => priceOf(word.traits, TRAIT_COSTS) + priceOf(marksOf(word), MARK_COSTS));
-  const shift = FAMILIAR_COST - mean(costs.slice(0, FAMILIAR_WORDS));
-  return costs.map((cost) => cost + shift);
+const marksOf = (word) => ({ ...word, isNoise: NOISES.has(word.word), dropsG: word.fullForm !== undefined });
+
+/** Words with `traits`, each with its `cost` in song and its `verseCost`. */
+export function priceWords(words) {
+  const songCosts = words.map((word) => priceOf(word.traits, TRAIT_COSTS) + priceOf(marksOf(word), MARK_COSTS));
+  const shift = FAMILIAR_COST - mean(songCosts.slice(0, FAMILIAR_WORDS));
+  return words.map((word) => {
+    const cost = songCosts[word.id] + shift;
+    return { ...word, cost, verseCost: cost + priceOf(word.traits, VERSE_TRAIT_COSTS) };
+  });
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { PLANS } from '../api/store/plans.js';
+import { PLANS } from '../../api/store/plans.js';
 
 export const CAPS = [PLANS.free.resultsPerType, PLANS.pro.resultsPerType];
 export const RHYME_TYPES = ['perfect', 'near'];

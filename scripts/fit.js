@@ -1,0 +1,28 @@
+// Fits the ranking's weights to real writers' choices, which are not part of the project.
+import mapValues from 'lodash/mapValues.js';
+import { parseArgs } from 'node:util';
+import { readSections } from '../api/lexicon/sections.js';
+import { writeWeights } from './fit/rhyme-weights.js';
+import { createRhymeFitter, FOLDS } from './fit/rhymes.js';
+import { CAPS, formatPercents } from './gold/pairs.js';
+import { readLexiconFileSync } from './lexicon-files.js';
+import { describeRhymeWords } from './lexicon/rhymes/rhyme-words.js';
+import { buildVocabulary } from './lexicon/vocabulary/index.js';
+
+const { values: options } = parseArgs({ options: { gold: { type: 'string' }, write: { type: 'boolean' } } });
+if (!options.gold) {
+  console.error('Usage: npm run fit -- --gold <folder> [--write]');
+  process.exit(2);
+}
+
+const sections = readSections(readLexiconFileSync('words'));
+const rhymes = createRhymeFitter(options.gold, sections, describeRhymeWords(buildVocabulary()));
+
+console.log(`Percent of writers' rhymes shown within ${CAPS.join(' / ')} rows, cross-validated in ${FOLDS} folds`);
+console.table(mapValues(rhymes.crossValidate(), ({ pairs, percents }) => ({ pairs, shown: formatPercents(percents) })));
+
+if (options.write) {
+  rhymes.fit();
+  writeWeights();
+  console.log('Wrote the weights fitted on every pair. Run `npm run lexicon` to use them.');
+}
