@@ -2,8 +2,8 @@ import { RESULT_TYPES } from '../words/result-types.js';
 import { DEVICE_SOURCE_ID } from './sources.js';
 
 /**
- * The lexicon as a provider. It answers at once rather than with a promise, and takes the search's filter
- * (`{ reading, accepts, isStrict, limit }`), since it has thousands of rows to choose from where a service sends a fixed list.
+ * The lexicon as a provider. It answers at once rather than with a promise, and takes `engine.find`'s options,
+ * since it has thousands of rows to choose from where a service sends a fixed list.
  */
 export const createDeviceProvider = (engine, findOptions) => ({
   id: DEVICE_SOURCE_ID,

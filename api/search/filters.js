@@ -1,3 +1,8 @@
+import { withoutAccents } from '../text/letters.js';
+
+/** The filters that are saved as settings, switched off. The others belong to one search. */
+export const NO_SAVED_FILTERS = { withDefinitionOnly: false, commonOnly: false };
+
 /** The syllable filter's last choice stands for that many or more. */
 export const MOST_SYLLABLES = 5;
 
@@ -21,6 +26,18 @@ export function createRowFilter({ filters, showExplicit }, isDefined) {
     (!stress || row.stress === stress) &&
     (!withDefinitionOnly || row.hasDefinition === true || isDefined.get(row.word) !== false);
 }
+
+/** Whether an online row fits the choices that the engine applies to its own rows as it finds them. */
+export function createOnlineFilter(type, { sense, kinds, match }, deviceRows) {
+  if (type === 'synonym') return (row) => !sense || row.sense === sense;
+  if (type !== 'perfect' && type !== 'near') return () => true;
+  // Only the engine can count matching vowels, so here a service can back a row but not add one.
+  const matching = match && new Set(deviceRows.map(({ word }) => word));
+  return (row) => (!kinds || kinds.includes(row.kind)) && (!matching || matching.has(row.word));
+}
+
+/** The letter that a word is filed under: 'tis under t, éclair under e. */
+export const firstLetterOf = (word) => withoutAccents(word).match(/[a-z]/)?.[0];
 
 /** Moves matches up by `relatedness(word)`, from 0 to 1. The unrelated ones keep their order. */
 export const liftRelated = (matches, relatedness) =>

@@ -11,24 +11,38 @@ const cachedReply = z.record(
       syllables: z.number().optional(),
       frequency: z.number().optional(),
       isName: z.boolean().optional(),
+      partOfSpeech: z.string().optional(),
+      senseNumber: z.int().optional(),
     }),
   ),
 );
 
+const FEWEST_SYNONYMS = 6;
+
 const cacheKey = (provider, query) => `${provider.id}:${query}`;
 
-async function fetchEveryType(provider, query, signal) {
-  const lists = await Promise.all(provider.types.map((type) => provider.fetchType(query, type, signal)));
+async function fetchEveryType(provider, query, signal, hints) {
+  const lists = await Promise.all(provider.types.map((type) => provider.fetchType(query, type, signal, hints)));
   // A row's place says all that its score does, and the cache holds more searches without it.
   const kept = lists.map((rows) => rows.slice(0, GROUP_LIMIT).map(({ score, ...row }) => row));
   return Object.fromEntries(provider.types.map((type, index) => [type, kept[index]]));
 }
 
+/** What the lexicon knows of a query that changes how a service is best asked. */
+export const hintsFor = (engine, query) => ({
+  isThesaurusThin: engine.find(query, 'synonym', { limit: FEWEST_SYNONYMS }).length < FEWEST_SYNONYMS,
+});
+
 /** One provider's whole search: `{ reply: { [type]: rows } }`, which is also cached, or `{ failure: kind }`. */
-export async function askProvider(provider, query, { signal, cache } = {}) {
+export async function askProvider(provider, query, { signal, cache, hints = {} } = {}) {
+  const keep = cache?.writerFor(cacheKey(provider, query));
   try {
-    const reply = await withDeadline(PROVIDER_TIMEOUT_MS, signal, (inTime) => fetchEveryType(provider, query, inTime));
-    cache?.set(cacheKey(provider, query), reply);
+    const reply = await withDeadline(PROVIDER_TIMEOUT_MS, signal, (inTime) =>
+      fetchEveryType(provider, query, inTime, hints),
+    );
+    const isDoubtful = provider.deniesKnownWords && Object.values(reply).every((rows) => rows.length === 0);
+    if (isDoubtful) return { reply: (cache && (await readCachedReply(provider, query, cache))) ?? reply };
+    keep?.(reply);
     return { reply };
   } catch (error) {
     return { failure: error instanceof ProviderFailure ? error.kind : 'shape' };

@@ -1,7 +1,7 @@
 import { createDeviceProvider } from '../providers/device.js';
 import { byType, GROUP_LIMIT, RESULT_TYPES } from '../words/result-types.js';
 import { cleanQuery } from '../text/clean-query.js';
-import { ABOUT_DEPTH, createRowFilter, liftRelated } from './filters.js';
+import { ABOUT_DEPTH, createOnlineFilter, createRowFilter, firstLetterOf, liftRelated } from './filters.js';
 import { mergeLists } from './merge.js';
 import { vetReply } from './vet-reply.js';
 
@@ -27,21 +27,23 @@ function sortAlphabetically(matches) {
 
 /**
  * Searches the lexicon, and returns a function that merges in whichever replies (`{ [sourceId]: reply }`) have come:
- * `groupsWith(replies)` → `{ [type]: { rows: WordResult[], total } }`, filtered, then sorted, then capped. Its second
- * argument sorts another way without searching again.
+ * `groupsWith(replies)` → `{ [type]: { rows: WordResult[], total, letters? } }`, filtered, then sorted, then capped.
+ * From A to Z, `letters` are the first letters of the whole group. A second argument sorts another way, or picks
+ * another first letter, without searching again.
  *
  * "Only words with definitions" asks `options.isDefinedOnDevice(word)` about the phrases and other rows that the word
  * table does not flag, and takes the online dictionaries' answers from `isDefined`.
  */
 export function startSearch(engine, query, options, isDefined = new Map()) {
-  const { cap, filters = {}, showExplicit, reading, isDefinedOnDevice } = options;
+  const { cap, filters = {}, showExplicit, reading, sense, isDefinedOnDevice } = options;
+  const { kinds = null, match = null } = filters;
   const accepts = createRowFilter({ filters, showExplicit }, isDefined);
   const about = cleanQuery(filters.about ?? '').query;
   const relatedness = about && engine.relatedTo(about);
 
-  const limit = about ? ABOUT_DEPTH : GROUP_LIMIT;
+  const limit = relatedness ? ABOUT_DEPTH : GROUP_LIMIT;
   const isStrict = Boolean(filters.syllables || filters.stress || filters.commonOnly);
-  const device = createDeviceProvider(engine, { reading, accepts, isStrict, limit });
+  const device = createDeviceProvider(engine, { reading, sense, kinds, match, accepts, isStrict, limit });
   const deviceRows = byType((type) => device.fetchType(query, type));
 
   function resultOf({ row, score, sources }, type) {
@@ -65,22 +67,26 @@ export function startSearch(engine, query, options, isDefined = new Map()) {
     return result;
   }
 
-  function groupOf(matches, type, sortMode) {
-    const best = (about ? liftRelated(matches, relatedness) : matches).slice(0, GROUP_LIMIT);
-    const sorted = sortMode === 'alpha' ? sortAlphabetically(best) : best;
-    return { rows: sorted.slice(0, cap).map((match) => resultOf(match, type)), total: best.length };
+  function groupOf(matches, type, { sortMode, firstLetter }) {
+    const best = (relatedness ? liftRelated(matches, relatedness) : matches).slice(0, GROUP_LIMIT);
+    const kept = firstLetter ? best.filter(({ row }) => firstLetterOf(row.word) === firstLetter) : best;
+    const isAlphabetical = sortMode === 'alpha';
+    return {
+      rows: (isAlphabetical ? sortAlphabetically(kept) : kept).slice(0, cap).map((one) => resultOf(one, type)),
+      total: kept.length,
+      ...(isAlphabetical && { letters: [...new Set(best.map(({ row }) => firstLetterOf(row.word)))] }),
+    };
   }
 
-  return function groupsWith(replies = {}, sortMode = options.sortMode) {
+  return function groupsWith(replies = {}, order = { sortMode: options.sortMode, firstLetter: filters.firstLetter }) {
     const online = Object.entries(replies).map(([source, reply]) => [source, vetReply(engine, query, reading, reply)]);
-    const matches = byType((type) =>
-      mergeLists([
-        { source: device.id, rows: deviceRows[type] },
-        ...online.map(([source, lists]) => ({ source, rows: lists[type].filter(accepts) })),
-      ]),
-    );
+    const matches = byType((type) => {
+      const fits = createOnlineFilter(type, { sense, kinds, match }, deviceRows[type]);
+      const lists = online.map(([source, rows]) => ({ source, rows: rows[type].filter(accepts).filter(fits) }));
+      return mergeLists([{ source: device.id, rows: deviceRows[type] }, ...lists], type);
+    });
     if (online.length > 0) keepGroupsApart(matches);
-    return byType((type) => groupOf(matches[type], type, sortMode));
+    return byType((type) => groupOf(matches[type], type, order));
   };
 }
 

@@ -26,7 +26,7 @@ export function useGroups(view, replies) {
     () => (engine && query ? startOrReuseSearch(engine, query, options, isDefined) : null),
     [engine, query, options, isDefined],
   );
-  const groups = useMemo(() => groupsWith?.(replies, sortMode) ?? null, [groupsWith, replies, sortMode]);
+  const groups = useMemo(() => groupsWith?.(replies, { sortMode }) ?? null, [groupsWith, replies, sortMode]);
 
   const next = groups && !batch && options.canCheckOnline ? nextBatch(groups, isDefined) : [];
   if (next.length > 0) setChecks({ view, isDefined, batch: next });

@@ -37,7 +37,7 @@ describe('the lexicon alone', () => {
   test('sorts one search either way, in any order, as a fresh search would', () => {
     const groupsWith = startSearch(engine, 'light', { cap: 96 });
     for (const sortMode of ['alpha', 'best', 'alpha']) {
-      expect(groupsWith({}, sortMode)).toEqual(search('light', { cap: 96, sortMode }));
+      expect(groupsWith({}, { sortMode })).toEqual(search('light', { cap: 96, sortMode }));
     }
   });
 
