@@ -1,5 +1,5 @@
 import { createDeviceProvider } from '../providers/device.js';
-import { byType, GROUP_LIMIT, RESULT_TYPES } from '../words/result-types.js';
+import { byType, GROUP_LIMIT } from '../words/result-types.js';
 import { cleanQuery } from '../text/clean-query.js';
 import { ABOUT_DEPTH, createOnlineFilter, createRowFilter, firstLetterOf, liftRelated } from './filters.js';
 import { mergeLists } from './merge.js';
@@ -79,7 +79,8 @@ export function startSearch(engine, query, options, isDefined = new Map()) {
   }
 
   return function groupsWith(replies = {}, order = { sortMode: options.sortMode, firstLetter: filters.firstLetter }) {
-    const online = Object.entries(replies).map(([source, reply]) => [source, vetReply(engine, query, reading, reply)]);
+    const vet = (reply) => vetReply(engine, query, reply, { reading, sense });
+    const online = Object.entries(replies).map(([source, reply]) => [source, vet(reply)]);
     const matches = byType((type) => {
       const fits = createOnlineFilter(type, { sense, kinds, match }, deviceRows[type]);
       const lists = online.map(([source, rows]) => ({ source, rows: rows[type].filter(accepts).filter(fits) }));
@@ -89,10 +90,3 @@ export function startSearch(engine, query, options, isDefined = new Map()) {
     return byType((type) => groupOf(matches[type], type, order));
   };
 }
-
-/** Whether two sets of groups show the same words in the same places. */
-export const showSameWords = (a, b) =>
-  RESULT_TYPES.every(
-    (type) =>
-      a[type].rows.length === b[type].rows.length && a[type].rows.every((row, i) => row.word === b[type].rows[i].word),
-  );

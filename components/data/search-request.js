@@ -1,25 +1,28 @@
 import { router } from 'expo-router';
-import { createContext, useCallback, useContext, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { createContext, useCallback, useContext, useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { afterSubmit, atStep, startTrail, stepBehind, withoutOtherSteps } from '../../api/search/trail.js';
+import { history, recordSearch } from '../../api/store/history.js';
 import { cleanQuery } from '../../api/text/clean-query.js';
-import { recordSearch } from '../../api/store/history.js';
 
 const RequestContext = createContext(null);
 const SubmitContext = createContext(null);
 
-/** The search on the Search tab: `{ query, runId }`, and `{ text, error }` for what was last submitted. */
+/** What the Search tab shows: `{ step, refusal, behind, goTo(stepId) }`, where `behind` is the step that Back leads to. */
 export const useSearchRequest = () => useContext(RequestContext);
 
-/** Searches from within the Search tab. */
+/** Gives `submit(text, choices?)`, which searches from within the Search tab. */
 export const useSubmitSearch = () => useContext(SubmitContext);
 
 /** Searches from anywhere, and goes to the Search tab. */
 export function useRunSearch() {
   const submit = useSubmitSearch();
   return useCallback(
-    (text) => {
-      submit(text);
-      router.navigate('/');
+    (text, choices = {}) => {
+      submit(text, choices);
+      // From a screen above the tabs, navigating alone would stack a second set of them.
+      if (router.canDismiss()) router.dismissTo('/');
+      else router.navigate('/');
     },
     [submit],
   );
@@ -27,16 +30,30 @@ export function useRunSearch() {
 
 export function SearchRequestProvider({ children }) {
   const dispatch = useDispatch();
-  const [request, setRequest] = useState({ query: null, runId: 0, text: '', error: null });
+  const [trail, setTrail] = useState(startTrail);
+
+  // Back must not bring up searches that the writer has deleted.
+  const hasHistory = useSelector((state) => history.selectAll(state).length > 0);
+  if (!hasHistory && trail.steps.length > 1) setTrail(withoutOtherSteps(trail));
 
   const submit = useCallback(
-    (text) => {
-      const { query, error } = cleanQuery(text);
-      setRequest((last) => (error ? { ...last, text, error } : { query, runId: last.runId + 1, text: query }));
+    (text, choices) => {
+      const { query } = cleanQuery(text);
       // Saved before any result exists, so that a search is kept even if the app closes at once.
-      if (!error) dispatch(recordSearch({ query }));
+      if (query) dispatch(recordSearch({ query, choices }));
+      setTrail((last) => afterSubmit(last, text, choices));
     },
     [dispatch],
+  );
+
+  const request = useMemo(
+    () => ({
+      step: trail.steps[trail.at],
+      refusal: trail.refusal,
+      behind: stepBehind(trail),
+      goTo: (id) => setTrail((last) => atStep(last, id)),
+    }),
+    [trail],
   );
 
   return (

@@ -1,39 +1,47 @@
-import { useCallback, useState } from 'react';
+import debounce from 'lodash/debounce';
+import range from 'lodash/range';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
-import { cleanQuery, MAX_QUERY_LENGTH } from '../../api/text/clean-query.js';
+import { StyleSheet, View } from 'react-native';
 import { MOST_SYLLABLES } from '../../api/search/filters.js';
-import { selectEffectiveSettings, settingsChanged } from '../../api/store/settings.js';
+import { cleanQuery, MAX_QUERY_LENGTH } from '../../api/text/clean-query.js';
+import { RHYME_KINDS } from '../../api/words/result-types.js';
+import { filterTitle } from '../results/filter-titles';
+import { SPACE } from '../theme/tokens';
+import { Chip } from '../ui/chip';
 import { ChoiceGroup } from '../ui/choice-group';
 import { SwitchRow } from '../ui/switch-row';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
+import { useStableCallback } from '../ui/use-stable-callback';
 
-const STRESS_PATTERNS = ['01', '10', '001', '010', '100', '0100', '0010'];
+const TYPING_PAUSE_MS = 400;
 
-// A stress pattern has its own syllable count, so choosing either clears the other.
-const ALSO_CHANGES = { syllables: { stress: null }, stress: { syllables: null } };
+const CHOICES = {
+  syllables: range(1, MOST_SYLLABLES + 1),
+  stress: ['01', '10', '001', '010', '100', '0100', '0010'],
+  match: [2, 3, 4],
+};
 
-function useFilter(name) {
-  const dispatch = useDispatch();
-  return [
-    useSelector((state) => selectEffectiveSettings(state).filters[name]),
-    useCallback(
-      (value) => dispatch(settingsChanged({ filters: { ...ALSO_CHANGES[name], [name]: value } })),
-      [dispatch, name],
-    ),
-  ];
-}
+const SHORT_TITLES = {
+  syllables: (count) => (count === MOST_SYLLABLES ? `${count}+` : String(count)),
+  match: String,
+};
 
-export function AboutFilter() {
+export function AboutFilter({ filters, isUnknown }) {
   const { t } = useTranslation('search');
-  const [about, setAbout] = useFilter('about');
-  const [text, setText] = useState(about);
-  const error = text.trim() && cleanQuery(text).error;
+  const [text, setText] = useState(filters.values.about ?? '');
+  const apply = useStableCallback((typed) => filters.set('about', cleanQuery(typed).query));
+  const [applySoon] = useState(() => debounce(apply, TYPING_PAUSE_MS));
+  useEffect(() => () => void applySoon.flush(), [applySoon]);
+
+  const { query: subject, error } = cleanQuery(text);
+  const refusal = error && error !== 'empty' && t(`errors.${error}`, { max: MAX_QUERY_LENGTH });
+  const unknown = isUnknown && subject === filters.values.about && t('filters.unknownSubject', { subject });
 
   function change(typed) {
     setText(typed);
-    setAbout(cleanQuery(typed).query ?? '');
+    applySoon(typed);
   }
 
   return (
@@ -41,9 +49,10 @@ export function AboutFilter() {
       <TextField
         label={t('filters.aboutField')}
         value={text}
-        error={error ? t(`errors.${error}`, { max: MAX_QUERY_LENGTH }) : null}
+        error={refusal || unknown}
         onChangeText={change}
         onClear={() => change('')}
+        onBlur={applySoon.flush}
         autoCapitalize="none"
         autoCorrect={false}
       />
@@ -54,30 +63,46 @@ export function AboutFilter() {
   );
 }
 
-function ChoiceFilter({ name, options }) {
+export function ChoiceFilter({ name, filters }) {
   const { t } = useTranslation('search');
-  const [value, change] = useFilter(name);
-  const any = { value: null, title: t('filters.any') };
-  return <ChoiceGroup label={t(`filters.${name}`)} value={value} options={[any, ...options]} onChange={change} />;
-}
-
-export function SyllableFilter() {
-  const { t } = useTranslation('search');
-  const options = Array.from({ length: MOST_SYLLABLES }, (_, index) => index + 1).map((count) =>
-    count === MOST_SYLLABLES
-      ? { value: count, title: `${count}+`, label: t('filters.orMore', { number: count }) }
-      : { value: count, title: String(count), label: t('common:syllables', { count }) },
+  const options = CHOICES[name].map((value) => {
+    const label = filterTitle(t, name, value);
+    return { value, label, title: SHORT_TITLES[name]?.(value) ?? label };
+  });
+  return (
+    <ChoiceGroup
+      label={t(`filters.${name}`)}
+      value={filters.values[name] ?? null}
+      options={[{ value: null, title: t('filters.any') }, ...options]}
+      onChange={(value) => filters.set(name, value)}
+    />
   );
-  return <ChoiceFilter name="syllables" options={options} />;
 }
 
-export function StressFilter() {
-  const spell = (pattern) => [...pattern].map((beat) => (beat === '1' ? 'DUM' : 'da')).join('-');
-  return <ChoiceFilter name="stress" options={STRESS_PATTERNS.map((value) => ({ value, title: spell(value) }))} />;
-}
-
-export function SwitchFilter({ name }) {
+export function KindsFilter({ filters }) {
   const { t } = useTranslation('search');
-  const [isOn, change] = useFilter(name);
-  return <SwitchRow label={t(`filters.${name}`)} isOn={isOn} onChange={change} />;
+  const { kinds = [] } = filters.values;
+  const toggled = (kind) => RHYME_KINDS.filter((each) => kinds.includes(each) !== (each === kind));
+  return (
+    <View role="group" aria-label={t('filters.kinds')} style={styles.kinds}>
+      {RHYME_KINDS.map((kind) => (
+        <Chip
+          key={kind}
+          role="checkbox"
+          aria-checked={kinds.includes(kind)}
+          isSelected={kinds.includes(kind)}
+          title={t(`kinds.${kind}`)}
+          onPress={() => filters.set('kinds', toggled(kind))}
+        />
+      ))}
+    </View>
+  );
 }
+
+export function SwitchFilter({ name, filters }) {
+  const { t } = useTranslation('search');
+  const change = (isOn) => filters.set(name, isOn);
+  return <SwitchRow label={t(`filters.${name}`)} isOn={Boolean(filters.values[name])} onChange={change} />;
+}
+
+const styles = StyleSheet.create({ kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm } });

@@ -1,20 +1,19 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
-import { NO_FILTERS, settingsChanged } from '../../api/store/settings.js';
 import { Button } from '../ui/button';
 import { Section } from '../ui/section';
 import { Sheet } from '../ui/sheet';
-import { AboutFilter, StressFilter, SwitchFilter, SyllableFilter } from './filter-controls';
+import { AboutFilter, ChoiceFilter, KindsFilter, SwitchFilter } from './filter-controls';
+import { useFilters } from './use-filters';
 
-export const FilterSheet = memo(function FilterSheet({ onClose }) {
+export function FilterSheet({ search, onClose }) {
   const { t } = useTranslation('search');
-  const dispatch = useDispatch();
+  const filters = useFilters(search);
   const [resetCount, setResetCount] = useState(0);
 
   function reset() {
     setResetCount(resetCount + 1);
-    dispatch(settingsChanged({ filters: NO_FILTERS }));
+    filters.clear();
   }
 
   const footer = (
@@ -27,18 +26,20 @@ export const FilterSheet = memo(function FilterSheet({ onClose }) {
   return (
     <Sheet title={t('filters.title')} footer={footer} onClose={onClose}>
       <Section title={t('filters.about')} level={3}>
-        <AboutFilter key={resetCount} />
+        <AboutFilter key={resetCount} filters={filters} isUnknown={search.isSubjectUnknown} />
       </Section>
-      <Section title={t('filters.syllables')} level={3}>
-        <SyllableFilter />
-      </Section>
-      <Section title={t('filters.stress')} level={3}>
-        <StressFilter />
+      {['syllables', 'stress', 'match'].map((name) => (
+        <Section key={name} title={t(`filters.${name}`)} level={3}>
+          <ChoiceFilter name={name} filters={filters} />
+        </Section>
+      ))}
+      <Section title={t('filters.kinds')} level={3}>
+        <KindsFilter filters={filters} />
       </Section>
       <Section title={t('filters.words')} level={3}>
-        <SwitchFilter name="commonOnly" />
-        <SwitchFilter name="withDefinitionOnly" />
+        <SwitchFilter name="commonOnly" filters={filters} />
+        <SwitchFilter name="withDefinitionOnly" filters={filters} />
       </Section>
     </Sheet>
   );
-});
+}

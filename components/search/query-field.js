@@ -1,74 +1,105 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { MAX_QUERY_LENGTH } from '../../api/text/clean-query.js';
 import { selectRecentQueries } from '../../api/store/history.js';
+import { MAX_QUERY_LENGTH } from '../../api/text/clean-query.js';
+import { useSearchRequest, useSubmitSearch } from '../data/search-request';
 import { SPACE } from '../theme/tokens';
 import { Chip } from '../ui/chip';
 import { ChipStrip } from '../ui/chip-strip';
+import { IconButton } from '../ui/icon-button';
 import { TextField } from '../ui/text-field';
-import { SearchAhead } from './search-ahead';
-import { useSearchRequest, useSubmitSearch } from '../data/search-request';
-import { SearchTools } from './search-tools';
 
 const NO_QUERIES = [];
 
-/** The field, and under it either recent searches or the tools. They share a line, so typing never moves the results. */
-export function QueryField() {
-  const { t } = useTranslation();
+/**
+ * The field between Back and the query's definition. Under it are recent searches or else `children`, which share a
+ * line so that typing never moves the results.
+ */
+export function QueryField({ query, onDefine, children }) {
+  const { t } = useTranslation('search');
   const request = useSearchRequest();
+  const { refusal, behind, goTo } = request;
   const submit = useSubmitSearch();
   const input = useRef(null);
   const [edit, setEdit] = useState(null);
 
   const isEdited = edit?.request === request;
-  const text = isEdited ? edit.text : request.text;
-  const error = isEdited ? null : request.error;
-  const isChoosing = isEdited || !request.query;
+  const text = isEdited ? edit.text : (refusal?.text ?? query ?? '');
+  const error = isEdited ? null : refusal?.error;
+  const isChoosing = isEdited || !query;
   const recent = useSelector((state) => (isChoosing ? selectRecentQueries(state, text) : NO_QUERIES), shallowEqual);
+
+  // On Android, `selectTextOnFocus` selects again at each layout, so the first letter goes when the clear button appears.
+  const selectingOnFocus =
+    process.env.EXPO_OS === 'android'
+      ? { onFocus: () => input.current.setSelection(0, text.length) }
+      : { selectTextOnFocus: true };
 
   function clear() {
     setEdit({ request, text: '' });
     input.current.focus();
   }
 
-  function repeat(query) {
+  function repeat(recentQuery) {
     input.current.blur();
-    submit(query);
+    submit(recentQuery);
   }
 
+  const canDefine = Boolean(query) && !refusal;
   return (
     <>
-      <TextField
-        ref={input}
-        label={t('search:field')}
-        icon="search"
-        variant="subtitle"
-        value={text}
-        error={error && t(`search:errors.${error}`, { max: MAX_QUERY_LENGTH })}
-        onChangeText={(typed) => setEdit({ request, text: typed })}
-        onSubmitEditing={() => submit(text)}
-        onClear={clear}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="search"
-        selectTextOnFocus
-        style={styles.field}
-      />
-      {isEdited && <SearchAhead text={text} />}
+      <View style={[styles.bar, behind && styles.afterButton, canDefine && styles.beforeButton]}>
+        {behind && (
+          <IconButton
+            icon="arrow-back"
+            size={24}
+            tone="text"
+            label={t('backTo', { query: behind.opened.current().query })}
+            onPress={() => goTo(behind.id)}
+            style={styles.button}
+          />
+        )}
+        <TextField
+          ref={input}
+          label={t('field')}
+          icon="search"
+          variant="subtitle"
+          value={text}
+          error={error && t(`errors.${error}`, { max: MAX_QUERY_LENGTH })}
+          onChangeText={(typed) => setEdit({ request, text: typed })}
+          onSubmitEditing={() => submit(text)}
+          onClear={clear}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="search"
+          {...selectingOnFocus}
+          style={styles.field}
+        />
+        {canDefine && (
+          <IconButton
+            icon="book-outline"
+            size={22}
+            tone="accent"
+            label={t('define', { query })}
+            onPress={onDefine}
+            style={styles.button}
+          />
+        )}
+      </View>
       {recent.length === 0 ? (
-        <SearchTools />
+        children
       ) : (
-        <ChipStrip role="group" aria-label={t('search:recent')}>
-          {recent.map((query) => (
+        <ChipStrip role="group" aria-label={t('recent')}>
+          {recent.map((recentQuery) => (
             <Chip
-              key={query}
+              key={recentQuery}
               icon="time-outline"
-              title={query}
-              label={t('search:searchAgain', { query })}
-              onPress={() => repeat(query)}
+              title={recentQuery}
+              label={t('searchAgain', { query: recentQuery })}
+              onPress={() => repeat(recentQuery)}
             />
           ))}
         </ChipStrip>
@@ -78,5 +109,15 @@ export function QueryField() {
 }
 
 const styles = StyleSheet.create({
-  field: { marginHorizontal: SPACE.lg, marginTop: SPACE.md, marginBottom: SPACE.xs },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.xs,
+  },
+  afterButton: { paddingLeft: SPACE.xs },
+  beforeButton: { paddingRight: SPACE.xs },
+  button: { marginTop: 1 },
+  field: { flex: 1 },
 });

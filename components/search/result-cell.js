@@ -1,84 +1,54 @@
-import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsFavourite } from '../../api/store/favourites.js';
+import { IN_ENGLISH } from '../results/rows';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
-import { UNLAYERED } from '../ui/unlayered';
-import { useStableCallback } from '../ui/use-stable-callback';
-import { useLine } from './line-context';
-import { marginWidthAt } from './result-lines';
+import { marginWidthAt, textOf } from './lay-out-lines';
 
-/**
- * One word: its syllable count in the margin, the word, its star, and a button that searches it.
- * Buttons cost far more to draw than text, so a new row shows and acts at once, and their spoken labels follow.
- */
-export function ResultCell({ column, scale, actions }) {
-  const row = useLine().rows[column];
-  const isFavourite = useSelector((state) => selectIsFavourite(state, row.word, row.type));
-  const act = useStableCallback((name) => actions[name]?.(row));
-  return <Buttons row={useDeferredValue(row)} {...{ column, isFavourite, scale, actions, act }} />;
-}
-
-const Buttons = memo(function Buttons({ row, column, isFavourite, scale, actions, act }) {
+/** One word: its syllable count in the margin, the word, its star, and a button that searches it. */
+export function ResultCell({ row, scale, actions }) {
   const styles = useStyles();
+  const isFavourite = useSelector((state) => selectIsFavourite(state, row.word, row.type));
 
   function openMenuInBrowser(event) {
     event.preventDefault();
-    act('openMenu');
+    actions.openMenu(row);
   }
 
   return (
     <>
       <Pressable
-        label={actions.describe(row, isFavourite)}
+        {...IN_ENGLISH}
+        label={actions.labelOf(row, isFavourite)}
         accessibilityActions={actions.list(isFavourite)}
-        onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
-        onPress={() => act('openDetail')}
-        onLongPress={() => act('openMenu')}
+        onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.(row)}
+        onPress={() => actions.openDetail(row)}
+        onLongPress={() => actions.openMenu(row)}
         onContextMenu={openMenuInBrowser}
         style={styles.target}
       >
-        <Face column={column} scale={scale} />
+        <View style={[styles.margin, { width: marginWidthAt(scale) }]}>
+          <Text variant="caption" tone="muted">
+            {row.syllables}
+          </Text>
+        </View>
+        <Text variant="word" style={styles.word}>
+          {textOf(row)}
+        </Text>
         {isFavourite && <Icon name="star" size={12} tone="accent" style={styles.star} />}
       </Pressable>
-      <IconButton icon="search" size={15} label={actions.describeSearch(row)} onPress={() => act('search')} />
+      <IconButton icon="search" size={15} label={actions.searchLabelOf(row)} onPress={() => actions.search(row)} />
     </>
   );
-});
-
-const Face = memo(function Face({ column, scale }) {
-  const styles = useStyles();
-  return (
-    <>
-      <View style={[styles.margin, { width: marginWidthAt(scale) }]}>
-        <Text variant="caption" tone="muted">
-          <SyllableCount column={column} />
-        </Text>
-      </View>
-      <Text variant="word" style={styles.word}>
-        <Word column={column} />
-      </Text>
-    </>
-  );
-});
-
-function SyllableCount({ column }) {
-  return useLine().rows[column].syllables;
-}
-
-function Word({ column }) {
-  const { word, isUnchecked } = useLine().rows[column];
-  return isUnchecked ? `${word} ?` : word;
 }
 
 const useStyles = createStyles(({ colours }) => ({
   margin: {
-    ...UNLAYERED,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

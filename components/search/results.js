@@ -1,56 +1,47 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { RESULT_TYPES } from '../../api/words/result-types.js';
+import { TypeChips } from '../results/type-chips';
 import { useTheme } from '../theme/theme-context';
 import { PAGE_WIDTH } from '../theme/tokens';
 import { useStableCallback } from '../ui/use-stable-callback';
-import { LineWindow } from './line-window';
+import { layOutLines } from './lay-out-lines';
 import { ResultLine } from './result-line';
-import { layOutLines } from './result-lines';
-import { TypeChips } from './type-chips';
+import { ResultList } from './result-list';
+import { useListPlace } from './use-list-place';
 import { useResultActions } from './use-result-actions';
 
-/**
- * The pinned type chips over the list of groups, or over `children` until there are groups.
- * A new run starts at the top. Any other new `view`, such as another sort, starts at the group being read.
- */
-export function Results({ query, groups, runId, view, onTouched, children }) {
-  const { width, fontScale } = useWindowDimensions();
-  const scale = useTheme().textScale * fontScale;
-  const actions = useResultActions(query);
-  const [position, setPosition] = useState(null);
-  const [start, setStart] = useState(null);
-  const currentType = position?.runId === runId ? position.type : RESULT_TYPES[0];
-
+/** The pinned type chips over the list of groups, or over `children` while there are no groups. */
+export function Results({ opened, search, children }) {
+  const { groups, senses, hold } = search;
+  const window = useWindowDimensions();
+  const scale = useTheme().textScale * window.fontScale;
+  const [{ width, height }, setSize] = useState({ width: Math.min(window.width, PAGE_WIDTH), height: window.height });
+  const hasSenses = senses.length > 1;
   const lines = useMemo(
-    () => groups && layOutLines(groups, { width: Math.min(width, PAGE_WIDTH), scale }),
-    [groups, width, scale],
+    () => groups && layOutLines(groups, { width, scale, hasSenses }),
+    [groups, width, scale, hasSenses],
   );
-  const startAt = (type) => setStart({ view, offset: lines.find((line) => line.type === type).offset });
-  if (lines && start?.view !== view) startAt(currentType);
+  const place = useListPlace(opened, search, lines);
+  const jumpTo = useStableCallback(place.jumpTo);
+  const actions = useResultActions(search);
 
-  function moveTo({ type }) {
-    onTouched();
-    if (type !== currentType) setPosition({ runId, type });
+  function measure({ nativeEvent: { layout } }) {
+    // In a browser, a screen that is covered has no size.
+    if (layout.height > 0) setSize(layout);
   }
-
-  const jumpTo = useStableCallback((type) => {
-    moveTo({ type });
-    startAt(type);
-  });
-  // The words are what the writer waits for, so the chips' counts follow them.
-  const counted = useDeferredValue(groups);
 
   return (
     <>
-      <TypeChips groups={counted} currentType={currentType} onChoose={jumpTo} />
-      <View style={styles.body} onTouchStart={onTouched} onPointerDown={onTouched} onFocus={onTouched}>
+      <TypeChips groups={groups} currentType={place.currentType} onChoose={jumpTo} />
+      <View style={styles.body} onLayout={measure} onTouchStart={hold} onPointerDown={hold} onFocus={hold}>
         {lines ? (
-          <LineWindow
+          <ResultList
+            key={place.opening}
             lines={lines}
-            start={start}
-            renderLine={(line, key) => <ResultLine key={key} line={line} scale={scale} actions={actions} />}
-            onScrolledTo={moveTo}
+            startOffset={place.offset}
+            height={height}
+            renderLine={(line) => <ResultLine line={line} search={search} scale={scale} actions={actions} />}
+            onScrolledTo={place.follow}
           />
         ) : (
           children

@@ -1,50 +1,57 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSearchRequest } from '../data/search-request';
+import { usePlan } from '../data/use-plan';
+import { QueryNote } from '../results/query-note';
+import { targetOf } from '../results/rows';
+import { SearchNotices } from '../results/search-notices';
+import { useSearch } from '../results/use-search';
 import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
-import { PronunciationBar } from './pronunciation-bar';
+import { useWordSheet } from '../word/word-sheet-context';
+import { ActiveChoices, LetterStrip } from './choice-strips';
+import { FilterSheet } from './filter-sheet';
 import { QueryField } from './query-field';
+import { Refusal } from './refusal';
 import { Results } from './results';
-import { SearchNotices } from './search-notices';
-import { useSearchRequest } from '../data/search-request';
-import { useSavedCounts } from './use-saved-counts';
-import { useSearch } from './use-search';
+import { SearchTools } from './search-tools';
+import { useSystemBack } from './use-system-back';
 import { Welcome } from './welcome';
 
 export function SearchScreen() {
   const { t } = useTranslation();
+  const request = useSearchRequest();
+  const { step, refusal } = request;
+  const search = useSearch(step.opened);
+  const { query, sense } = search;
+  const showSheet = useWordSheet();
+  useSystemBack(request);
+
+  const { canFilter } = usePlan();
+  const [isFiltering, setIsFiltering] = useState(false);
+  const openFilters = useCallback(() => setIsFiltering(true), []);
+  const closeFilters = useCallback(() => setIsFiltering(false), []);
+  if (isFiltering && !canFilter) closeFilters();
+
   return (
     <Screen title={t('common:appName')} isTitleHidden>
-      <QueryField />
-      <Answer />
-    </Screen>
-  );
-}
-
-function Answer() {
-  const { t } = useTranslation();
-  const { query, runId } = useSearchRequest();
-  const [choice, setChoice] = useState(null);
-  const reading = choice?.runId === runId ? choice.reading : undefined;
-  const chooseReading = useCallback((chosen) => setChoice({ runId, reading: chosen }), [runId]);
-  const search = useSearch(query, { reading, runId });
-  const { groups } = search;
-  useSavedCounts(query, runId, groups);
-
-  return (
-    <>
-      {groups && (
-        <PronunciationBar
-          readings={search.readings}
-          isGuess={search.isGuess}
-          reading={reading}
-          onChange={chooseReading}
-        />
+      <QueryField query={query} onDefine={() => showSheet('detail', targetOf({ word: query, sense }, search))}>
+        {!refusal && <SearchTools onFilter={openFilters} />}
+      </QueryField>
+      {refusal ? (
+        <Refusal suggestion={refusal.suggestion} />
+      ) : (
+        <>
+          <ActiveChoices search={search} />
+          <LetterStrip search={search} />
+          <QueryNote search={search} />
+          <Results opened={step.opened} search={search}>
+            {query ? !search.isLexiconBroken && <EmptyState title={t('search:searching')} /> : <Welcome />}
+          </Results>
+          <SearchNotices search={search} />
+        </>
       )}
-      <Results query={query} groups={groups} runId={runId} view={search.view} onTouched={search.markTouched}>
-        {query ? <EmptyState title={t('search:searching')} /> : <Welcome />}
-      </Results>
-      <SearchNotices search={search} />
-    </>
+      {isFiltering && <FilterSheet search={search} onClose={closeFilters} />}
+    </Screen>
   );
 }

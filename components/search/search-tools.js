@@ -1,48 +1,48 @@
-import { memo, useCallback, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
-import { selectEffectiveSettings } from '../../api/store/settings.js';
+import { ACCENTS } from '../../api/lexicon/accents.js';
+import { useAccent } from '../data/use-accent';
 import { usePlan } from '../data/use-plan';
 import { useSettingState } from '../data/use-setting';
 import { Chip } from '../ui/chip';
 import { ChipStrip } from '../ui/chip-strip';
 import { ChoiceGroup } from '../ui/choice-group';
-import { FilterSheet } from './filter-sheet';
 
-const selectFilterCount = (state) => Object.values(selectEffectiveSettings(state).filters).filter(Boolean).length;
-
-export const SearchTools = memo(function SearchTools() {
+/** The sort, the accent and the way to the filters. */
+export const SearchTools = memo(function SearchTools({ onFilter }) {
   const { t } = useTranslation('search');
   const plan = usePlan();
   const [sortMode, setSortMode] = useSettingState('sortMode');
-  const filterCount = useSelector(selectFilterCount);
-  const [isFiltering, setIsFiltering] = useState(false);
-  const closeFilters = useCallback(() => setIsFiltering(false), []);
+  const [accent, setAccent] = useAccent();
+  const otherAccent = ACCENTS.find((each) => each !== accent);
 
   return (
-    <>
-      <ChipStrip contentStyle={styles.tools}>
-        <ChoiceGroup
-          label={t('sort.label')}
-          value={sortMode}
-          options={[
-            { value: 'best', title: t('sort.best') },
-            { value: 'alpha', title: t('sort.alpha'), isLocked: !plan.canSortAlphabetically },
-          ]}
-          onChange={setSortMode}
-        />
-        <Chip
-          icon="options-outline"
-          title={filterCount ? t('filters.active', { number: filterCount }) : t('filters.title')}
-          isSelected={filterCount > 0}
-          isLocked={!plan.canFilter}
-          onPress={() => setIsFiltering(true)}
-        />
-      </ChipStrip>
-      {isFiltering && <FilterSheet onClose={closeFilters} />}
-    </>
+    <ChipStrip>
+      <ChoiceGroup
+        label={t('sort.label')}
+        value={sortMode}
+        options={[
+          { value: 'best', title: t('sort.best') },
+          { value: 'alpha', title: t('sort.alpha'), isLocked: !plan.canSortAlphabetically },
+        ]}
+        onChange={setSortMode}
+        style={styles.sort}
+      />
+      <Chip
+        icon="ear-outline"
+        title={t(`accent.${accent}.title`)}
+        label={t(`accent.${accent}.label`)}
+        onPress={() => setAccent(otherAccent)}
+      />
+      <Chip
+        icon={plan.canFilter ? 'options-outline' : undefined}
+        title={t('filters.title')}
+        isLocked={!plan.canFilter}
+        onPress={onFilter}
+      />
+    </ChipStrip>
   );
 });
 
-const styles = StyleSheet.create({ tools: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ sort: { flexGrow: 1, flexWrap: 'nowrap' } });

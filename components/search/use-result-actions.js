@@ -1,20 +1,24 @@
-import memoize from 'lodash/memoize';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSubmitSearch } from '../data/search-request';
+import { targetOf } from '../results/rows';
+import { useRowLabel } from '../results/use-row-label';
 import { useStableCallback } from '../ui/use-stable-callback';
 import { useCopyWithToast } from '../word/use-copy';
-import { useWordSheet } from '../word/word-sheet-context';
 import { useToggleFavourite } from '../word/use-toggle-favourite';
-import { useSubmitSearch } from '../data/search-request';
+import { useWordSheet } from '../word/word-sheet-context';
+import { useFilters } from './use-filters';
 
-/** What every result row can do and says, made once for the whole list. */
-export function useResultActions(query) {
+/** What the lines of the list can do and say, made once for them all. */
+export function useResultActions(search) {
   const { t } = useTranslation();
   const showSheet = useWordSheet();
   const copy = useCopyWithToast();
   const toggleFavourite = useToggleFavourite();
   const submit = useSubmitSearch();
-  const withQuery = useStableCallback((row) => ({ ...row, fromQuery: query }));
+  const labelOf = useRowLabel();
+  const clearFilters = useStableCallback(useFilters(search).clear);
+  const target = useStableCallback((row) => targetOf(row, search));
 
   return useMemo(() => {
     const readerActions = (favouriteLabel) => [
@@ -24,30 +28,18 @@ export function useResultActions(query) {
     ];
     const whenPlain = readerActions(t('word:addFavourite'));
     const whenFavourite = readerActions(t('word:removeFavourite'));
-
-    // Translating is the dearest part of drawing a row, and most rows say the same things.
-    const say = memoize((key) => t(key));
-    const saySyllables = memoize((count) => t('common:syllables', { count }));
     const [beforeWord, afterWord] = t('search:searchFor', { word: '\n' }).split('\n');
 
     return {
-      openDetail: (row) => showSheet('detail', withQuery(row)),
-      openMenu: (row) => showSheet('menu', withQuery(row)),
-      copy: (row) => copy(row.word),
-      favourite: (row) => toggleFavourite(withQuery(row)),
+      openDetail: (row) => showSheet('detail', target(row)),
+      openMenu: (row) => showSheet('menu', target(row)),
+      copy: ({ word, display = word }) => copy(display),
+      favourite: (row) => toggleFavourite(target(row)),
       search: (row) => submit(row.word),
+      clearFilters,
       list: (isFavourite) => (isFavourite ? whenFavourite : whenPlain),
-      describeSearch: ({ word }) => beforeWord + word + afterWord,
-      describe: ({ word, type, syllables, isUnchecked }, isFavourite) =>
-        [
-          word,
-          say(`common:types.${type}`),
-          syllables && saySyllables(syllables),
-          isFavourite && say('search:favourite'),
-          isUnchecked && say('search:unchecked'),
-        ]
-          .filter(Boolean)
-          .join(', '),
+      labelOf,
+      searchLabelOf: ({ word, display = word }) => beforeWord + display + afterWord,
     };
-  }, [t, showSheet, copy, toggleFavourite, submit, withQuery]);
+  }, [t, showSheet, copy, toggleFavourite, submit, labelOf, clearFilters, target]);
 }

@@ -1,23 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { spellingOf } from '../../api/store/browse.js';
+import { openSearch } from '../../api/search/open-search.js';
 import { selectFavourite } from '../../api/store/favourites.js';
 import { RESULT_TYPES } from '../../api/words/result-types.js';
-import { PronunciationBar } from '../search/pronunciation-bar';
-import { SearchNotices } from '../search/search-notices';
-import { TypeChips } from '../search/type-chips';
-import { useSearch } from '../search/use-search';
+import { PronunciationChips } from '../results/pronunciation-chips';
+import { QueryNote } from '../results/query-note';
+import { IN_ENGLISH, targetOf } from '../results/rows';
+import { SearchNotices } from '../results/search-notices';
+import { SenseChips } from '../results/sense-chips';
+import { TypeChips } from '../results/type-chips';
+import { useRowLabel } from '../results/use-row-label';
+import { useSearch } from '../results/use-search';
+import { ChipStrip } from '../ui/chip-strip';
 import { Panel } from './panel';
 import { PlaceLine } from './place-line';
 import { CloudWord, WordCloud } from './word-cloud';
 
 /** The real search for one word, without the Search tab's filters, which could not be seen or changed from here. */
-export function LookUpResults({ query, runId, isShown, pen, onChoose, onMenu }) {
+export function LookUpResults({ query, isShown, pen, onChoose, onMenu }) {
   const { t } = useTranslation('workspace');
-  const [reading, setReading] = useState(undefined);
+  const labelOf = useRowLabel();
+  const [opened] = useState(() => openSearch(query));
   const [chosenType, setChosenType] = useState(null);
-  const search = useSearch(query, { reading, runId, isFiltered: false });
+  const search = useSearch(opened, { isFiltered: false });
   const { groups } = search;
   const type = chosenType ?? RESULT_TYPES.find((each) => groups?.[each].rows.length > 0) ?? RESULT_TYPES[0];
   if (!isShown) return null;
@@ -26,9 +32,10 @@ export function LookUpResults({ query, runId, isShown, pen, onChoose, onMenu }) 
     <ResultWord
       key={row.word}
       row={row}
-      onPressIn={search.markTouched}
+      labelOf={labelOf}
+      onPressIn={search.hold}
       onPress={() => onChoose(row, type)}
-      onLongPress={() => onMenu({ ...row, fromQuery: query, reading })}
+      onLongPress={() => onMenu(targetOf(row, search))}
     />
   );
 
@@ -43,29 +50,22 @@ export function LookUpResults({ query, runId, isShown, pen, onChoose, onMenu }) 
           items={groups?.[type].rows ?? []}
           renderWord={renderWord}
           emptyText={t(groups ? 'search:emptyGroup' : 'search:searching')}
-          onTouch={search.markTouched}
+          onTouch={search.hold}
         >
-          <PronunciationBar
-            readings={search.readings}
-            isGuess={search.isGuess}
-            reading={reading}
-            onChange={setReading}
-          />
+          <ChipStrip>
+            <PronunciationChips search={search} />
+            {type === 'synonym' && <SenseChips search={search} />}
+          </ChipStrip>
+          <QueryNote search={search} />
         </WordCloud>
       </Panel>
     </>
   );
 }
 
-function ResultWord({ row, ...pressable }) {
+function ResultWord({ row, labelOf, ...pressable }) {
   const { t } = useTranslation('workspace');
   const isStarred = useSelector((state) => Boolean(selectFavourite(state, row)));
-  const label = [
-    t('lookUp.insert', { word: spellingOf(row) }),
-    t(`common:types.${row.type}`),
-    row.syllables && t('common:syllables', { count: row.syllables }),
-  ]
-    .filter(Boolean)
-    .join(', ');
-  return <CloudWord row={row} isStarred={isStarred} label={label} {...pressable} />;
+  const label = t('lookUp.insert', { word: labelOf(row, isStarred) });
+  return <CloudWord row={row} isStarred={isStarred} label={label} {...IN_ENGLISH} {...pressable} />;
 }

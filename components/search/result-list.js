@@ -1,0 +1,51 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { List } from '../ui/list';
+import { indexAt } from './lay-out-lines';
+
+const keyOf = (line, index) => (line.rows ? String(index) : `${line.kind}:${line.type}`);
+
+const layoutOf = (lines, index) => ({ index, length: lines[index].height, offset: lines[index].offset });
+
+/** The lines, `height` points of them in view, opened at `startOffset`. To open it elsewhere, give it a new key. */
+export function ResultList({ lines, startOffset, height, renderLine, onScrolledTo }) {
+  const list = useRef(null);
+  const [start] = useState({ offset: startOffset, index: indexAt(lines, startOffset) });
+  const [hasSeenTop, setHasSeenTop] = useState(start.offset === 0);
+  const lastGroupStart = lines.findLast(({ kind }) => kind === 'heading').offset;
+  const lastGroupHeight = lines.at(-1).offset + lines.at(-1).height - lastGroupStart;
+
+  // The list would wait to be measured, and a browser would meanwhile paint the gap above its first line.
+  useLayoutEffect(() => {
+    if (start.offset > 0) list.current.scrollToOffset({ offset: start.offset, animated: false });
+  }, [start]);
+
+  function follow({ nativeEvent: { contentOffset } }) {
+    // react-native-web draws nothing new at the very top for as long as it has an initial index.
+    if (contentOffset.y <= 0) setHasSeenTop(true);
+    onScrolledTo(contentOffset.y);
+  }
+
+  return (
+    <List
+      ref={list}
+      testID="results"
+      data={lines}
+      keyExtractor={keyOf}
+      getItemLayout={layoutOf}
+      renderItem={({ item }) => renderLine(item)}
+      initialScrollIndex={hasSeenTop ? undefined : start.index}
+      initialNumToRender={Math.floor(indexAt(lines, start.offset + height)) - Math.floor(start.index) + 1}
+      windowSize={5}
+      onScroll={follow}
+      scrollEventThrottle={16}
+      keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
+      // Room for the last group to reach the top, so that its chip leads somewhere.
+      ListFooterComponent={<View style={{ height: Math.max(0, height - lastGroupHeight) }} />}
+      style={styles.list}
+    />
+  );
+}
+
+// A browser would otherwise scroll by itself to follow a line that has moved.
+const styles = StyleSheet.create({ list: { overflowAnchor: 'none' } });
