@@ -1,32 +1,34 @@
-// Of the sources that list a word, the one that places it best gives it a score in this band, from its position.
-// The others each add a supporting score.
-const TOP = 0.77;
-const FLOOR = 0.63;
-/** The place that scores halfway down the band. */
-const HALFWAY = 400;
+// A source's normalised score for a word comes from the word's position in that source's own list.
+import { DEVICE_SOURCE_ID } from '../providers/sources.js';
+
+// Four sources at this score stay under the cap, and no type has more.
+const TOP = 0.765;
+// A second source never lowers a word's score as long as it gives 9/11 of the first's; further ones need less.
+const LEAST_SHARE = 0.82;
+const SERVICE_FLOOR = TOP * LEAST_SHARE;
+/** The most that a curve may `lift` a service's first word above its last. */
+export const MOST_LIFT = 0.04;
+const LEXICON_FLOOR = (SERVICE_FLOOR + MOST_LIFT) * LEAST_SHARE;
 
 /**
- * How a position in a list converts to a place on one common scale, by the row's `standing`. The lexicon ranks best,
- * so a service's order counts for less, and least where the lexicon has judged the word for itself.
+ * For each source and type, the position that scores `halfway` down, how `steep` the fall is there, and a service's
+ * `lift`. docs/sources.md says which were fitted on recordings; the others take the plain curve.
  */
-const PLACES = {
-  lexicon: { first: 1, step: 1 },
-  newToLexicon: { first: 8, step: 5 },
-  knownToLexicon: { first: 100, step: 10 },
-  movedFromAnotherGroup: { first: 300, step: 10 },
+export const CURVES = {
+  [DEVICE_SOURCE_ID]: {
+    perfect: { halfway: 100, steep: 1 },
+    near: { halfway: 100, steep: 1 },
+    synonym: { halfway: 100, steep: 1 },
+  },
+  datamuse: { perfect: { halfway: 20, lift: 0.01 }, near: { halfway: 20, lift: 0.01 } },
+  rhymebrain: { perfect: { halfway: 20, lift: 0.01 }, near: { halfway: 20, lift: 0.01 } },
+  dictionaryapi: { synonym: { halfway: 20, lift: 0.01 } },
 };
+const PLAIN_CURVE = { halfway: 20, steep: 1, lift: 0.01 };
 
-export const bonusFor = (sourceCount) => 1 + 0.1 * (sourceCount - 1);
-
-export function scoreAt(position, standing = 'lexicon') {
-  const { first, step } = PLACES[standing];
-  const place = first + position * step;
-  return TOP - ((TOP - FLOOR) * place) / (place + HALFWAY);
+/** `(position) => score` for one source's list of one type. The first position is 0. */
+export function curveOf(source, type, curves = CURVES) {
+  const { halfway, steep, lift } = { ...PLAIN_CURVE, ...curves[source]?.[type] };
+  const [floor, span] = source === DEVICE_SOURCE_ID ? [LEXICON_FLOOR, TOP - LEXICON_FLOOR] : [SERVICE_FLOOR, lift];
+  return (position) => floor + span / (1 + (position / halfway) ** steep);
 }
-
-/**
- * The sum of the supporting scores (0.63, 0.525, 0.444, …), set so that a word at the top of the band would stay
- * exactly there. Any other word then gains from each source: two lift it to about 55% of its place, three to 40%.
- * Higher ones would put every word that a weak source lists above the best word that it leaves out.
- */
-export const supportFor = (sourceCount) => TOP * (sourceCount / bonusFor(sourceCount) - 1);

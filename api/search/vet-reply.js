@@ -1,52 +1,75 @@
-import { byType, RESULT_TYPES } from '../words/result-types.js';
 import { cleanQuery } from '../text/clean-query.js';
+import { withoutAccents } from '../text/letters.js';
+import { byType, RESULT_TYPES } from '../words/result-types.js';
 
-/** The frequency per million at about rank 20,000, for when the lexicon's ranking cannot be read. */
-const COMMON_FREQUENCY = 0.76;
+// Two or more English letters, with single hyphens and spaces only between them: not "-ing", "a--b" or "雨".
+const ENGLISH_WORDS = /^(?=.*[a-z].*[a-z])'?[a-z][a-z']*(?:[ -]'?[a-z][a-z']*)*$/;
+/** Uses per million words. A name that is rarer than this is somebody's surname, not a place or a brand. */
+const LEAST_NAME_FREQUENCY = 0.3;
 
 // Vetting guesses how unknown words are said, which is too slow to repeat whenever a filter changes.
 const vetted = new WeakMap();
 
-function vetRow(engine, query, reading, type, listed) {
-  const { query: text } = cleanQuery(listed.word);
-  const verdict = text?.length > 1 && engine.vet(query, type, text, { reading });
-  if (!verdict || (listed.isName && !verdict.isKnown)) return null;
+const capitalised = (text) => text.replace(/(?<=^| )\p{L}/gu, (letter) => letter.toUpperCase());
 
-  const { row, isKnown } = verdict;
-  const isMoved = verdict.type !== type;
-  const standing = isKnown ? 'knownToLexicon' : 'newToLexicon';
+/** The other synonyms of the dictionary's sense that a row came from. */
+function companionsOf(row, rows) {
+  if (row.senseNumber === undefined) return undefined;
+  return rows
+    .filter((other) => other !== row && other.senseNumber === row.senseNumber)
+    .map(({ word }) => word.toLowerCase());
+}
+
+function vetRow(engine, query, type, listed, options) {
+  const { query: text } = cleanQuery(listed.word);
+  if (!text || !ENGLISH_WORDS.test(withoutAccents(text))) return null;
+  const { frequency, partOfSpeech, isName } = listed;
+  const verdict = engine.vet(query, type, text, { ...options, frequency, partOfSpeech });
+  if (!verdict) return null;
+  const isNewName = isName && !verdict.isKnown;
+  if (isNewName && !(frequency >= LEAST_NAME_FREQUENCY)) return null;
+
+  const { row, place } = verdict;
   return {
     type: verdict.type,
-    isMoved,
     row: {
       ...row,
-      syllables: row.syllables || listed.syllables,
-      frequency: row.frequency ?? listed.frequency,
-      isCommon: engine.isMissing ? listed.frequency >= COMMON_FREQUENCY : row.isCommon,
-      standing: isMoved ? 'movedFromAnotherGroup' : standing,
+      display: isNewName ? capitalised(row.word) : row.display,
+      frequency: row.frequency ?? frequency,
+      lexiconPosition: place && place - 1,
     },
   };
 }
 
-function vetLists(engine, query, reading, reply) {
-  const verdicts = RESULT_TYPES.flatMap((type) =>
-    (reply[type] ?? []).map((listed) => vetRow(engine, query, reading, type, listed)).filter(Boolean),
-  );
-
-  // Rows moved from another list go after those that the service itself put in this one.
-  const lists = byType(() => new Map());
-  for (const { type, row } of [...verdicts.filter((one) => !one.isMoved), ...verdicts.filter((one) => one.isMoved)]) {
-    if (!lists[type].has(row.word)) lists[type].set(row.word, row);
+function vetLists(engine, query, reply, options) {
+  const [stayed, moved] = [[], []];
+  for (const type of RESULT_TYPES) {
+    const listedRows = reply[type] ?? [];
+    listedRows.forEach((listed, position) => {
+      const companions = companionsOf(listed, listedRows);
+      const verdict = vetRow(engine, query, type, listed, { ...options, companions });
+      if (!verdict) return;
+      // A row's position says nothing of a list that the service did not put it in.
+      verdict.row.position = verdict.type === type ? position : Infinity;
+      (verdict.type === type ? stayed : moved).push(verdict);
+    });
   }
+
+  const lists = byType(() => new Map());
+  for (const { type, row } of [...stayed, ...moved]) if (!lists[type].has(row.word)) lists[type].set(row.word, row);
   return byType((type) => [...lists[type].values()]);
 }
 
-/** Puts a service's reply through the engine's checks: `{ [type]: Row[] }`, each word once, in its right group. */
-export function vetReply(engine, query, reading, reply) {
+/**
+ * Puts a service's reply through the engine's checks, for the chosen pronunciation and sense: `{ [type]: Row[] }`,
+ * each word once, in its right group.
+ */
+export function vetReply(engine, query, reply, { reading, sense } = {}) {
+  const asked = [engine, query, reading, sense];
   const last = vetted.get(reply);
-  if (last?.engine === engine && last.query === query && last.reading === reading) return last.lists;
+  if (last?.asked.every((value, at) => value === asked[at])) return last.lists;
 
-  const lists = vetLists(engine, query, reading, reply);
-  vetted.set(reply, { engine, query, reading, lists });
+  const lists = vetLists(engine, query, reply, { reading, sense });
+  vetted.set(reply, { asked, lists });
   return lists;
 }
