@@ -1,6 +1,6 @@
 import { array, constantFrom, integer, property, record, stringMatching } from 'fast-check';
 import { RESULT_TYPES } from '../../../api/words/result-types.js';
-import { layOutLines } from '../../../components/search/result-lines';
+import { layOutLines } from '../../../components/search/lay-out-lines';
 import { assertProperty } from '../../support/property.js';
 
 const groupOf = (words) => ({ rows: words.map((word) => ({ word })), total: words.length });
