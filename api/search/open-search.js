@@ -13,6 +13,9 @@ import { createSteadyList } from './steady-list.js';
 // With no connection a retry fails at once, and would look as if the button had done nothing.
 const SHORTEST_RETRY_MS = 600;
 
+// The list as chosen, the same without its filters, and the plain list that History counts.
+const MEMO = { equalityCheck: isEqual, maxSize: 3 };
+
 const NOTHING_FOUND = { groups: null, readings: [], senses: [], filters: {}, failedSources: [], restingSources: [] };
 
 const countsOf = (groups) => byType((type) => groups[type].rows.length);
@@ -26,8 +29,7 @@ export function openSearch(query, firstChoices = {}) {
   const listeners = new Set();
   const sources = openSources(query, refresh);
   const list = createSteadyList();
-  // The list as chosen, the same without its filters, and the plain list that History counts.
-  const searchLexicon = lruMemoize(startSearch, { equalityCheck: isEqual, maxSize: 3 });
+  const searchLexicon = lruMemoize(startSearch, MEMO);
   let choices = withChoices({}, firstChoices);
   let conditions = {};
   let isDefined = new Map();
@@ -46,6 +48,11 @@ export function openSearch(query, firstChoices = {}) {
     const options = { cap, showExplicit, reading, sense, filters, isDefinedOnDevice };
     return searchLexicon(engine, query, options, isDefined)(sources.replies(), { sortMode, firstLetter });
   }
+
+  // Kept for as long as the arguments after the first two, on which the counts also depend, stay the same.
+  const keptCounts = lruMemoize((reading, sense) => countsOf(groupsFor({ reading, sense })), MEMO);
+  const countWithoutFilters = (reading, sense) =>
+    keptCounts(reading, sense, conditions.engine, conditions.cap, conditions.showExplicit, sources.replies());
 
   async function checkDefinitions(words) {
     batch = new AbortController();
@@ -66,7 +73,13 @@ export function openSearch(query, firstChoices = {}) {
     const { engine, sortMode, isDefinedOnDevice } = conditions;
     const analysis = analyse(engine, query, choices);
     const { reading, sense } = analysis;
+    const isFiltered = Object.keys(filters).length > 0;
+    const isPlain = !isFiltered && reading === undefined && sense === undefined;
+    // First, while the engine and the vetted replies still hold the plain search.
+    const plainCounts = !isPlain && countWithoutFilters();
     const latest = groupsFor({ reading, sense, filters });
+    const hiddenIn = (type) =>
+      isFiltered && latest[type].rows.length === 0 ? countWithoutFilters(reading, sense)[type] : 0;
     list.offer(latest, { isSettling: Boolean(batch) });
 
     if (isBatchDone) batch = null;
@@ -74,8 +87,6 @@ export function openSearch(query, firstChoices = {}) {
     const words = !batch && canSend() && isDefinedOnDevice ? nextBatch(latest, isDefined) : [];
     if (words.length > 0) checkDefinitions(words);
 
-    const isFiltered = Object.keys(filters).length > 0;
-    const unfiltered = countsOf(isFiltered ? groupsFor({ reading, sense }) : latest);
     return {
       ...analysis,
       ...sources.status(),
@@ -83,8 +94,8 @@ export function openSearch(query, firstChoices = {}) {
       hasUpdate: list.hasUpdate(),
       isChecking: Boolean(batch),
       isSubjectUnknown: Boolean(filters.about) && !engine.relatedTo(filters.about),
-      hidden: byType((type) => (isFiltered && latest[type].rows.length === 0 ? unfiltered[type] : 0)),
-      counts: reading === undefined && sense === undefined ? unfiltered : countsOf(groupsFor({})),
+      hidden: byType(hiddenIn),
+      counts: plainCounts || countsOf(latest),
       // Differs between two lists whose rows have nothing to do with each other's places.
       listKey: JSON.stringify([engine.accent, sortMode, reading, filters]),
     };

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { openSearch } from '../../api/search/open-search.js';
+import { spellingOf } from '../../api/store/browse.js';
 import { selectFavourite } from '../../api/store/favourites.js';
 import { RESULT_TYPES } from '../../api/words/result-types.js';
 import { PronunciationChips } from '../results/pronunciation-chips';
@@ -66,6 +67,6 @@ export function LookUpResults({ query, isShown, pen, onChoose, onMenu }) {
 function ResultWord({ row, labelOf, ...pressable }) {
   const { t } = useTranslation('workspace');
   const isStarred = useSelector((state) => Boolean(selectFavourite(state, row)));
-  const label = t('lookUp.insert', { word: labelOf(row, isStarred) });
+  const label = labelOf({ ...row, display: t('lookUp.insert', { word: spellingOf(row) }) }, isStarred);
   return <CloudWord row={row} isStarred={isStarred} label={label} {...IN_ENGLISH} {...pressable} />;
 }
