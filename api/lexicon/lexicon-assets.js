@@ -2,6 +2,8 @@ import { Asset } from 'expo-asset';
 
 const FILES = {
   words: () => require('../../assets/lexicon/words.bin'),
+  us: () => require('../../assets/lexicon/us.bin'),
+  gb: () => require('../../assets/lexicon/gb.bin'),
   definitions: () => require('../../assets/lexicon/definitions.bin'),
 };
 

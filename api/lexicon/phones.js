@@ -1,5 +1,6 @@
-// General American phones under their ARPAbet names. A phone's code is one byte: its index in PHONES × 4, plus its stress.
-export const VOWELS = 'AA AE AH AO AW AY EH ER EY IH IY OW OY UH UW'.split(' ');
+// Phones under their ARPAbet names. A phone's code is one byte: its index in PHONES × 4, plus its stress.
+// The last five vowels are British only: those of palm, lot, near, square and cure. AA is American only.
+export const VOWELS = 'AA AE AH AO AW AY EH ER EY IH IY OW OY UH UW AR OH IA EA UA'.split(' ');
 export const CONSONANTS = 'B CH D DH F G HH JH K L M N NG P R S SH T TH V W Y Z ZH'.split(' ');
 export const PHONES = [...VOWELS, ...CONSONANTS];
 
@@ -52,8 +53,12 @@ export function stressPatternOf(phones, start = 0, end = phones.length) {
   return pattern;
 }
 
-const IPA = 'ɑ æ ʌ ɔ aʊ aɪ ɛ ɝ eɪ ɪ i oʊ ɔɪ ʊ u b tʃ d ð f ɡ h dʒ k l m n ŋ p ɹ s ʃ t θ v w j z ʒ'.split(' ');
-const UNSTRESSED_IPA = { [PHONE.AH]: 'ə', [PHONE.ER]: 'ɚ' };
+const CONSONANT_IPA = 'b tʃ d ð f ɡ h dʒ k l m n ŋ p ɹ s ʃ t θ v w j z ʒ';
+const IPA = {
+  us: `ɑ æ ʌ ɔ aʊ aɪ ɛ ɝ eɪ ɪ i oʊ ɔɪ ʊ u ɑ ɑ ɪə ɛə ʊə ${CONSONANT_IPA}`.split(' '),
+  gb: `ɑː æ ʌ ɔː aʊ aɪ ɛ ɜː eɪ ɪ iː əʊ ɔɪ ʊ uː ɑː ɒ ɪə ɛə ʊə ${CONSONANT_IPA}`.split(' '),
+};
+const UNSTRESSED_IPA = { [PHONE.AH]: 'ə', [PHONE.ER]: 'ɚ', [PHONE.IY]: 'i', [PHONE.UW]: 'u' };
 const STRESS_MARKS = ['', 'ˈ', 'ˌ'];
 // The longest run of consonants at the end of a cluster that can open an English syllable.
 const ONSET =
@@ -68,8 +73,8 @@ function onsetStart(phones, vowelAt) {
 }
 
 /** The IPA for each phone. As in dictionaries, a word of one syllable has no stress mark. */
-export function ipaSymbolsOf(phones) {
-  const symbols = Array.from(phones, (code) => UNSTRESSED_IPA[code] ?? IPA[phoneIndexOf(code)]);
+export function ipaSymbolsOf(phones, accent = 'us') {
+  const symbols = Array.from(phones, (code) => UNSTRESSED_IPA[code] ?? IPA[accent][phoneIndexOf(code)]);
   if (countSyllables(phones) > 1) {
     phones.forEach((code, at) => {
       if (stressOf(code) === UNSTRESSED) return;
@@ -81,4 +86,4 @@ export function ipaSymbolsOf(phones) {
 }
 
 /** IPA without slashes. */
-export const toIpa = (phones) => ipaSymbolsOf(phones).join('');
+export const toIpa = (phones, accent) => ipaSymbolsOf(phones, accent).join('');

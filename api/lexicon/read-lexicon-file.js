@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 
 import { lexiconAsset } from './lexicon-assets';
 
-/** The bytes of the bundled 'words' or 'definitions' file. */
+/** The bytes of a bundled file: 'words', 'definitions' or an accent's. */
 export async function readLexiconFile(name) {
   // Android unpacks assets into a cache that it may clear, so the path is asked for on every read.
   const { localUri } = await lexiconAsset(name).downloadAsync();

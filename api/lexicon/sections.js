@@ -25,8 +25,7 @@ export function packSections(sections) {
   return bytes;
 }
 
-/** Views a file's arrays by name, copying nothing. Throws if the file is foreign or cut short. */
-export function readSections({ buffer, byteOffset, byteLength }) {
+function readFile({ buffer, byteOffset, byteLength }) {
   const [magic, tableLength] = byteLength < PREAMBLE_BYTES ? [] : new Uint32Array(buffer, byteOffset, 2);
   if (magic !== MAGIC) throw new Error('Not a lexicon file');
   const view = (Type, start, length) => {
@@ -41,3 +40,6 @@ export function readSections({ buffer, byteOffset, byteLength }) {
   }
   return sections;
 }
+
+/** Views the arrays of one or more files by name, copying nothing. Throws if a file is foreign or cut short. */
+export const readSections = (...files) => Object.assign({}, ...files.map(readFile));

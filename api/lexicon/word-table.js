@@ -1,3 +1,4 @@
+import { ACCENTS } from './accents.js';
 import { stressPatternOf } from './phones.js';
 import { openQueryOnlyWords } from './query-only-words.js';
 
@@ -53,28 +54,39 @@ export function firstSlotOf(text, slotCount) {
  * rest (names, abbreviations, slurs) serve only as queries and run from A to Z.
  *
  * An offered word's record is `records[starts[id]]` up to `starts[id + 1]`: each pronunciation as a length and that many
- * phone codes, then a zero, then the spelling in lower-case Latin-1.
+ * phone codes, then a zero. The American records, which every accent has at hand, go on to the spelling in lower-case
+ * Latin-1. Words that serve only as queries are stored in American alone.
  */
 export function openWordTable(sections) {
-  const { wordRecords: records, wordStarts: starts, wordSlots: slots, wordFlags: flags } = sections;
-  const { wordSyllables: syllables } = sections;
+  const {
+    wordRecords,
+    wordStarts,
+    wordSlots: slots,
+    wordFlags: flags,
+    wordCapitals,
+    wordSyllables: syllables,
+  } = sections;
+  const { accentRecords: records = wordRecords, accentStarts: starts = wordStarts, droppedGFullForms } = sections;
   const queryOnly = openQueryOnlyWords(sections);
   const count = flags.length;
   const offeredCount = syllables.length;
   const rankedCount = sections.wordRankedCount[0];
 
+  // Dropped-g forms have the last ids, and are as common as their full forms.
+  const firstDroppedG = offeredCount - droppedGFullForms.length;
+  const rankedIdOf = (id) => (id < firstDroppedG ? id : (droppedGFullForms[id - firstDroppedG] ?? id));
   const frequencies = new Float64Array(rankedCount);
 
   function textStartOf(id) {
-    let at = starts[id];
-    while (records[at] !== 0) at += records[at] + 1;
+    let at = wordStarts[id];
+    while (wordRecords[at] !== 0) at += wordRecords[at] + 1;
     return at + 1;
   }
 
   function isSpelt(id, text) {
     const start = textStartOf(id);
-    if (starts[id + 1] - start !== text.length) return false;
-    for (let at = 0; at < text.length; at++) if (records[start + at] !== text.charCodeAt(at)) return false;
+    if (wordStarts[id + 1] - start !== text.length) return false;
+    for (let at = 0; at < text.length; at++) if (wordRecords[start + at] !== text.charCodeAt(at)) return false;
     return true;
   }
 
@@ -96,8 +108,15 @@ export function openWordTable(sections) {
   function textOf(id) {
     if (id >= offeredCount) return queryOnly.textAt(id - offeredCount);
     let text = '';
-    for (let at = textStartOf(id), end = starts[id + 1]; at < end; at++) text += LATIN_1[records[at]];
+    for (let at = textStartOf(id), end = wordStarts[id + 1]; at < end; at++) text += LATIN_1[wordRecords[at]];
     return text;
+  }
+
+  /** A word with its capitals (Paris, TV, iPhone), or undefined if it has none. They are stored as a bit a letter. */
+  function displayOf(id) {
+    const capitals = wordCapitals[id];
+    if (!capitals) return undefined;
+    return Array.from(textOf(id), (letter, at) => ((capitals >> at) & 1 ? letter.toUpperCase() : letter)).join('');
   }
 
   /** The usual pronunciation first. Each has exactly one primary stress. */
@@ -125,6 +144,9 @@ export function openWordTable(sections) {
     get word() {
       return (this.text ??= textOf(this.id));
     }
+    get display() {
+      return displayOf(this.id);
+    }
     get syllables() {
       return this.id < offeredCount && !this.variant ? syllables[this.id] : this.stress.length;
     }
@@ -134,10 +156,11 @@ export function openWordTable(sections) {
       return stressPatternOf(records, start, start + records[start - 1]);
     }
     get frequency() {
-      return this.id < rankedCount ? (frequencies[this.id] ||= frequencyAt(this.id + 1)) : undefined;
+      const id = rankedIdOf(this.id);
+      return id < rankedCount ? (frequencies[id] ||= frequencyAt(id + 1)) : undefined;
     }
     get isCommon() {
-      return this.id < COMMON_COUNT;
+      return rankedIdOf(this.id) < COMMON_COUNT;
     }
     get isExplicit() {
       return (flags[this.id] & WORD_FLAGS.explicit) !== 0;
@@ -148,12 +171,14 @@ export function openWordTable(sections) {
   }
 
   return {
+    accent: ACCENTS[sections.accent[0]],
     count,
     offeredCount,
     rankedCount,
     idOf,
     offeredIdOf,
     textOf,
+    displayOf,
     pronunciationsOf,
     rowOf: (id, variant = 0) => new Row(id, variant),
     isOffered: (id) => id >= 0 && id < offeredCount,

@@ -1,5 +1,5 @@
 // Model-labelled. A word is listed when a reader who met it alone in a list would take it that way, so words with an
-// everyday first sense (spade, cracker, screw, balls) and clinical terms are left out.
+// everyday first sense (spade, cracker, screw, balls) are left out.
 // `words` also match in the plural; `verbs` also with -ed, -ing and -er; `roots` match inside any word.
 
 export const SLURS = {
@@ -33,3 +33,17 @@ export const SWEARING = {
 /** Harmless, though they hold one of the above. */
 export const INNOCENT =
   /\b(?:mishit\w*|cushit\w*|\w+shita|cummings|blue tits?|coal tits?|great tits?|tit for tat|pussy (?:cats?|willows?)|cock (?:a|and bull|of the walk|robin|up)|half cock|moby dick|tom dick|spotted dick|cum laude|wild ass|honky tonk\w*|homo (?:sapiens|erectus|habilis)|maine coons?|spick? and span|chinks? (?:in|of)|van dyke|hard on (?=\w))\b/g;
+
+/** Clinical words for sex and the body. They are offered, but never lead a list. */
+export const CLINICAL = {
+  words: `abortion anal anus areola circumcision clitoral clitoris cervix coital coitus colon condom cunnilingus
+    diarrhea diarrhoea enema erectile erection excrement faeces fecal feces fellatio fetus foetus flatulence foreskin
+    genital genitalia gonad gonorrhea gonorrhoea hemorrhoid haemorrhoid herpes hymen incest incestuous intercourse labia
+    menses mucus nipple orgasm orgasmic orgy ovary penile penis perineum phallic phallus placenta prostate pubes pubic pubis
+    pus rectal rectum scrotal scrotum semen sodomy sperm sphincter syphilis tampon testes testicle testicular testis urethra
+    urinal urinary urine uterine uterus vagina vaginal vasectomy venereal vulva chlamydia`,
+  verbs:
+    'castrate circumcise copulate defecate ejaculate fornicate inseminate menstruate molest ovulate sodomize urinate',
+  roots: /masturbat|p(?:a?ed|necr)ophil|(?:ejacul|menstru|defec|copul|fornic|castr|urin)at(?:ion|ory)|menstrual/,
+  phrases: 'oral sex, anal sex',
+};

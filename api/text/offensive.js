@@ -1,5 +1,5 @@
 import { unstretchedSpellingsOf, withFinalG, withoutAccents } from './letters.js';
-import { INNOCENT, SLURS, SWEARING } from './offensive-words.js';
+import { CLINICAL, INNOCENT, SLURS, SWEARING } from './offensive-words.js';
 
 function pluralOf(word) {
   if (/(?:s|x|z|sh|ch)$/.test(word)) return `${word}es`;
@@ -31,12 +31,16 @@ function createMatcher({ words, verbs, roots, phrases }) {
 
 let matchSlur;
 let matchSwearing;
+let matchClinical;
 
 /** Whether a word or phrase, known to the lexicon or not, holds a slur. Slurs are never offered. */
 export const isSlur = (text) => (matchSlur ??= createMatcher(SLURS))(text);
 
 /** Whether a word or phrase holds swearing or sexual slang, which is offered only on request. */
 export const isExplicit = (text) => (matchSwearing ??= createMatcher(SWEARING))(text);
+
+/** Whether a word or phrase holds a clinical word for sex or the body. */
+export const isClinical = (text) => (matchClinical ??= createMatcher(CLINICAL))(text);
 
 /** Whether the lexicon knows this text only as a name, an abbreviation or a letter. */
 export function isNameOrJunk(text, words) {

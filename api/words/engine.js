@@ -12,9 +12,9 @@ import { createSpellings } from './spellings.js';
 import { createThesaurus } from './thesaurus.js';
 import { createVetter } from './vet.js';
 
-/** Opens the bytes of words.bin. Nothing is built or copied, so this is instant. */
-export function createEngine(bytes) {
-  const sections = readSections(bytes);
+/** Opens the bytes of words.bin and of one accent's file. Nothing is built or copied, so this is instant. */
+export function createEngine(...files) {
+  const sections = readSections(...files);
   const words = openWordTable(sections);
   const spellings = createSpellings(sections, words);
   const listener = createListener(words, createPronouncer(sections, words));
@@ -46,6 +46,8 @@ export function createEngine(bytes) {
   }
 
   return {
+    accent: words.accent,
+
     /** `{ readings, isGuess, senses }`: the query's really different sounds, and its meanings in the chosen one. */
     analyse(text, { reading } = {}) {
       const { query, said } = searchFor(text, reading);

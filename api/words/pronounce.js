@@ -1,13 +1,18 @@
+import { createBritishReader, joinedInBritish, withLinkingR } from './british/derive.js';
 import { createLetterModel } from './letter-model.js';
+import { isSayable, sayLetters } from './letter-names.js';
 import { intendedSpellingsOf, withFinalG, withoutAccents } from '../text/letters.js';
 import { demoted, isVowel, parsePhones, PHONE, PRIMARY, withStress } from '../lexicon/phones.js';
 import { createWordSplitter } from './word-parts.js';
 
 const UNSAYABLE = { pronunciations: [], isGuess: true };
+const LONGEST_INITIALISM = 4;
 const FRENCH_ENDING = /^(.+)ée?(s?)$/;
 
 const changing = (found, change) => ({ ...found, pronunciations: found.pronunciations.map(change) });
-const withoutG = (phones) =>
+
+/** running → runnin' */
+export const withoutG = (phones) =>
   Array.from(phones, (code, at) => (at === phones.length - 1 && code === PHONE.NG ? PHONE.N : code));
 
 // wand'ring: the r that was a syllable now opens the next one.
@@ -67,9 +72,8 @@ export function createPronouncerFrom(lookUp, guess) {
       .replace(/([a-z])\1{2,}/g, '$1$1')
       .replace(/^([^aeiouy]+)(rr[^aeiouy]*)$/, '$1u$2'); // In 'grr' and 'skrrt' the r is the vowel.
     if (!/^[a-z]+$/.test(letters)) return UNSAYABLE;
-    const phones = /[aeiouy]/.test(letters) ? guess(letters) : undefined;
-    if (phones) return { pronunciations: [phones], isGuess: true };
-    return { ...joined([...letters].map((letter) => lookUp(letter) ?? UNSAYABLE)), isGuess: true };
+    const isWord = letters.length > LONGEST_INITIALISM ? /[aeiouy]/.test(letters) : isSayable(letters);
+    return { pronunciations: [(isWord && guess(letters)) || sayLetters(letters)], isGuess: true };
   }
 
   function pronounce(word) {
@@ -94,15 +98,40 @@ export function createPronouncerFrom(lookUp, guess) {
   return pronounce;
 }
 
-/** `pronounce(word)` gives one cleaned word's pronunciations, the usual one first, or none if it cannot be said. */
+/** The same from British stems. What is stored or guessed only in American goes through `toBritish` first. */
+function createBritishPronouncer(lookUp, guess, toBritish) {
+  function lookUpStem(text) {
+    const found = lookUp(text);
+    if (!found) return undefined;
+    const { pronunciations, isAmericanOnly } = found;
+    const british = isAmericanOnly ? pronunciations.flatMap((phones) => toBritish(text, phones)) : pronunciations;
+    return { ...found, pronunciations: british.map((phones) => withLinkingR(text, phones)) };
+  }
+  function guessInBritish(letters) {
+    const american = guess(letters);
+    return american && toBritish(letters, american)[0];
+  }
+  const pronounce = createPronouncerFrom(lookUpStem, guessInBritish);
+  return (word) => changing(pronounce(word), joinedInBritish);
+}
+
+/**
+ * `pronounce(word)` gives one cleaned word's pronunciations in the word table's accent, the usual one first, or none if
+ * it cannot be said.
+ */
 export function createPronouncer(sections, words) {
   function lookUp(text) {
     const id = words.idOf(text);
     if (id < 0) return undefined;
     const rank = words.isOffered(id) || words.isReal(id) ? id + 1 : Infinity;
-    return { pronunciations: words.pronunciationsOf(id), isGuess: words.isGuessed(id), rank };
+    const isAmericanOnly = !words.isOffered(id);
+    return { pronunciations: words.pronunciationsOf(id), isGuess: words.isGuessed(id), rank, isAmericanOnly };
   }
-  const pronounce = createPronouncerFrom(lookUp, createLetterModel(sections));
+  const guess = createLetterModel(sections);
+  const pronounce =
+    words.accent === 'gb'
+      ? createBritishPronouncer(lookUp, guess, createBritishReader(sections.pairingCosts))
+      : createPronouncerFrom(lookUp, guess);
 
   return (word) => {
     const { pronunciations, isGuess } = pronounce(word);

@@ -45,14 +45,14 @@ export function createSpellings(sections, words) {
     return [...forms];
   }
 
-  /** 'british' or 'american' if a word of the text is spelt in only that variety. */
+  /** 'british' or 'american' if a word of the text is spelt in only that variety, else the accent's. */
   function varietyOf(text) {
     for (const word of text.split(/[ -]/)) {
       const id = standardIdOf(word);
       if (flags[id] & WORD_FLAGS.british) return 'british';
       if (flags[id] & WORD_FLAGS.american) return 'american';
     }
-    return undefined;
+    return words.accent === 'gb' ? 'british' : 'american';
   }
 
   /** The one spelling of a word that a group lists: the commonest that is not foreign to the given variety. */

@@ -1,5 +1,5 @@
 import { FALSE_ENDINGS, PREFIXES, stemSpellingsOf, SUFFIXES } from './affixes.js';
-import { countSyllables, demoted, parsePhones, PHONE, stressPatternOf, withoutStress } from '../lexicon/phones.js';
+import { countSyllables, demoted, parsePhones, stressPatternOf, toArpabet } from '../lexicon/phones.js';
 
 const MIN_STEM = 3;
 const MAX_AFFIXES = 3;
@@ -10,10 +10,10 @@ const MAX_TAIL_SYLLABLES = 2;
 // 'milestone' is not miles + tone.
 const PLURAL_HEAD_PENALTY = 50;
 
-// Where a noun and a verb differ, the verb is stressed later (reCORD) or says its -ate in full (graduate).
-function asVerb(pronunciations) {
+/** Where a noun and a verb differ, the verb is stressed later (reCORD) or says its ending in full (graduate). */
+export function asVerb(pronunciations) {
   const verbal = pronunciations.filter(
-    (phones) => stressPatternOf(phones) === '01' || withoutStress(phones[phones.length - 2]) === PHONE.EY,
+    (phones) => stressPatternOf(phones) === '01' || /(?:EY\d|EH2 N) T$/.test(toArpabet(phones)),
   );
   return verbal.length > 0 ? verbal : pronunciations;
 }

@@ -2,15 +2,22 @@ import { useQuery } from '@tanstack/react-query';
 
 import { readLexiconFile } from '../../api/lexicon/read-lexicon-file';
 
-/** Reads a lexicon file once its first user has been drawn, and keeps `open(bytes)` for the life of the app. */
-export function useLexiconFile(name, open, { isNeeded = true } = {}) {
+/**
+ * Reads a part of the lexicon once its first user has been drawn, and keeps `open(...bytes)` until that part is asked
+ * for from other `files`.
+ */
+export function useLexiconFile(name, open, { files = [name], isNeeded = true } = {}) {
   const { data, isFetching, refetch } = useQuery({
-    queryKey: ['lexicon', name],
+    queryKey: ['lexicon', name, files],
     enabled: isNeeded,
-    queryFn: () =>
-      readLexiconFile(name)
-        .then(open)
-        .catch(() => null),
+    async queryFn({ client }) {
+      client.removeQueries({ queryKey: ['lexicon', name], predicate: (query) => query.getObserversCount() === 0 });
+      try {
+        return open(...(await Promise.all(files.map((file) => readLexiconFile(file)))));
+      } catch {
+        return null;
+      }
+    },
   });
   const isBroken = data === null;
   return { opened: data ?? null, isBroken, isLoading: isFetching, retry: () => isBroken && refetch() };

@@ -1,7 +1,7 @@
 import { readSections } from '../../api/lexicon/sections.js';
 import { openWordTable } from '../../api/lexicon/word-table.js';
-import { readLexiconFileSync } from './lexicon.js';
+import { readEngineFilesSync } from './lexicon.js';
 
-/** The built words file, opened. */
-export const sections = readSections(readLexiconFileSync('words'));
+/** The built lexicon, opened in American. */
+export const sections = readSections(...readEngineFilesSync());
 export const words = openWordTable(sections);

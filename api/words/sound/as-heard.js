@@ -10,7 +10,7 @@ import {
   withoutStress,
 } from '../../lexicon/phones.js';
 
-const { AA, AE, AH, AO, AW, AY, D, EH, ER, EY, HH, IH, IY, K, M, N, NG, OW, P, R, S, T, TH, UH, UW, W, Z } = PHONE;
+const { AA, AE, AH, AO, AW, AY, D, EH, ER, EY, HH, IH, IY, K, L, M, N, NG, OW, P, R, S, T, TH, UH, UW, W, Z } = PHONE;
 
 export const SCHWA = AH + UNSTRESSED;
 
@@ -45,23 +45,38 @@ function isFalseStress(phones, at, word, isWord) {
   return (vowel === OW || vowel === UW) && followsPrimary && !isCompound(word, isWord);
 }
 
-function heardVowel(vowel, stress, next) {
+function americanVowel(vowel, stress, next) {
   if (next === R) return (VOWEL_BEFORE_R[vowel] ?? vowel) + stress;
   if (next === NG && (vowel === IY || vowel === IH)) return IH + stress;
   return stress === UNSTRESSED && (vowel === IH || vowel === UH) ? SCHWA : vowel + stress;
 }
 
-function heard(phones, word, isWord) {
+// Britain keeps its vowels apart before R, and the two weak ones in a last syllable: boxes, boxers.
+function britishVowel(vowel, stress, next, isLast) {
+  const isDistinct = next === R || (vowel === IH && isLast && ![L, M, N].includes(next));
+  return isDistinct ? vowel + stress : americanVowel(vowel, stress, next);
+}
+
+const isLongGlide = (phone) => phone === AY || phone === AW;
+
+function heard(phones, word, isWord, accent) {
+  const heardVowel = accent === 'gb' ? britishVowel : americanVowel;
+  const lastVowel = phones.findLastIndex(isVowel);
   const result = [];
   for (let at = 0; at < phones.length; at++) {
     const code = phones[at];
     const previous = withoutStress(phones[at - 1] ?? -1);
     const next = phones[at + 1];
-    if (isVowel(code)) {
+    if (isLongGlide(previous) && code === ER + UNSTRESSED && isVowel(next)) {
+      result.push(R); // fiery, wiry
+    } else if (isVowel(code)) {
+      if (isLongGlide(previous) && code === SCHWA && next === R) continue;
       const isWeakened = stressOf(code) === SECONDARY && isFalseStress(phones, at, word, isWord);
-      result.push(heardVowel(withoutStress(code), isWeakened ? UNSTRESSED : stressOf(code), next));
-    } else if (code === R && (previous === AY || previous === AW) && !isVowel(next)) {
+      result.push(heardVowel(withoutStress(code), isWeakened ? UNSTRESSED : stressOf(code), next, at === lastVowel));
+    } else if (code === R && isLongGlide(previous) && !isVowel(next)) {
       result.push(ER + UNSTRESSED); // hire, higher
+    } else if (code === N && next === K && at > lastVowel) {
+      result.push(NG);
     } else if (PASSING_STOPS[code]?.[0] !== previous || PASSING_STOPS[code][1] !== next) {
       if (!(at === 0 && code === HH && next === W)) result.push(code);
     }
@@ -75,15 +90,16 @@ const withShortO = (phones) =>
 /**
  * The ways a word is heard, the usual one first: `{ phones, isUsual, variant }`. `isWord(text)` helps to spot compounds.
  */
-export function asHeard(word, pronunciations, isWord) {
+export function asHeard(word, pronunciations, isWord, accent) {
   const ways = [];
   const add = (phones, variant) => {
     if (!ways.some((way) => isSameSound(way.phones, phones))) ways.push({ phones, isUsual: variant === 0, variant });
   };
   pronunciations.forEach((listed, place) => {
-    const phones = heard(Array.from(listed), word, isWord);
+    const phones = heard(Array.from(listed), word, isWord, accent);
     add(phones, place);
-    if (phones.some((code) => withoutStress(code) === AO) && hasShortO(word)) add(withShortO(phones), place);
+    const mayMerge = accent !== 'gb' && phones.some((code) => withoutStress(code) === AO);
+    if (mayMerge && hasShortO(word)) add(withShortO(phones), place);
   });
   return ways;
 }

@@ -47,9 +47,14 @@ export const VOWEL_PATHS = {
   AW: [0, 1, 1.2, 2],
   AY: [0, 1, 1.7, 0.2],
   OY: [0.8, 2, 1.7, 0.2],
+  AR: [0, 1.6, 0, 1.6],
+  OH: [0.3, 1.9, 0.3, 1.9],
+  IA: [1.6, 0.2, 1.1, 0.9],
+  EA: [0.8, 0.2, 0.9, 0.7],
+  UA: [1.3, 1.7, 1, 1.4],
 };
-// Vowels that whole regions say alike: cot and caught.
-export const MERGED_VOWELS = ['AA AO'];
+// Vowels that whole regions say alike: cot and caught, cure and core.
+export const MERGED_VOWELS = ['AA AO', 'AO UA'];
 // Vowels that share a spelling, and once often rhymed: good and food, breath and beneath, come and home.
 export const KINDRED_VOWELS = [
   'AH UH',
@@ -67,4 +72,13 @@ export const KINDRED_VOWELS = [
   'IH IY',
   'AE EY',
   'AY OY',
+  'AE AR',
+  'AO AR',
+  'AH OH',
+  'AO OH',
+  'OH OW',
+  'EA EH',
+  'EA ER',
+  'EA IA',
+  'IA IY',
 ];

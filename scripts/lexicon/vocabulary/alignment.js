@@ -1,46 +1,11 @@
+import { cheapestLengths, pairingOf, SIDE, SOUNDS_PER_LETTER } from '../../../api/words/letter-alignment.js';
 import { ALPHABET } from '../../../api/words/letter-model.js';
-import { phoneIndexOf, PHONES, VOWELS } from '../../../api/lexicon/phones.js';
+import { PHONES, VOWELS } from '../../../api/lexicon/phones.js';
 
 const PASSES = 3;
 const ODDNESS = 5;
-const SIDE = PHONES.length + 1;
-const SOUNDS_PER_LETTER = SIDE * SIDE;
-const MAX_CELLS = 64 * 64;
-
-// A pairing is one letter with the 0 to 2 phones that start at `at`, stress aside.
-const pairingOf = (word, letterAt, phones, at, length) =>
-  (word.charCodeAt(letterAt) - 96) * SOUNDS_PER_LETTER +
-  (length > 0 ? (phoneIndexOf(phones[at]) + 1) * SIDE : 0) +
-  (length > 1 ? phoneIndexOf(phones[at + 1]) + 1 : 0);
-
-const totals = new Float64Array(MAX_CELLS);
-const steps = new Uint8Array(MAX_CELLS);
-
-function cheapestLengths(costs, word, phones) {
-  const width = phones.length + 1;
-  if (phones.length > 2 * word.length) return undefined;
-  totals.fill(Infinity, 0, (word.length + 1) * width);
-  totals[0] = 0;
-  for (let letter = 0; letter < word.length; letter++) {
-    for (let at = 0; at < width && at <= 2 * letter; at++) {
-      for (let length = 0; length <= 2 && at + length < width; length++) {
-        const total = totals[letter * width + at] + costs[pairingOf(word, letter, phones, at, length)];
-        const cell = (letter + 1) * width + at + length;
-        // The margin settles ties, such as which l of 'll' is the silent one, the same way every time.
-        if (total < totals[cell] - 1e-9) {
-          totals[cell] = total;
-          steps[cell] = length;
-        }
-      }
-    }
-  }
-  const lengths = new Array(word.length);
-  for (let letter = word.length, at = phones.length; letter > 0; letter--) {
-    lengths[letter - 1] = steps[letter * width + at];
-    at -= lengths[letter - 1];
-  }
-  return lengths;
-}
+// Stored costs are bytes, in this many steps per nat.
+const COST_STEPS = 6;
 
 function pairingsOf(word, phones, lengths) {
   let at = 0;
@@ -98,6 +63,8 @@ export function learnAlignment(examples) {
   }
 
   return {
+    /** Each pairing's cost, for the device. */
+    pairingCosts: Uint8Array.from(costs, (cost) => Math.min(255, Math.round(cost * COST_STEPS))),
     /** How many phones each letter stands for, or undefined if there are too many phones. */
     lengthsOf: (word, phones) => cheapestLengths(costs, word, phones),
     /** How often the examples show the rarest pairing of letter and sound that this pronunciation needs. */

@@ -4,6 +4,7 @@ import { findRealWords, isFitToOffer } from './selection.js';
 import { dropSlips } from './slips.js';
 import { readSources } from './sources.js';
 import { examplesFrom } from './train-letter-model.js';
+import { followFamilies } from './word-families.js';
 
 /** The dictionary of known pronunciations and the real words, with the slips in ordinary words dropped. */
 export function readCheckedDictionary() {
@@ -19,5 +20,6 @@ export function readCheckedDictionary() {
   const checkedWords = new Set([...fitWords].filter((word) => sources.sizes.has(word)));
   const slips = dropSlips(dictionary, checkedWords, alignment, sources);
   if (slips.length > 0) throw new Error(`Add these to corrections.txt or irregular-words.txt:\n${slips.join('\n')}`);
+  followFamilies(dictionary, realWords, sources);
   return { sources, dictionary, realWords, fitWords, alignment };
 }

@@ -1,18 +1,11 @@
 import { withFinalG } from '../../../api/text/letters.js';
-import {
-  countSyllables,
-  isVowel,
-  PHONE,
-  SECONDARY,
-  stressOf,
-  UNSTRESSED,
-  withStress,
-} from '../../../api/lexicon/phones.js';
+import { countSyllables } from '../../../api/lexicon/phones.js';
 import { suffixSplitsOf } from '../../../api/words/word-parts.js';
-import { distinct, preferring, soundOf, tidyPronunciations } from './tidy-pronunciations.js';
+import { addInitialisms } from './initialisms.js';
+import { addSecondReadings } from './second-readings.js';
+import { preferring, soundOf, tidyPronunciations } from './tidy-pronunciations.js';
 
 const COMMON_SIZE = 35;
-const WEAK_VOWELS = [PHONE.AH, PHONE.IH, PHONE.ER];
 
 /** The known word that a word is the -s, -ed or -ing form of, with that suffix. */
 export const inflectionOf = (word, isKnown) =>
@@ -40,21 +33,6 @@ function dropCorrectedReadings(dictionary, { cmudict, corrections, sizes }) {
   }
 }
 
-// The second half of a compound keeps a stress, though CMUdict leaves it off some ('earpiece').
-function withCompoundStress(word, phones, dictionary, sizes) {
-  const last = phones.findLastIndex(isVowel);
-  if (stressOf(phones[last]) !== UNSTRESSED || WEAK_VOWELS.includes(phones[last])) return phones;
-  const partOf = (text) => (sizes.get(text) <= COMMON_SIZE && dictionary.get(text)) || [];
-  for (let cut = 3; cut <= word.length - 4; cut++) {
-    const [tail] = partOf(word.slice(cut));
-    const isWhole = (head) => soundOf([...head, ...tail]) === soundOf(phones);
-    if (tail && countSyllables(tail) === 1 && partOf(word.slice(0, cut)).some(isWhole)) {
-      return phones.with(last, withStress(phones[last], SECONDARY));
-    }
-  }
-  return phones;
-}
-
 // The pronouncer says these at least as well from their stems: "Smith's", "lovin'", 'dont'.
 function isLooseForm(word, { cmudict, sizes, addedWords, properWords }) {
   if (sizes.has(word) || addedWords.has(word) || properWords.has(word)) return false;
@@ -76,10 +54,14 @@ export function buildDictionary(sources) {
   }
   for (const [word, pronunciations] of corrections) dictionary.set(word, pronunciations);
   dropCorrectedReadings(dictionary, sources);
+  addSecondReadings(dictionary, sources);
+  addInitialisms(dictionary, sources);
   for (const [word, pronunciations] of dictionary) {
     if (!sizes.has(word) || corrections.has(word)) continue;
-    const asWord = preferring(pronunciations, (phones) => !isSpeltOut(word, phones, dictionary));
-    dictionary.set(word, distinct(asWord.map((phones) => withCompoundStress(word, phones, dictionary, sizes))));
+    dictionary.set(
+      word,
+      preferring(pronunciations, (phones) => !isSpeltOut(word, phones, dictionary)),
+    );
   }
   return dictionary;
 }

@@ -1,6 +1,6 @@
-import { isExplicit, isSlur } from '../../../api/text/offensive.js';
+import { isClinical, isExplicit, isSlur } from '../../../api/text/offensive.js';
 import { createPronouncerFrom } from '../../../api/words/pronounce.js';
-import { placeOf, stemRankOf } from './ranking.js';
+import { isNewSlang, placeOf, stemRankOf } from './ranking.js';
 import { ORDINARY_SIZE } from './selection.js';
 import { findRespellings } from './spelling-pairs.js';
 
@@ -10,6 +10,7 @@ const MAX_RARE_LETTERS = 8;
 function entryOf(word, { pronunciations, isGuess = false }, { sources, realWords }) {
   return {
     word,
+    display: sources.displays.get(word),
     pronunciations,
     isGuess,
     size: sources.sizes.get(word),
@@ -18,6 +19,8 @@ function entryOf(word, { pronunciations, isGuess = false }, { sources, realWords
     isReal: realWords.has(word),
     isOffered: false,
     isProper: sources.properWords.has(word),
+    isSlang: isNewSlang(word, sources),
+    isClinical: isClinical(word),
     isExplicit: isExplicit(word),
     isSlur: isSlur(word),
     variety: undefined,

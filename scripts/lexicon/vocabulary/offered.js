@@ -12,8 +12,11 @@ const byBandThenSpelling = (a, b) =>
   Math.round(a.rarity) - Math.round(b.rarity) || (a.entry.word < b.entry.word ? -1 : 1);
 const withSpellings = (entry) => [entry, ...(entry.otherSpellings ?? [])];
 
-/** The entries to offer: `ranked` commonest first, then as many `unranked` as fit. Other spellings follow their word. */
-export function chooseOffered(entries, { sources, dictionary, fitWords }) {
+/**
+ * The entries to offer: `ranked` commonest first, then as many `unranked` as leave room for `spare` more. Other
+ * spellings follow their word.
+ */
+export function chooseOffered(entries, { sources, dictionary, fitWords }, spare) {
   const candidates = entries.filter(({ word, commonerSpelling }) => fitWords.has(word) && !commonerSpelling);
   const ranked = candidates
     .filter(({ place }) => place !== undefined)
@@ -31,7 +34,7 @@ export function chooseOffered(entries, { sources, dictionary, fitWords }) {
       waiting.push({ entry, isAssured, rarity: rarityOf(entry, sources) });
     }
   }
-  let room = MAX_OFFERED - ranked.length;
+  let room = MAX_OFFERED - spare - ranked.length;
   const unranked = waiting
     .sort((a, b) => b.isAssured - a.isAssured || a.rarity - b.rarity)
     .filter(({ entry }) => (room -= withSpellings(entry).length) >= 0)

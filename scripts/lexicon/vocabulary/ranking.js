@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp.js';
+
 import { countSyllables } from '../../../api/lexicon/phones.js';
 import { suffixSplitsOf } from '../../../api/words/word-parts.js';
 import { ORDINARY_SIZE, RAREST_SIZE } from './selection.js';
@@ -6,12 +8,18 @@ import { ORDINARY_SIZE, RAREST_SIZE } from './selection.js';
 const INFLATION = 7;
 const UNRANKED = 60000;
 const SIZE_OF_UNLISTED = 60;
+// Current slang and brands come after the ordinary words that most people use, and before the rare ones.
+const SLANG_PLACES = [18000, 30000];
+
+/** Whether a word is offered only because the project lists it as slang or a brand. */
+export const isNewSlang = (word, { slangWords, sizes }) => slangWords.has(word) && !(sizes.get(word) < RAREST_SIZE);
 
 /** A word's mended place in the subtitles' ranking, or undefined where that says nothing about the word. */
 export function placeOf(word, sources) {
   const { givenPlaces, subtitlePlaces, inflatedWords, addedWords, properWords, names, sizes } = sources;
   if (givenPlaces.has(word)) return givenPlaces.get(word);
   const place = subtitlePlaces.get(word);
+  if (isNewSlang(word, sources)) return clamp(place ?? Infinity, ...SLANG_PLACES);
   if (place === undefined) return undefined;
   if (inflatedWords.has(word)) return Math.max(place * INFLATION, 9000);
   if (addedWords.has(word) || properWords.has(word)) return place;

@@ -36,6 +36,12 @@ function readNames() {
   return new Set(capitalised.map((name) => name.toLowerCase()));
 }
 
+/** Those that it knows in capitals alone. */
+function readCapitals() {
+  const capitals = readPackageFile('dictionary-en/index.dic').match(/^[A-Z]{2,5}(?=\/|$)/gm);
+  return new Set(capitals.map((letters) => letters.toLowerCase()));
+}
+
 /** WordNet's single and hyphenated words that it writes in lower case. */
 function readWordNetLemmas() {
   const lemmas = new Set();
@@ -48,12 +54,39 @@ function readWordNetLemmas() {
   return lemmas;
 }
 
-const readLines = (name) =>
-  readFileSync(new URL(`data/${name}.txt`, import.meta.url), 'utf8')
+const readLines = (name, folder = 'data') =>
+  readFileSync(new URL(`${folder}/${name}.txt`, import.meta.url), 'utf8')
     .split('\n')
     .filter((line) => line && !line.startsWith('#'));
 const readWords = (name) => new Set(readLines(name).flatMap((line) => line.trim().split(/ +/)));
 const readFields = (name) => readLines(name).map((line) => line.split(': '));
+
+/** A list in data/ as word → pronunciations. */
+export const readPronunciations = (name) =>
+  new Map(readFields(name).map(([word, sounds]) => [word, sounds.split(' | ').map(parsePhones)]));
+
+const readLabels = (name, parse) =>
+  new Map(readFields(name).flatMap(([label, words]) => words.split(' ').map((word) => [word, parse(label)])));
+
+// These lists are dictionary entries too, so that no word is added without its meaning.
+const readHeadwords = (name) =>
+  readLines(name, '../meaning/own-entries').flatMap((line) => line.split(' | ')[0].split(', '));
+
+const inLowerCase = (words) => new Set(words.map((word) => word.toLowerCase()));
+
+/** The words that the project adds, in lower case, and `displays` for those that it writes with capitals. */
+function readAdditions() {
+  const slang = readHeadwords('slang');
+  const added = [...readWords('added-words'), ...slang];
+  const proper = [...readWords('proper-words'), ...readHeadwords('places'), ...readHeadwords('brands')];
+  const cased = [...added, ...proper].filter((word) => /[A-Z]/.test(word));
+  return {
+    addedWords: inLowerCase(added),
+    properWords: inLowerCase(proper),
+    slangWords: inLowerCase([...slang, ...readHeadwords('brands')]),
+    displays: new Map(cased.map((word) => [word.toLowerCase(), word])),
+  };
+}
 
 /** Everything that the vocabulary is built from: public data, then the project's own lists in data/. */
 export function readSources() {
@@ -68,18 +101,15 @@ export function readSources() {
     american,
     british,
     names: readNames(),
+    capitals: readCapitals(),
     wordNetLemmas: readWordNetLemmas(),
     subtitlePlaces: new Map(subtitleTokens.map((token, index) => [token, index + 1])),
-    corrections: new Map(
-      readFields('corrections').map(([word, sounds]) => [word, sounds.split(' | ').map(parsePhones)]),
-    ),
+    corrections: readPronunciations('corrections'),
     irregularWords: readWords('irregular-words'),
-    addedWords: readWords('added-words'),
-    properWords: readWords('proper-words'),
+    ...readAdditions(),
     junkWords: readWords('junk-words'),
     inflatedWords: readWords('inflated-words'),
-    givenPlaces: new Map(
-      readFields('places').flatMap(([place, words]) => words.split(' ').map((word) => [word, Number(place)])),
-    ),
+    secondReadings: readLabels('second-readings', String),
+    givenPlaces: readLabels('places', Number),
   };
 }

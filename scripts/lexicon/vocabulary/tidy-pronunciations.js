@@ -2,6 +2,7 @@ import {
   demoted,
   isPrimary,
   isVowel,
+  parsePhones,
   PHONE,
   PRIMARY,
   SECONDARY,
@@ -15,6 +16,9 @@ import {
 const LATE_STRESS =
   /^(?:over|under|un|re|out|in|im|down|up|non|anti|pre|post|mis|dis|de|semi|multi|inter|trans|sub|arch|there|half|self-|[a-z]{2,4}$)|(?:teen|teenth|eer|ee|ade|ese|tion|ic|ical|ity)(?:s|ed|ing)?$/;
 
+// Here the reading without a T is the true one: often, fence.
+const SILENT_T = /[fs]t(?:en|le)|n[cs]/;
+
 /** The sounds alone, as a key: stress is left out. */
 export const soundOf = (phones) => String.fromCharCode(...phones.map(withoutStress));
 
@@ -26,27 +30,52 @@ function withOnePrimary(word, phones) {
   return demoted(phones).with(main, withStress(phones[main], PRIMARY));
 }
 
-// CMUdict gives the -y of 'thirty' and the -o of 'tomato' a secondary stress in some words and none in others.
-function withWeakEnding(word, phones) {
-  const at = phones.length - (word.endsWith('s') ? 2 : 1);
-  const isWeak =
-    (phones[at] === PHONE.IY + SECONDARY && /(?:y|ie|i)s?$/.test(word) && !/keys?$/.test(word)) ||
-    (phones[at] === PHONE.OW + SECONDARY && /(?:o|(?:rr|ll|nn|d)ow|rough)s?$/.test(word));
-  return isWeak ? phones.with(at, withoutStress(phones[at])) : phones;
+// Slips that CMUdict makes in whole classes of words: [spelling, listed sounds, mended sounds].
+const MENDS = [
+  // A stress on a weak ending: thirty, tomato, Africa, unusual, earring.
+  [/(?<!ke)(?:y|ie|i)s?$/, /IY2( Z)?$/, 'IY0$1'],
+  [/(?:o|(?:rr|ll|nn|d)ow|rough)s?$/, /OW2( Z)?$/, 'OW0$1'],
+  [/(?<!grand[mp])as?$/, /(?<=1.*)A[AH][02]( Z)?$/, 'AH0$1'],
+  [/./, /(?<=1.*)(IY|UW)2(?= (?:AH|ER|IH|OW)0)/, '$10'],
+  // A full vowel in a weak ending: document.
+  [/e(?:n|nt|nce|l|ss|t)s?$/, /(?<=1.*0\D*)EH0(?=\D*$)/, 'AH0'],
+  [/men$/, /M EH0 N$/, 'M AH0 N'],
+  // No stress on a full one: combat, ally, produce.
+  [/./, /(?<=1.*)(AA|AE|AO|AW|AY|EH|EY|OY)0(?=\D*$)/, '$12'],
+  [/[^s]$|ss$/, /(?<=1.*)(OW|UW|IY)0(?=\D+$)/, '$12'],
+  // The vowel of lot where the spelling shows that of thought: falling, bought.
+  [/^[^ao]*(?:a[uw](?!nt)|al[dkt]|all(?:$|s|e[dnrs]|ing)|ought)/, /(?<!A[OW].*)AA([12])/, 'AO$1'],
+  // A syllable lost before r: doer.
+  [/(?:o|e[ew]|o[wy]|ay|u)ers?$/, /(UW1|OW1|IY1|OY1) R/, '$1 ER0'],
+  // An R after ER only repeats it.
+  [/./, /(ER\d) R(?! [AEIOU])/, '$1'],
+  // The hw of "which" is rare now.
+  [/./, /HH W/, 'W'],
+];
+
+function mended(word, phones) {
+  const mend = (sounds, [spelling, listed, right]) => (spelling.test(word) ? sounds.replace(listed, right) : sounds);
+  return parsePhones(MENDS.reduce(mend, toArpabet(phones)));
 }
 
-// The hw of 'which' is rare now, and an R after ER only repeats it.
-const withoutEchoes = (phones) =>
-  phones.filter(
-    (code, at) =>
-      !(code === PHONE.HH && phones[at + 1] === PHONE.W) &&
-      !(code === PHONE.R && at > 0 && withoutStress(phones[at - 1]) === PHONE.ER && !isVowel(phones[at + 1])),
-  );
+// A reading that one of these fits is kept only if the word has no other: [spelling, sounds].
+const DOUBTFUL = [
+  // An r or a last o that is not sounded: cars, piano.
+  [/[aeiou]r/, /^(?!.*R)/],
+  [/ow?s?$/, /AH0(?: Z)?$/],
+  // A consonant with no vowel to lean on: didn't.
+  [/n't$|'ll$|sm$/, /[DTZ] [NLM](?: T)?$/],
+  // A stress on a prefix that never takes it: emerge, akin.
+  [/^[ae]/, /^(?:IY|EY)1 \D+(?:AA|AE|AH|EH|ER|IH|OW)\d/],
+];
 
-// CMUdict lists how a last T or D is lost before the next word (las' night), which would rhyme last with class.
+// CMUdict lists how a T or D is lost in quick speech (las' night, twen'y), which would rhyme last with class.
 function isClipped(word, phones, others) {
-  const lost = /sts$/.test(word) ? [PHONE.T, PHONE.S] : /[td]$/.test(word) && [word.endsWith('t') ? PHONE.T : PHONE.D];
-  return lost && !isVowel(phones.at(-1)) && others.some((other) => soundOf(other) === soundOf([...phones, ...lost]));
+  const isWithout = (other, at) =>
+    [PHONE.T, PHONE.D].includes(other[at]) &&
+    !isVowel(other[at - 1]) &&
+    soundOf(other.toSpliced(at, /sts$/.test(word) && at === other.length - 2 ? 2 : 1)) === soundOf(phones);
+  return !SILENT_T.test(word) && others.some((other) => other.some((_, at) => isWithout(other, at)));
 }
 
 /** Keeps the pronunciations that pass a test, unless none does. */
@@ -65,5 +94,8 @@ export function tidyPronunciations(word, pronunciations) {
   const spoken = pronunciations.filter((phones) => phones.some(isVowel));
   const whole = spoken.filter((phones) => !isClipped(word, phones, spoken));
   const strong = preferring(whole, (phones) => phones.some(isPrimary));
-  return distinct(strong.map((phones) => withoutEchoes(withWeakEnding(word, withOnePrimary(word, phones)))));
+  const tidied = distinct(strong.map((phones) => mended(word, withOnePrimary(word, phones))));
+  const isSound = (phones) =>
+    !DOUBTFUL.some(([spelling, sounds]) => spelling.test(word) && sounds.test(toArpabet(phones)));
+  return tidied.length > 1 ? preferring(tidied, isSound) : tidied;
 }

@@ -1,3 +1,4 @@
+import { ACCENTS } from '../../../api/lexicon/accents.js';
 import { BLOCK_SIZE, FIRST_CHARACTER, PRONUNCIATION_BREAK } from '../../../api/lexicon/query-only-words.js';
 import { firstSlotOf, WORD_FLAGS } from '../../../api/lexicon/word-table.js';
 import { countSyllables } from '../../../api/lexicon/phones.js';
@@ -6,7 +7,7 @@ const SLOT_COUNT = 2 ** 17;
 
 const flagsOf = (entry, definedWords) =>
   (entry.isExplicit ? WORD_FLAGS.explicit : 0) |
-  (definedWords.has(entry.word) ? WORD_FLAGS.defined : 0) |
+  (definedWords.has(entry.fullForm ?? entry.word) ? WORD_FLAGS.defined : 0) |
   (entry.isProper ? WORD_FLAGS.proper : 0) |
   (entry.isGuess ? WORD_FLAGS.guessed : 0) |
   (entry.isReal ? WORD_FLAGS.real : 0) |
@@ -35,18 +36,36 @@ function packQueryOnlyWords(entries) {
   return { queryTexts, queryTextStarts, querySounds, querySoundStarts };
 }
 
-/** The arrays that openWordTable reads. */
-export function buildWordSections({ entries, offeredCount }, definedWords = new Set()) {
-  const offered = entries.slice(0, offeredCount);
+function packRecords(offered, textOf) {
   const records = [];
   const starts = [];
-  for (const { word, pronunciations } of offered) {
+  for (const entry of offered) {
     starts.push(records.length);
-    for (const phones of pronunciations) records.push(phones.length, ...phones);
+    for (const phones of entry.pronunciations) records.push(phones.length, ...phones);
     records.push(0);
-    for (const letter of word) records.push(letter.charCodeAt(0));
+    for (const letter of textOf(entry)) records.push(letter.charCodeAt(0));
   }
-  starts.push(records.length);
+  return [Uint8Array.from(records), Uint32Array.from([...starts, records.length])];
+}
+
+const capitalsOf = ({ word, display = word }) =>
+  [...display].reduce((bits, letter, at) => (letter === word[at] ? bits : bits | (1 << at)), 0);
+
+/** The arrays that openWordTable reads for one accent, from the vocabulary in that accent. */
+export function buildAccentSections({ accent, entries, offeredCount }) {
+  const offered = entries.slice(0, offeredCount);
+  const [accentRecords, accentStarts] = accent === 'us' ? [] : packRecords(offered, () => '');
+  return {
+    accent: Uint8Array.of(ACCENTS.indexOf(accent)),
+    wordSyllables: Uint8Array.from(offered, ({ pronunciations }) => countSyllables(pronunciations[0])),
+    ...(accentRecords && { accentRecords, accentStarts }),
+  };
+}
+
+/** The arrays that it reads for every accent. */
+export function buildWordSections({ entries, offeredCount, idOf }, definedWords) {
+  const offered = entries.slice(0, offeredCount);
+  const [wordRecords, wordStarts] = packRecords(offered, ({ word }) => word);
 
   const slots = new Uint16Array(SLOT_COUNT);
   offered.forEach(({ word }, id) => {
@@ -57,11 +76,12 @@ export function buildWordSections({ entries, offeredCount }, definedWords = new 
 
   return {
     ...packQueryOnlyWords(entries.slice(offeredCount)),
-    wordRecords: Uint8Array.from(records),
-    wordStarts: Uint32Array.from(starts),
+    wordRecords,
+    wordStarts,
     wordSlots: slots,
     wordFlags: Uint8Array.from(entries, (entry) => flagsOf(entry, definedWords)),
-    wordSyllables: Uint8Array.from(offered, ({ pronunciations }) => countSyllables(pronunciations[0])),
+    wordCapitals: Uint16Array.from(offered, capitalsOf),
+    droppedGFullForms: Uint16Array.from(offered.flatMap(({ fullForm }) => (fullForm ? [idOf.get(fullForm)] : []))),
     wordRankedCount: Uint32Array.of(offered.filter(({ rank }) => rank !== undefined).length),
   };
 }

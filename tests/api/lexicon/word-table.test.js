@@ -53,7 +53,7 @@ describe('what is offered', () => {
     expect(isOffered(word)).toBe(true);
   });
 
-  test.each('kowalski henry johnny fbi q mr ln'.split(' '))('%s is a query only', (word) => {
+  test.each('kowalski henry johnny irc q mr ln'.split(' '))('%s is a query only', (word) => {
     expect(words.idOf(word)).toBeGreaterThanOrEqual(words.offeredCount);
   });
 

@@ -46,7 +46,7 @@ test('an innocent phrase does not excuse the rest of the text', () => {
 test.each([
   ['kowalski', true],
   ["kowalski's", true],
-  ['fbi', true],
+  ['irc', true],
   ['q', true],
   ['paris', false],
   ["moon's", false],

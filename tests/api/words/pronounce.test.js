@@ -47,7 +47,7 @@ describe('a new word is a guess', () => {
     ['frake', 'F R EY1 K'],
     ["blorpin'", 'B L AO1 R P IH0 N'],
     ['skrrt', 'S K ER1 T'],
-    ['brb', 'B IY2 AA2 R B IY1'],
+    ['brt', 'B IY2 AA2 R T IY1'],
   ])('%s', (word, arpabet) => {
     expect([said(word), pronounce(word).isGuess]).toEqual([arpabet, true]);
   });

@@ -52,10 +52,10 @@ test("a word's forms include its dropped g and its plain letters", () => {
   expect(formsOf('thing')).toEqual(['thing']);
 });
 
-test('a phrase takes its variety from any word that shows one', () => {
+test('a phrase takes its variety from any word that shows one, or else from the accent', () => {
   expect(varietyOf('my favourite song')).toBe('british');
   expect(varietyOf('neighbor')).toBe('american');
-  expect(varietyOf('my best song')).toBeUndefined();
+  expect(varietyOf('my best song')).toBe('american');
 });
 
 test('a spelling that both varieties use stays put', () => {
