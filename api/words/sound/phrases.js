@@ -1,16 +1,16 @@
 // How several words are said and rhymed together.
 import {
-  SECONDARY,
+  PHONE,
   UNSTRESSED,
   countSyllables,
-  isPrimary,
+  demoted,
   isVowel,
   parsePhones,
+  phoneIndexOf,
   stressOf,
-  withStress,
   withoutStress,
 } from '../../lexicon/phones.js';
-import { BEAT, tailFrom, tailsOf } from './tails.js';
+import { BEAT, tailFrom, tailsOf, vowelsIn } from './tails.js';
 
 /** Words that lean on the one before at the end of a line, and how they then sound. */
 const LEANING_WORDS = new Map(
@@ -54,58 +54,106 @@ const LEANING_WORDS = new Map(
   }),
 );
 
+// Words that take no beat before another one: my HEART, in LOVE.
+const UNSTRESSED_OPENERS = /^(?:i|i'm|my|your|our|their|its|on|by|from|but|so|if|that|are|am|can|will)$/;
+const ARTICLES = /^(?:a|an|the)$/;
+// Of the leaning words, the first never take a line's last beat, and the second only after a weak syllable: close to ME.
+const NEVER_ON_BEAT = /^(?:it|ya|'?em|a|an|the|and|or|at|as|than)$/;
+const OBJECT_PRONOUNS = /^(?:me|you|ye|thee|him|her|them|us)$/;
+const LONGEST_REACH = 3;
+
 export const isLeaningWord = (word) => LEANING_WORDS.has(word);
 
 const leaningSoundsOf = (word) => LEANING_WORDS.get(word).split('/').map(parsePhones);
 
-export const withoutMainStress = (phones) =>
-  Array.from(phones, (code) => (isPrimary(code) ? withStress(code, SECONDARY) : code));
+export const withoutMainStress = demoted;
 
 /** The place of the word that carries the last beat: "about" in "talk about it". */
 export function beatWordOf(words) {
   let at = words.length - 1;
-  while (at > 0 && at > words.length - 3 && isLeaningWord(words[at])) at--;
+  while (at > 0 && at > words.length - LONGEST_REACH && isLeaningWord(words[at])) at--;
   return at;
 }
-
-// Words that take no beat before another one: my HEART, in LOVE.
-const UNSTRESSED_OPENERS = /^(?:i|i'm|my|your|our|their|its|on|by|from|but|so|if|that|are|am|can|will)$/;
 
 /** Whether a word goes unstressed inside a phrase. */
 export const isWeakWord = (word) => isLeaningWord(word) || UNSTRESSED_OPENERS.test(word);
 
-function soundBeforeBeat(word, phones) {
-  if (isLeaningWord(word)) return leaningSoundsOf(word)[0];
-  return isWeakWord(word) ? phones.map(withoutStress) : withoutMainStress(phones);
+export const isArticle = (word) => ARTICLES.test(word);
+
+// A phrase can start on a beat with any word but an article: MY way, as in highway.
+function soundInPhrase(word, phones, at) {
+  if (!isWeakWord(word) || (at === 0 && !isArticle(word))) return phones;
+  return isLeaningWord(word) ? leaningSoundsOf(word)[0] : phones.map(withoutStress);
 }
 
-const runTogether = (words, sounds, end) =>
-  sounds.slice(0, end).flatMap((phones, at) => soundBeforeBeat(words[at], phones));
+const endsStressed = (phones) => stressOf(phones[vowelsIn(phones).pop()]) !== UNSTRESSED;
+
+/**
+ * How words sound when they are run together, from one heard pronunciation of each: `before` has the sounds of all but
+ * the last, which can be said `onBeat` (else undefined) or in any of its `leaning` ways.
+ */
+export function runTogether(words, sounds) {
+  const last = words.length - 1;
+  const word = words[last];
+  const before = sounds.slice(0, last).map((phones, at) => soundInPhrase(words[at], phones, at));
+  if (last === 0 || !isLeaningWord(word)) return { before, onBeat: sounds[last], leaning: [] };
+  const mustLean = NEVER_ON_BEAT.test(word) || (OBJECT_PRONOUNS.test(word) && endsStressed(before[last - 1]));
+  return { before, onBeat: mustLean ? undefined : sounds[last], leaning: leaningSoundsOf(word) };
+}
+
+/** A pronoun that has to lean can still be drawn out in song, as a weak ending can: love YOU, true. */
+const drawnOutTailsOf = (word, phones) =>
+  OBJECT_PRONOUNS.test(word) && isVowel(phones[phones.length - 1])
+    ? [tailFrom(phones, countSyllables(phones) - 1, BEAT.weak)]
+    : [];
+
+/** The tail from the beat before the last word's, if that is near enough to be heard with it: TOP SPOT. */
+function tailsFromEarlierBeat(opening, whole) {
+  const vowels = opening.filter(isVowel);
+  let beat = vowels.length - 1;
+  while (beat >= 0 && stressOf(vowels[beat]) === UNSTRESSED) beat--;
+  return beat >= 0 && countSyllables(whole) - beat <= LONGEST_REACH ? [tailFrom(whole, beat, BEAT.primary, true)] : [];
+}
 
 /**
  * A phrase's tails, from one heard pronunciation of each word: `short` are the last word's own, and `long` start in
- * an earlier word (aBOUT it, TOP spot).
+ * an earlier word (aBOUT it, TOP spot). A last word that leans has no stressed tail: "got it" does not rhyme with "sit".
  */
 export function phraseTailsOf(words, sounds) {
   const last = words.length - 1;
-  const before = runTogether(words, sounds, last);
-  const whole = [...before, ...sounds[last]];
-  const short = tailsOf(whole, words[last]);
+  const { before, onBeat, leaning } = runTogether(words, sounds);
+  const opening = before.flatMap(demoted);
+  const whole = [...opening, ...sounds[last]];
+  const short = onBeat ? tailsOf(whole, words[last]) : drawnOutTailsOf(words[last], whole);
+  if (leaning.length === 0) return { short, long: tailsFromEarlierBeat(opening, whole) };
   const beatWord = beatWordOf(words);
-  if (beatWord < last) {
-    const start = [...runTogether(words, sounds, beatWord), ...sounds[beatWord]];
-    const middle = words.slice(beatWord + 1, last).flatMap((word) => leaningSoundsOf(word)[0]);
-    const long = leaningSoundsOf(words[last]).flatMap((ending) => tailsOf([...start, ...middle, ...ending], ''));
-    return { short, long: long.filter((tail) => tail.syllables.length > 1) };
-  }
-  const vowelsBefore = before.filter(isVowel);
-  let earlierBeat = vowelsBefore.length - 1;
-  while (earlierBeat >= 0 && stressOf(vowelsBefore[earlierBeat]) === UNSTRESSED) earlierBeat--;
-  const isWithinReach = earlierBeat >= 0 && countSyllables(whole) - earlierBeat <= 3;
-  return { short, long: isWithinReach ? [tailFrom(whole, earlierBeat, BEAT.primary, true)] : [] };
+  const start = before.flatMap((phones, at) => (at === beatWord ? sounds[at] : demoted(phones)));
+  const long = leaning.flatMap((ending) => tailsOf([...start, ...ending], ''));
+  return { short, long: long.filter((tail) => tail.syllables.length > 1) };
 }
 
-const lastVowelsOf = (phones, count) => phones.filter(isVowel).slice(-count).map(withoutStress).join();
+const { AA, AH, AO, ER, IH, R, UH } = PHONE;
+const REDUCED_VOWELS = [AH, ER, IH, UH];
+const WEAK_CLASS = 1;
+const FIRST_FULL_CLASS = 2;
+const COLOURED_BY_R = 32;
 
-/** Whether two heard pronunciations end in the same `count` vowels. */
-export const lastVowelsMatch = (a, b, count) => lastVowelsOf(a, count) === lastVowelsOf(b, count);
+/**
+ * A number from 1 to 63 for each vowel, equal for those that a line of rhymes treats alike. Weak vowels are all one,
+ * unless they end the line in full (baby, narrow). An R changes the vowel that it closes, and America merges cot and caught.
+ */
+export function vowelClassesOf(phones, accent) {
+  return vowelsIn(phones).map((at, place, positions) => {
+    const vowel = withoutStress(phones[at]);
+    const isWeak = stressOf(phones[at]) === UNSTRESSED;
+    if (isWeak && (place < positions.length - 1 || REDUCED_VOWELS.includes(vowel))) return WEAK_CLASS;
+    if (phones[at + 1] === R && accent !== 'gb') return FIRST_FULL_CLASS + COLOURED_BY_R + phoneIndexOf(vowel);
+    return FIRST_FULL_CLASS + phoneIndexOf(vowel === AO && accent !== 'gb' ? AA : vowel);
+  });
+}
+
+/** Whether `other` ends in the query's last `count` vowels, or in all of them if it has fewer. */
+export function lastVowelsMatch(query, other, count, accent) {
+  const own = vowelClassesOf(query, accent).slice(-count);
+  return own.join() === vowelClassesOf(other, accent).slice(-own.length).join();
+}

@@ -1,57 +1,90 @@
-// Compares whole words. The index lists words in order of their sounds, so it is walked like a tree of prefixes.
-import { canReach, costOfRow, createAlignment, createDistance, extend, isVowelSound, soundOf } from './distance.js';
+// Compares whole words: those one sound away, then, for a long word, those two close sounds away.
+import { OUT_OF_REACH, SCHWA_SOUND, costsBySound, createDistance, isVowelSound, soundOf } from './distance.js';
 import { USABILITY_STEP } from './rhyme-index.js';
 import { sortByCost } from './shortlist.js';
 
-// How far a word may have strayed after each of its sounds. One that opens differently is heard as a rhyme instead.
-const REACH_BY_SOUND = [130, 230, 290, 360, 430, 490, 540, 580];
-const LONGEST_WORD = 16;
-const MOST_EXTRA_SOUNDS = 3;
-// Consonants give a word its shape (light, late), and closeness matters more here than how usable a word is.
-const VOWEL_SHARE = 0.4;
-const CLOSENESS_WEIGHT = 3;
+/** In the tree of sounds, the node that holds a word. */
+export const WORD_END = 255;
 
-export function createSoundAlikeFinder(index, words) {
-  const distance = createDistance();
-  const { soundOrder, soundShared, soundSkips, wordCosts } = index;
-  const { records, starts } = words;
+// Any one change costs less than ONE_CHANGE, and any two more. A swap costs more the further apart its sounds are.
+const ONE_CHANGE = 180;
+const CHANGE_COSTS = { swap: 100, furthestSwap: 160, vowel: 115, weakVowel: 95, gap: 170 };
+const CONSONANT_COSTS = { voicing: 15, place: 15, nasalPlace: 10, manner: 20, sonority: 20 };
+// How far a word may stray, by how many sounds the query has. A short word with two changes is just another word.
+const REACH_BY_LENGTH = [0, 180, 180, 180, 180, 215, 250, 280, 300, 340];
+// What ranks the words within reach. A second change outweighs all the rest, and the query's own stem comes after that.
+const RANK_COSTS = { change: 2.5, rarity: 100, usability: 0.2, secondChange: 1500, ownStem: 600 };
+const FAMILIAR_WORDS = 1000;
+
+export function createSoundAlikeFinder({ treeSounds, treeNumbers, wordCosts, wordStems }) {
+  const distance = createDistance(CONSONANT_COSTS);
   const swapRows = [];
+  // A full vowel more or less is another syllable, and no longer the same shape.
+  const gaps = costsBySound((sound) =>
+    isVowelSound(sound) && sound !== SCHWA_SOUND ? OUT_OF_REACH : CHANGE_COSTS.gap,
+  );
 
-  function swapsFor(sound) {
-    const swaps = distance.swapsFor(sound);
-    return isVowelSound(sound) ? (swapRows[sound] ??= swaps.map((cost) => cost * VOWEL_SHARE)) : swaps;
+  function swapCost(a, b) {
+    if (a === b) return 0;
+    if (isVowelSound(a) !== isVowelSound(b)) return OUT_OF_REACH;
+    if (isVowelSound(a)) return a === SCHWA_SOUND || b === SCHWA_SOUND ? CHANGE_COSTS.weakVowel : CHANGE_COSTS.vowel;
+    return Math.min(CHANGE_COSTS.swap + distance.swapsFor(a)[b], CHANGE_COSTS.furthestSwap);
   }
+  const swapsFor = (sound) => (swapRows[sound] ??= costsBySound((other) => swapCost(sound, other)));
 
-  function offerCloseTo(phones, matches) {
-    const sounds = phones.map(soundOf);
-    const maxLength = sounds.length + MOST_EXTRA_SOUNDS;
-    const alignment = createAlignment(sounds, sounds.map(swapsFor), distance.gaps, maxLength + 1);
-    const reaches = Array.from(
-      { length: maxLength },
-      (_, at) => REACH_BY_SOUND[Math.min(at, sounds.length - 1, REACH_BY_SOUND.length - 1)],
-    );
-    for (let place = 0, end = soundOrder.length; place < end;) {
-      const id = soundOrder[place];
-      const start = starts[id] + 1;
-      const length = records[start - 1];
-      const deepest = length < maxLength ? length : maxLength;
-      let depth = soundShared[place++];
-      for (; depth < deepest; depth++) {
-        const sound = soundOf(records[start + depth]);
-        if (!canReach(alignment, depth, sound, reaches[depth])) break;
-        extend(alignment, depth, depth + 1, sound);
-      }
-      if (depth < length) {
-        while (place < end && soundShared[place] > depth) place += soundSkips[place];
-      } else if (costOfRow(alignment, length) <= reaches[maxLength - 1]) {
-        matches.push({ id, cost: costOfRow(alignment, length) * CLOSENESS_WEIGHT + wordCosts[id] * USABILITY_STEP });
+  /** Records in `changes`, by word id, the least that it costs to turn `sounds` into each word within reach. */
+  function walk(sounds, changes) {
+    const { length } = sounds;
+    const reach = REACH_BY_LENGTH[Math.min(length, REACH_BY_LENGTH.length - 1)];
+    const swaps = sounds.map(swapsFor);
+
+    // The nodes from `node` up to `end` are the ways to go on, after `at` of the query's sounds.
+    function visit(node, end, at, cost) {
+      const room = reach - cost;
+      const own = sounds[at];
+      // A word that opens with another consonant is heard as a rhyme instead.
+      const mayChange = room >= CHANGE_COSTS.weakVowel && (at > 0 || isVowelSound(own));
+      const mayGap = mayChange && at > 0;
+      if (mayGap && at < length && gaps[own] <= room) visit(node, end, at + 1, cost + gaps[own]);
+      while (node < end) {
+        const sound = treeSounds[node];
+        if (sound === WORD_END) {
+          const id = treeNumbers[node++];
+          if (at === length && !(changes.get(id) <= cost)) changes.set(id, cost);
+          continue;
+        }
+        const next = node + treeNumbers[node];
+        if (sound === own) visit(node + 1, next, at + 1, cost);
+        else if (mayChange) {
+          if (at < length && swaps[at][sound] <= room) visit(node + 1, next, at + 1, cost + swaps[at][sound]);
+          if (mayGap && gaps[sound] <= room) visit(node + 1, next, at, cost + gaps[sound]);
+        }
+        node = next;
       }
     }
+    visit(0, treeSounds.length, 0, 0);
   }
 
-  return function findSoundAlikes(query) {
+  const stemOf = (id) => (wordStems[id] ? wordStems[id] - 1 : id);
+
+  /** The ids of the query's sound-alikes, best first. */
+  return function findSoundAlikes({ mainWays, beatId }) {
+    const changes = new Map();
+    for (const { phones } of mainWays) walk(phones.map(soundOf), changes);
+    const ownStem = beatId < 0 ? -1 : stemOf(beatId);
     const matches = [];
-    for (const { phones } of query.mainWays) if (phones.length <= LONGEST_WORD) offerCloseTo(phones, matches);
+    changes.forEach((change, id) => {
+      const isOwnStem = stemOf(id) === ownStem;
+      // The query with an ending added or dropped is the same word: love, loves.
+      if (isOwnStem && change >= CHANGE_COSTS.gap) return;
+      const cost =
+        change * RANK_COSTS.change +
+        Math.log1p(id / FAMILIAR_WORDS) * RANK_COSTS.rarity +
+        wordCosts[id] * USABILITY_STEP * RANK_COSTS.usability +
+        (change > ONE_CHANGE ? RANK_COSTS.secondChange : 0) +
+        (isOwnStem ? RANK_COSTS.ownStem : 0);
+      matches.push({ id, cost: Math.round(cost) });
+    });
     return sortByCost(matches).map(({ id }) => id);
   };
 }

@@ -1,28 +1,39 @@
-import { soundOf } from '../../../api/words/sound/distance.js';
+import groupBy from 'lodash/groupBy.js';
 
-// A sound-alike is only of use if it is a word that people know.
+import { soundOf } from '../../../api/words/sound/distance.js';
+import { WORD_END } from '../../../api/words/sound/sound-alikes.js';
+
+// A sound-alike is only of use if it is a word that people know: a usable one, or failing that a very common one.
 const MOST_COST = 640;
+const COMMONEST_WORDS = 5000;
 
 /**
- * Words (`{ id, phones }`) in order of their sounds. `soundShared` counts the sounds that each shares with the word
- * before, and `soundSkips` is the step to the next word that shares fewer.
+ * Words (`{ id, phones, cost }`) as a tree of their sounds, laid out depth first. A node's number is how many nodes its
+ * branch has, but that of a WORD_END is the word's id.
  */
 export function buildSoundOrder(words) {
-  const sorted = words
-    .filter(({ cost }) => cost <= MOST_COST)
-    .map(({ id, phones }) => ({ id, key: String.fromCharCode(...Array.from(phones, soundOf)) }))
-    .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : a.id - b.id));
-  const soundShared = Uint8Array.from(sorted, ({ key }, place) => {
-    const before = sorted[place - 1]?.key ?? '';
-    let shared = 0;
-    while (shared < key.length && key[shared] === before[shared]) shared++;
-    return shared;
-  });
-  const soundSkips = new Uint16Array(sorted.length);
-  for (let place = sorted.length - 1; place >= 0; place--) {
-    let next = place + 1;
-    while (soundShared[next] >= soundShared[place]) next += soundSkips[next];
-    soundSkips[place] = next - place;
+  const sounds = [];
+  const numbers = [];
+  function addBranches(group, depth) {
+    const branches = groupBy(group, ({ phones }) => (depth < phones.length ? soundOf(phones[depth]) : WORD_END));
+    for (const [key, branch] of Object.entries(branches)) {
+      const node = sounds.length;
+      if (Number(key) === WORD_END) {
+        for (const { id } of branch) {
+          sounds.push(WORD_END);
+          numbers.push(id);
+        }
+      } else {
+        sounds.push(Number(key));
+        numbers.push(0);
+        addBranches(branch, depth + 1);
+        numbers[node] = sounds.length - node;
+      }
+    }
   }
-  return { soundOrder: Uint16Array.from(sorted, ({ id }) => id), soundShared, soundSkips };
+  addBranches(
+    words.filter(({ id, cost }) => cost <= MOST_COST || id < COMMONEST_WORDS),
+    0,
+  );
+  return { treeSounds: Uint8Array.from(sounds), treeNumbers: Uint16Array.from(numbers) };
 }

@@ -1,0 +1,46 @@
+// Every cost is in points, and lower ranks first. A phrase's own oddness, from 0 to about 500, is added to them.
+
+/** What it costs to hear one consonant in place of another, as distance.js reckons it. */
+export const CONSONANT_COSTS = { voicing: 50, place: 45, nasalPlace: 25, manner: 70, sonority: 40 };
+
+/** What it costs for a syllable to differ from the query's. */
+export const SYLLABLE_COSTS = {
+  anyChange: 70,
+  // For each consonant more or fewer, and for a syllable that only one side closes.
+  extraConsonant: 25,
+  openSyllable: 110,
+  // A word that rhymes may be followed by any other: top spot, pop shot.
+  otherOnset: 10,
+  otherVowel: 50,
+  otherStress: 70,
+};
+
+/** How much the consonants after a vowel count, by where it is. */
+export const RUN_SHARES = { lastBeat: 1, earlierBeat: 0.7, weakEnd: 0.6, weakInside: 0.25 };
+
+/** What a span of the query costs or earns. */
+export const SPAN_COSTS = {
+  extraSyllable: -110,
+  weakOpener: 80,
+  otherReading: 100,
+  // A phrase that starts before the span, so that only its end rhymes.
+  longerPhrase: 150,
+};
+
+/** What each further phrase costs that starts or ends with the same word. */
+export const CROWDING_COSTS = { firstWord: 60, lastWord: 25, mostPerWord: 4 };
+
+/**
+ * How phrases share a list with single words. The first may stand at `firstPlace`, each further one at least `gap`
+ * later, and none before its cost has fallen due at `pointsPerPlace` past `freeCost`. None costs more than `ceiling`.
+ */
+export const SHARES = {
+  phrase: {
+    perfect: { firstPlace: 0, gap: 1.3, freeCost: 250, pointsPerPlace: 6, ceiling: 600 },
+    near: { firstPlace: 0, gap: 1.3, freeCost: 400, pointsPerPlace: 4, ceiling: 700 },
+  },
+  word: {
+    perfect: { firstPlace: 3, gap: 3, freeCost: 150, pointsPerPlace: 8, ceiling: 500 },
+    near: { firstPlace: 7, gap: 6, freeCost: 250, pointsPerPlace: 4, ceiling: 550 },
+  },
+};

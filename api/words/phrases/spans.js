@@ -1,0 +1,57 @@
+// A span is the part of a text that a multi-word rhyme answers: its syllables from one of its beats to the end.
+import { UNSTRESSED, isPrimary, phoneIndexOf, stressOf } from '../../lexicon/phones.js';
+import { runTogether, vowelClassesOf } from '../sound/phrases.js';
+import { vowelsIn } from '../sound/tails.js';
+
+/** The most syllables in a span, and the most consonants in a run. Either takes six bits, and five fit an integer. */
+export const LONGEST_SPAN = 5;
+export const DIGIT_BITS = 6;
+export const DIGIT_MASK = 2 ** DIGIT_BITS - 1;
+
+/** A run of consonants as a number, the first in the lowest digit. A sound said twice (bad day) counts once. */
+const packRun = (consonants) =>
+  consonants
+    .filter((code, at) => code !== consonants[at - 1])
+    .slice(0, LONGEST_SPAN)
+    .reduce((run, code, at) => run | (phoneIndexOf(code) << (DIGIT_BITS * at)), 0);
+
+/**
+ * The syllables of words said together, each `{ vowel, vowelClass, run, coda, word }`. `run` is all the consonants up to
+ * the next vowel, `coda` those that close this syllable, and `word` the place of the word that it is in.
+ */
+function syllablesOf(sounds, accent) {
+  const phones = sounds.flat();
+  const owners = sounds.flatMap((sound, word) => sound.map(() => word));
+  const classes = vowelClassesOf(phones, accent);
+  return vowelsIn(phones).map((at, place, positions) => {
+    const next = positions[place + 1];
+    const run = phones.slice(at + 1, next);
+    const isInsideWord = owners[next] === owners[at];
+    const coda = isInsideWord ? run.slice(0, -1) : run.filter((_, offset) => owners[at + 1 + offset] === owners[at]);
+    return { vowel: phones[at], vowelClass: classes[place], run: packRun(run), coda: packRun(coda), word: owners[at] };
+  });
+}
+
+/** The syllables of `parts` (`{ word, phones }`), once for each way that the last word can be said. */
+export function waysOfSaying(parts, accent) {
+  const { before, onBeat, leaning } = runTogether(
+    parts.map(({ word }) => word),
+    parts.map(({ phones }) => phones),
+  );
+  return (onBeat ? [onBeat, ...leaning] : leaning).map((ending) => syllablesOf([...before, ending], accent));
+}
+
+export const isStressed = (vowel) => stressOf(vowel) !== UNSTRESSED;
+
+/** The spans that a listed phrase is found by. They start on the main stress of its first word that has one. */
+export const spansOfPhrase = (parts, accent) =>
+  waysOfSaying(parts, accent)
+    .map((syllables) => syllables.slice(syllables.findIndex(({ vowel }) => isPrimary(vowel))))
+    .filter((span) => span.length <= LONGEST_SPAN && span[0].word < parts.length - 1);
+
+/** Spans with the same vowels share a key. The last vowel is its highest digit, so keys sort by how spans end. */
+export const keyOf = (span) =>
+  span.reduce((key, { vowelClass }, at) => key | (vowelClass << (DIGIT_BITS * (LONGEST_SPAN - span.length + at))), 0);
+
+/** The lowest key above those of all the spans that end in this one's vowels. */
+export const keyAfter = (span) => keyOf(span) + 2 ** (DIGIT_BITS * (LONGEST_SPAN - span.length));
