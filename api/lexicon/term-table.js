@@ -1,6 +1,7 @@
 import { MAX_INFLECTIONS, VERB } from './parts-of-speech.js';
 import { firstIndexWhere } from '../order/first-index-where.js';
-import { openTermLists } from './term-lists.js';
+import { openStarts, openTermLists } from './term-lists.js';
+import { openTermSenses } from './term-senses.js';
 
 /** A reading's share of its word's uses is stored in this many steps. */
 export const SHARE_STEPS = 20;
@@ -8,11 +9,13 @@ export const SHARE_STEPS = 20;
 /**
  * Reads the thesaurus in place. A term is a dictionary form in one word class (light, the verb). Terms for offered
  * words come first, in word id order; then those spelled out (phrases and rare words), from A to Z. A word's first
- * term holds its list: the terms of its synonyms, best first, then those of other words on its topic.
+ * term holds its senses and its list: the terms of its synonyms, best first, of its opposites, and of words on its topic.
  */
 export function openTermTable(sections, words) {
   const { termWords, termSpellings, termSpellingStarts, termParts, termForms } = sections;
-  const { termSynonymCounts, readingWords, readingTerms, readingCodes } = sections;
+  const { termKinds, termSynonymCounts, termOppositeCounts, synonymSenses, synonymStarts } = sections;
+  const { readingWords, readingTerms, readingCodes } = sections;
+  const synonymStartOf = openStarts(termSynonymCounts, synonymStarts);
   const sliceOfList = openTermLists(sections);
   const count = termParts.length;
   const wordTermCount = termWords.length;
@@ -76,11 +79,15 @@ export function openTermTable(sections, words) {
     return textOf(term).replace(termParts[term] === VERB ? /^\S+/ : /\S+$/, words.textOf(id));
   }
 
+  const oppositesEndOf = (first) => termSynonymCounts[first] + termOppositeCounts[first];
+
   return {
     count,
     wordTermCount,
     parts: termParts,
     wordIds: termWords,
+    kinds: termKinds,
+    sensesOf: openTermSenses(sections),
     textOf,
     firstTermOf,
     readingsOf,
@@ -94,7 +101,9 @@ export function openTermTable(sections, words) {
     },
     synonymCountOf: (first) => termSynonymCounts[first],
     synonymsOf: (first, limit = Infinity) => sliceOfList(first, 0, Math.min(limit, termSynonymCounts[first])),
-    associatesOf: (first, limit = Infinity) =>
-      sliceOfList(first, termSynonymCounts[first], termSynonymCounts[first] + limit),
+    /** For each synonym, the index of its sense among `sensesOf(first)`. */
+    synonymSensesOf: (first) => synonymSenses.subarray(synonymStartOf(first)),
+    oppositesOf: (first) => sliceOfList(first, termSynonymCounts[first], oppositesEndOf(first)),
+    associatesOf: (first, limit = Infinity) => sliceOfList(first, oppositesEndOf(first), oppositesEndOf(first) + limit),
   };
 }

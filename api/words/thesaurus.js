@@ -1,62 +1,41 @@
 import { openTermTable } from '../lexicon/term-table.js';
+import { meaningsSaidAs } from './heteronyms.js';
 import { createLemmaReader } from './lemma-readings.js';
 import { measureRelatedness } from './relatedness.js';
 import { createSpellings } from './spellings.js';
+import { createSynonymJudge } from './synonym-judge.js';
+import { createSynonyms } from './synonyms.js';
 
-/** Deals from several ranked lists, each as often as its share, skipping repeats and the words in `seen`. */
-function interleave(lists, seen) {
-  const merged = [];
-  const taken = lists.map(() => 0);
-  for (;;) {
-    let next = -1;
-    let soonest = Infinity;
-    for (let at = 0; at < lists.length; at++) {
-      const due = (taken[at] + 1) / lists[at].share;
-      if (due < soonest && taken[at] < lists[at].words.length) {
-        soonest = due;
-        next = at;
-      }
-    }
-    if (next < 0) return merged;
-    const word = lists[next].words[taken[next]++];
-    if (!seen.has(word)) merged.push(word);
-    seen.add(word);
-  }
-}
-
+/** In these calls `phones` is the pronunciation of the query that was chosen, if any, and `sense` the id of a sense. */
 export function createThesaurus(sections, words) {
   const terms = openTermTable(sections, words);
-  const readingsOf = createLemmaReader(terms, createSpellings(sections, words));
-
-  function synonymsFor({ first, part, slot }) {
-    const synonyms = terms.synonymsOf(first);
-    const found = [];
-    for (let at = 0; at < synonyms.length; at++) {
-      const term = synonyms[at];
-      if (slot === undefined) found.push(terms.wordOf(term));
-      else if (terms.parts[term] === part) {
-        const word = terms.inflectedWordOf(term, slot);
-        if (word !== -1) found.push(word);
-      }
-    }
-    return found;
-  }
+  const spellings = createSpellings(sections, words);
+  const readingsOf = createLemmaReader(terms, spellings);
+  const synonyms = createSynonyms(terms, words, spellings, readingsOf);
+  const hasTies = ({ first }) => terms.synonymCountOf(first) > 0 || terms.associatesOf(first, 1).length > 0;
 
   return {
-    /** Best first and in the query's inflection: the ids of offered words, and phrases as text. */
-    synonymsOf(query) {
-      const readings = readingsOf(query);
-      const ownForms = new Set([query, words.offeredIdOf(query), ...readings.map(({ first }) => terms.wordOf(first))]);
-      return interleave(
-        readings.map((reading) => ({ words: synonymsFor(reading), share: reading.share })),
-        ownForms,
-      );
+    /** `(query, { sense, phones }) => [{ word, sense, partOfSpeech }]`, best first. `word` is an id, or a phrase's text. */
+    synonymsOf: synonyms.synonymsOf,
+
+    /** `(query, { phones }) => [{ id, label, partOfSpeech }]`, commonest first, and empty if there is no choice. */
+    sensesOf: synonyms.sensesOf,
+
+    judge: createSynonymJudge(terms, words, readingsOf, synonyms),
+
+    /** Those of a word's meanings, each `{ lemma, part, sense }`, that go with one of its pronunciations. */
+    meaningsSaidAs(word, variant, meanings) {
+      const id = words.idOf(word);
+      const pronunciations = id < 0 ? [] : words.pronunciationsOf(id);
+      const phones = pronunciations[variant];
+      return phones ? meaningsSaidAs(meanings, word, phones, pronunciations) : meanings;
     },
 
-    /** `(word id or text) => 0..1`: how close each word is to a topic. A phrase counts as its closest word. */
+    /** `(word id or text) => 0..1`: how close each word is to a topic, or null for an unknown topic. */
     relatedTo(topic) {
-      const whole = readingsOf(topic);
-      const readings = whole.length ? whole : topic.split(/[ -]+/).flatMap(readingsOf);
+      const whole = readingsOf(topic).filter(hasTies);
+      const readings = whole.length ? whole : topic.split(/[ -]+/).flatMap(readingsOf).filter(hasTies);
+      if (readings.length === 0) return null;
       const closeness = measureRelatedness(terms, readings, words.offeredCount);
       const closenessOf = (text) => closeness[words.offeredIdOf(text)] ?? 0;
       return (word) => {

@@ -1,7 +1,10 @@
 import { PARTS_OF_SPEECH } from '../../../api/lexicon/parts-of-speech.js';
-import { buildLemmas, buildReadings, isOffensiveSense } from './lemmas.js';
+import { buildLemmas, buildReadings, inflectLemma } from './lemmas.js';
 import { readMobyEntries } from './moby.js';
 import { readOwnEntries } from './own-entries.js';
+import { markSense } from './sense-marks.js';
+import { weighSenses } from './sense-weights.js';
+import { joinGroups } from './synonym-groups.js';
 import { describeWords } from './word-facts.js';
 import { readWordNet } from './wordnet.js';
 
@@ -21,7 +24,7 @@ export function append(lists, key, value) {
   else lists.set(key, [value]);
 }
 
-/** Gives each lemma `listed` (its own Moby entry) and `neighbours` (those, and the entries that list it), as indexes. */
+/** Gives each lemma `listed` (its own Moby entry), `listers` (the entries that list it) and `neighbours` (both), as indexes. */
 function linkByMoby(lemmas, moby, words) {
   const indexes = new Map([...lemmas].map(([text, { index }]) => [text, index]));
   function indexOf(text) {
@@ -50,6 +53,7 @@ function linkByMoby(lemmas, moby, words) {
       .filter((item, at, all) => item !== all[at - 1]);
   for (const lemma of lemmas.values()) {
     lemma.listed = distinct(listed[lemma.index]);
+    lemma.listers = distinct(listers[lemma.index]);
     lemma.neighbours = distinct(listed[lemma.index].concat(listers[lemma.index]));
   }
 }
@@ -76,19 +80,23 @@ function glossLemmasOf({ definition }, lemmas, readingsOf) {
   return [...found];
 }
 
-/** WordNet and Moby joined over the vocabulary. Lemmas and terms are numbered by `index`; `familyRank` is that of a lemma's commonest form. */
+/** WordNet, Moby and the synonym groups joined over the vocabulary. Lemmas and terms are numbered by `index`; `familyRank` is that of a lemma's commonest form. */
 export function buildGraph(vocabulary) {
   const words = describeWords(vocabulary);
   const wordNet = readWordNet();
   const moby = readMobyEntries();
   const headwords = new Set([...moby.keys()].filter((text) => /^[a-z' -]+$/.test(text)));
   const { lemmas, mobyOnly, termFor } = buildLemmas(words, wordNet, headwords);
+  for (const synset of wordNet.synsets) markSense(synset);
+  const groups = joinGroups(words, termFor);
+  weighSenses(lemmas, moby);
   for (const text of mobyOnly) {
-    if (words.listedSpellingOf(text) !== text || words.isProper(text)) continue;
+    if (lemmas.has(text) || words.listedSpellingOf(text) !== text || words.isProper(text)) continue;
     const term = termFor(text, likeliestPart(moby.get(text).split(','), lemmas));
     term.weight = term.lemma.weight = MOBY_ONLY_WEIGHT;
   }
 
+  for (const lemma of lemmas.values()) inflectLemma(lemma, words.isKnown);
   const readingsOf = buildReadings(lemmas);
   const terms = [];
   const sensesIn = new Map();
@@ -112,9 +120,18 @@ export function buildGraph(vocabulary) {
 
   const synsetsMentioning = new Map();
   for (const synset of sensesIn.keys()) {
-    synset.isOffensive = isOffensiveSense(synset);
     synset.glossLemmas = glossLemmasOf(synset, lemmas, readingsOf);
     for (const lemma of synset.glossLemmas) append(synsetsMentioning, lemma, synset);
   }
-  return { words, wordNet, ownEntries: readOwnEntries(), lemmas, terms, readingsOf, sensesIn, synsetsMentioning };
+  return {
+    words,
+    wordNet,
+    ownEntries: readOwnEntries(),
+    groups,
+    lemmas,
+    terms,
+    readingsOf,
+    sensesIn,
+    synsetsMentioning,
+  };
 }

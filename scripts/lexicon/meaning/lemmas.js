@@ -1,7 +1,8 @@
+import sumBy from 'lodash/sumBy.js';
 import { isSlur } from '../../../api/text/offensive.js';
 import { ADJECTIVE, ADVERB, INFLECTIONS, NOUN, VERB } from '../../../api/lexicon/parts-of-speech.js';
+import { PASTS_BY_SENSE, formTakesSense } from '../../../api/words/sense-forms.js';
 import { inflect } from './inflect.js';
-import { linkedSynsets } from './wordnet.js';
 
 /** Roughly what share of a word's uses each inflection takes. */
 const INFLECTION_SHARES = {
@@ -15,27 +16,9 @@ const INFLECTION_SHARES = {
 };
 const RAREST_PHRASE_WORD = 15000;
 const LEAST_PAIR_USES = 4;
-const MARKED_USAGES = ['slang', 'colloquialism', 'archaism', 'obscenity', 'disparagement', 'ethnic slur'];
-// A sense with more words than this is a pile of nicknames.
-const MOST_PLAIN_WORDS = 10;
-const SLANG_WEIGHT = 0.15;
-const OFFENSIVE_USAGES = ['disparagement', 'ethnic slur'];
 
 /** How much a sense is used: its count in the tagged corpus, with WordNet's order standing in where that is silent. */
 export const weightOfSense = ({ count, number }) => count + 1 / number;
-
-export const isOffensiveSense = (synset) =>
-  linkedSynsets(synset, 'usage').some((usage) => OFFENSIVE_USAGES.includes(usage.words[0])) ||
-  /offensive (?:term|name|word)|ethnic slur\)|derogatory|disparaging (?:term|name)/.test(synset.definition);
-
-/** WordNet orders uncounted senses by chance, so that lettuce is first of all money. Slang goes last. */
-function weightOfPlainSense(sense) {
-  const { count, synset } = sense;
-  const isSlang =
-    /^\(?(?:informal|slang|street name|obscene|vulgar)/.test(synset.definition) ||
-    linkedSynsets(synset, 'usage').some((usage) => MARKED_USAGES.includes(usage.words[0]));
-  return weightOfSense(sense) * (count === 0 && (isSlang || synset.words.length > MOST_PLAIN_WORDS) ? SLANG_WEIGHT : 1);
-}
 
 /** The word of a phrase that inflects ("gave up", "love songs"), if any. */
 function inflectingWordOf(text, part) {
@@ -63,7 +46,7 @@ function countPairUses({ synsets, sensesOf }) {
  * The dictionary forms that the thesaurus and the definitions are built on, each in its listed spelling.
  *
  * A lemma is `{ text, id, rank, terms, weight }`, with `id` set for offered words. A term is a lemma in one word
- * class: `{ lemma, part, senses, weight, forms }`, where `forms` holds the spellings for each of its INFLECTIONS.
+ * class: `{ lemma, part, senses, groups, weight, forms }`, where `forms` holds the spellings for each of its INFLECTIONS.
  */
 export function buildLemmas(words, wordNet, mobyHeadwords) {
   const { sensesOf } = wordNet;
@@ -90,7 +73,7 @@ export function buildLemmas(words, wordNet, mobyHeadwords) {
     }
     const lemma = lemmas.get(text);
     let term = lemma.terms.find((candidate) => candidate.part === part);
-    if (!term) lemma.terms.push((term = { lemma, part, senses: [], weight: 0, forms: [] }));
+    if (!term) lemma.terms.push((term = { lemma, part, senses: [], groups: [], weight: 0, forms: [] }));
     return term;
   }
 
@@ -101,27 +84,34 @@ export function buildLemmas(words, wordNet, mobyHeadwords) {
     for (const sense of senses) {
       const term = termFor(text, sense.synset.part);
       const twin = term.senses.find(({ synset }) => synset === sense.synset);
-      if (twin) twin.weight = Math.max(twin.weight, weightOfPlainSense(sense));
-      else term.senses.push({ term, synset: sense.synset, spelling, weight: weightOfPlainSense(sense) });
+      const { synset, count, number } = sense;
+      const use = { count, number, weight: weightOfSense(sense) };
+      if (!twin) term.senses.push({ term, synset, spelling, ...use });
+      else if (use.weight > twin.weight) Object.assign(twin, use);
     }
-  }
-
-  for (const lemma of lemmas.values()) {
-    for (const term of lemma.terms) {
-      term.senses.sort((a, b) => b.weight - a.weight);
-      term.weight = term.senses.reduce((sum, sense) => sum + sense.weight, 0);
-      const word = inflectingWordOf(lemma.text, term.part);
-      // An adverb that is also an adjective (fast) would only repeat that adjective's forms.
-      const isRepeat = term.part === ADVERB && lemma.terms.some(({ part }) => part === ADJECTIVE);
-      if (word && !isRepeat) term.forms = inflect(word, term.part, words.isKnown);
-    }
-    lemma.weight = lemma.terms.reduce((sum, term) => sum + term.weight, 0);
   }
 
   const mobyOnly = [...mobyHeadwords].filter(
     (text) => !lemmas.has(text) && (/[ -]/.test(text) ? isPlainPhrase(text) : words.isOffered(text)),
   );
   return { lemmas, mobyOnly, termFor };
+}
+
+/** The senses that a term can have in one of its forms: "lied" is never "was lying down". */
+export const sensesOfForm = (term, form) =>
+  term.senses.filter(({ synset }) => formTakesSense(form, term.lemma.text, synset.id));
+
+const weightOfForm = (term, form) =>
+  PASTS_BY_SENSE.includes(form) ? sumBy(sensesOfForm(term, form), 'weight') : term.weight;
+
+/** Gives a lemma's terms their `forms`. */
+export function inflectLemma(lemma, isWord) {
+  for (const term of lemma.terms) {
+    const word = inflectingWordOf(lemma.text, term.part);
+    // An adverb that is also an adjective (fast) would only repeat that adjective's forms.
+    const isRepeat = term.part === ADVERB && lemma.terms.some(({ part }) => part === ADJECTIVE);
+    if (word && !isRepeat) term.forms = inflect(word, term.part, isWord);
+  }
 }
 
 /**
@@ -136,7 +126,7 @@ export function buildReadings(lemmas) {
       term.forms.forEach((spellings, slot) => {
         for (const form of spellings.filter((spelling) => spelling !== lemma.text)) {
           if (!readingsOf.has(form)) readingsOf.set(form, []);
-          const weight = term.weight * INFLECTION_SHARES[INFLECTIONS[term.part][slot]];
+          const weight = weightOfForm(term, form) * INFLECTION_SHARES[INFLECTIONS[term.part][slot]];
           const sameTerm = readingsOf.get(form).find((reading) => reading.term === term);
           if (sameTerm) sameTerm.weight += weight;
           else readingsOf.get(form).push({ term, slot, weight });

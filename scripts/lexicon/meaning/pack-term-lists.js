@@ -1,10 +1,40 @@
 import { LISTS_PER_START } from '../../../api/lexicon/term-lists.js';
+import { NO_LABEL } from '../../../api/lexicon/term-senses.js';
 
 const MAX_TERMS = 0xff00;
 const MAX_LENGTH = 0xff;
 const MODELS_TRIED = 24;
 // Naming a model costs about as much as this many shared items save.
 const LEAST_SHARED = 4;
+
+/** What openStarts reads. */
+function startsOf(lengths) {
+  const starts = new Uint32Array(Math.ceil(lengths.length / LISTS_PER_START));
+  lengths.reduce((start, length, number) => {
+    if (number % LISTS_PER_START === 0) starts[number / LISTS_PER_START] = start;
+    return start + length;
+  }, 0);
+  return starts;
+}
+
+/** Packs each term's `{ rows, senses }` from chooseSynonyms: the senses, and which of them each row has. */
+export function packTermSenses(lists) {
+  const termSynonymCounts = Uint8Array.from(lists, ({ rows }) => rows.length);
+  const senseCounts = Uint8Array.from(lists, ({ senses }) => senses.length);
+  const keys = lists.flatMap(({ senses }) => senses.map(({ key }) => key));
+  const bytesOf = (valuesOf) => Uint8Array.from(lists.flatMap(valuesOf));
+  return {
+    termSynonymCounts,
+    synonymStarts: startsOf(termSynonymCounts),
+    synonymSenses: bytesOf(({ rows, senses }) =>
+      rows.map((row) => senses.findIndex(({ key }) => key === row.sense.key)),
+    ),
+    senseCounts,
+    senseStarts: startsOf(senseCounts),
+    senseKeyBytes: Uint8Array.from([0, 8, 16, 24].flatMap((shift) => keys.map((key) => (key >> shift) & 0xff))),
+    senseLabels: bytesOf(({ rows, senses }) => senses.map(({ label }) => (label ? rows.indexOf(label) : NO_LABEL))),
+  };
+}
 
 /** Packs one list of terms per term into the sections that api/lexicon/term-lists.js reads. */
 export function packTermLists(lists, listNumberOf) {
@@ -16,7 +46,7 @@ export function packTermLists(lists, listNumberOf) {
     listHighBytes: new Uint8Array(itemCount),
     listLowBytes: new Uint8Array(itemCount),
     listLengths: Uint8Array.from(lists, (list) => list.length),
-    listStarts: new Uint32Array(Math.ceil(lists.length / LISTS_PER_START)),
+    listStarts: startsOf(lists.map((list) => list.length)),
     listModels: new Uint16Array(lists.length),
   };
 
@@ -37,7 +67,6 @@ export function packTermLists(lists, listNumberOf) {
 
   let at = 0;
   lists.forEach((list, number) => {
-    if (number % LISTS_PER_START === 0) sections.listStarts[number / LISTS_PER_START] = at;
     const model = modelFor(number);
     sections.listModels[number] = model ?? 0;
     for (const term of list) {

@@ -1,4 +1,5 @@
 import { ADJECTIVE, ADVERB, NOUN, VERB } from '../../../api/lexicon/parts-of-speech.js';
+import { senseIdOf, senseKeyOf } from '../../../api/lexicon/term-senses.js';
 
 const PART_BY_LETTER = { n: NOUN, v: VERB, a: ADJECTIVE, s: ADJECTIVE, r: ADVERB };
 const ARTIFACT_FILE = '06';
@@ -18,9 +19,10 @@ const RELATION_BY_SYMBOL = {
   '#p': 'whole',
   '%s': 'substance',
   ';u': 'usage',
+  ';c': 'topic',
 };
 
-export const synsetKey = (part, offset) => Number(offset) * 4 + part;
+export const synsetKey = (part, offset) => senseKeyOf(part, Number(offset));
 
 /** Splits a gloss into its definition and its quoted examples, dropping the examples' authors. */
 export function parseGloss(gloss) {
@@ -54,8 +56,10 @@ export function parseSynset(line) {
     frames.push({ number: Number(fields[at + 1]), word: parseInt(fields[at + 2], 16) - 1 });
   }
   const gloss = parseGloss(line.slice(glossStart + 3));
+  const key = synsetKey(part, fields[0]);
   return {
-    key: synsetKey(part, fields[0]),
+    key,
+    id: senseIdOf(key),
     part,
     isSatellite: fields[2] === 's',
     field: Number(fields[1]),

@@ -1,78 +1,143 @@
-import { PARTS_OF_SPEECH } from '../../../api/lexicon/parts-of-speech.js';
-import { createTally } from './tally.js';
-import { linkedSynsets } from './wordnet.js';
+import sumBy from 'lodash/sumBy.js';
+import { createFieldOverlap } from './field-overlap.js';
+import { isThing, kindOf, kindsOf } from './kinds.js';
+import { createMobyOverlap } from './moby-overlap.js';
+import { TIE, TIES, createTermFinder } from './sense-ties.js';
+
+/** What WordNet, Moby and the word ranking say of a candidate, in the order of a row of evidence. */
+export const EVIDENCE = [
+  ...TIES,
+  'definedByQuery',
+  'listedByQuery',
+  'listsQuery',
+  'sharesSense',
+  'listedBothWays',
+  'mobyOverlap',
+  'thingOverlap',
+  'fieldOverlap',
+  'untied',
+  'untiedThing',
+  'rivalOfKind',
+  'rarity',
+  'raritySquared',
+  'wordClass',
+  'phraseWords',
+  'breadth',
+  'queryBreadth',
+  'base',
+];
+export const AT = Object.fromEntries(EVIDENCE.map((name, at) => [name, at]));
+const WIDTH = EVIDENCE.length;
 
 // How strongly a word's commonest sense outweighs its others: 0 not at all, 1 in proportion to their use.
-const SENSE_FOCUS = 0.85;
-// Evidence thins out beyond these: a sense with very many words is mostly nicknames, no one kind stands for a thing
-// with many kinds (animal), and a class with many links (person) or a word that many definitions use is vague.
-const FEW_WORDS = 5;
-const FEW_KINDS = 12;
-const FEW_LINKS = 50;
+const SENSE_FOCUS = 0.7;
+// A word that more definitions than this use is vague.
 const FEW_MENTIONS = 30;
+// Writers reach for everyday words, but not for the very commonest, which are too vague.
+const USUAL_RANK = 4000;
+const PHRASE_RANKS = { commonest: 5000, unattested: 40000 };
+const USUAL_NEIGHBOURS = 150;
+// A word met only by one of these is on the topic, but no candidate.
+const WEAK_TIES = [TIE.siblingThing, TIE.inThingDefinition, TIE.sibling, TIE.inDefinition];
+
+export const phraseWordsOf = (lemma) => (lemma.id === undefined ? lemma.text.split(/[ -]/).length : 0);
+
+export function rarityOf({ lemma, weight }) {
+  const phraseRank = Math.max(PHRASE_RANKS.commonest, PHRASE_RANKS.unattested / (1 + weight));
+  return Math.log(((lemma.id === undefined ? phraseRank : lemma.rank) + 100) / USUAL_RANK);
+}
+
+/** How much one of a term's senses counts, from 1 for its commonest down. */
+export const focusOn = (sense) => (sense.share / sense.term.senses[0].share) ** SENSE_FOCUS;
 
 /**
- * `evidenceFor(term)` gives the indexes of its `candidates` and, by term index, what ties each to it: `sameSense`,
- * `linkedSense`, `inDefinition` and `inMoby`. A tie through a sense counts by how common that is for both words.
- * The arrays are valid until the next call.
+ * `forEachCandidate(term, visit)` calls `visit(index, row)` for each term that a source ties to this one, with a row
+ * of EVIDENCE that is valid during the call. A tie through a sense counts by how common that is for both words.
  */
-export function createEvidence({ lemmas, terms, sensesIn, synsetsMentioning }) {
-  const termIndexesByPart = PARTS_OF_SPEECH.map(() => new Int32Array(lemmas.size).fill(-1));
-  for (const { lemma, part, index } of terms) termIndexesByPart[part][lemma.index] = index;
-  const tallies = Array.from({ length: 5 }, () => createTally(terms.length));
-  const [sameSense, linkedSense, inDefinition, inMoby, candidates] = tallies;
+export function createEvidence(graph, tiesOf) {
+  const { terms, sensesIn, synsetsMentioning } = graph;
+  const termOf = createTermFinder(graph);
+  const mobyOverlapWith = createMobyOverlap(graph);
+  const fieldOverlapWith = createFieldOverlap(graph);
+  const columnOf = (valueOf) => Float32Array.from(terms, valueOf);
+  const rarities = columnOf(rarityOf);
+  const classShares = columnOf(({ share, ownShare }) => Math.log(share * Math.sqrt(ownShare)));
+  const phraseWords = columnOf(({ lemma }) => phraseWordsOf(lemma));
+  const breadths = columnOf(({ lemma }) => Math.log1p(lemma.neighbours.length / USUAL_NEIGHBOURS));
+  const thingShares = columnOf(({ senses }) => sumBy(senses, ({ synset, share }) => (isThing(synset) ? share : 0)));
+  const kinds = columnOf(kindOf);
+  const isWeak = TIES.map((_, tie) => WEAK_TIES.includes(tie));
 
-  function credit(tally, index, amount) {
+  const SUMMED = AT.sharesSense;
+  const sums = new Float32Array(terms.length * SUMMED);
+  const [CREDITED, CANDIDATE] = [1, 2];
+  const states = new Uint8Array(terms.length);
+  const row = new Float32Array(WIDTH);
+  let credited = [];
+
+  function credit(index, at, amount, isCandidate) {
     if (index < 0) return;
-    tally.add(index, amount);
-    // A word met only in a definition is a topic, not a synonym.
-    if (tally !== inDefinition) candidates.add(index, 1);
+    if (states[index] === 0) credited.push(index);
+    states[index] |= isCandidate ? CANDIDATE : CREDITED;
+    sums[index * SUMMED + at] += amount;
   }
 
-  function creditSynset(tally, synset, amount) {
-    if (synset.isOffensive) return;
-    const each = amount * Math.min(1, FEW_WORDS / synset.words.length);
-    for (const sense of sensesIn.get(synset) ?? []) credit(tally, sense.term.index, each * Math.sqrt(sense.share));
-  }
-
-  function creditSense(synset, amount) {
-    const { part, glossLemmas } = synset;
-    creditSynset(sameSense, synset, amount);
-    for (const linked of linkedSynsets(synset, 'similar', 'seeAlso', 'verbGroup')) {
-      if (linked.part === part) creditSynset(linkedSense, linked, amount);
-    }
-    for (const broader of linkedSynsets(synset, 'broader')) {
-      creditSynset(linkedSense, broader, amount * Math.min(1, FEW_LINKS / broader.links.length));
-    }
-    const kinds = linkedSynsets(synset, 'narrower');
-    for (const kind of kinds) creditSynset(linkedSense, kind, amount * Math.min(1, FEW_KINDS / kinds.length));
-    for (const used of glossLemmas) {
-      credit(inDefinition, termIndexesByPart[part][used.index], amount / Math.sqrt(glossLemmas.length));
-    }
-  }
-
-  return function evidenceFor({ lemma, part, senses }) {
-    for (const tally of tallies) tally.clear();
-    for (const { synset, share } of senses) {
-      if (!synset.isOffensive)
-        creditSense(synset, (share / senses[0].share) ** SENSE_FOCUS * Math.sqrt(senses[0].share));
+  function gather({ lemma, part, senses, groups }) {
+    for (const sense of senses) {
+      if (sense.synset.isOffensive) continue;
+      const amount = focusOn(sense) * Math.sqrt(senses[0].share);
+      const ties = tiesOf(sense.synset);
+      for (let at = 0; at < ties.length; at += 3)
+        credit(ties[at], ties[at + 1], amount * ties[at + 2], !isWeak[ties[at + 1]]);
     }
     const mentions = (synsetsMentioning.get(lemma) ?? []).filter((synset) => synset.part === part);
     for (const synset of mentions) {
-      creditSynset(
-        inDefinition,
-        synset,
-        1 / Math.sqrt(synset.glossLemmas.length * (1 + mentions.length / FEW_MENTIONS)),
-      );
+      if (synset.isOffensive) continue;
+      const amount = 1 / Math.sqrt(synset.glossLemmas.length * (1 + mentions.length / FEW_MENTIONS));
+      for (const { term, share } of sensesIn.get(synset))
+        credit(term.index, AT.definedByQuery, amount * Math.sqrt(share), synset.glossLemmas.length <= 2);
     }
-    const listed = lemma.listed.length ? lemma.listed : lemma.neighbours;
-    for (let at = 0; at < listed.length; at++) credit(inMoby, termIndexesByPart[part][listed[at]], 1);
-    return {
-      candidates: candidates.touched,
-      sameSense: sameSense.sums,
-      linkedSense: linkedSense.sums,
-      inDefinition: inDefinition.sums,
-      inMoby: inMoby.sums,
-    };
+    for (const index of lemma.listed) credit(termOf(part, index), AT.listedByQuery, 1, true);
+    for (const index of lemma.listers) credit(termOf(part, index), AT.listsQuery, 1, true);
+    for (const { group } of groups)
+      for (const { index } of [...group.core, ...group.loose]) credit(index, AT.listsQuery, 0, true);
+  }
+
+  return function forEachCandidate(term, visit) {
+    gather(term);
+    const candidates = credited.filter((index) => states[index] & CANDIDATE && index !== term.index);
+    const mobyOverlapOf = mobyOverlapWith(term, candidates);
+    const fieldOverlapOf = fieldOverlapWith(term);
+    const ownKinds = kindsOf(term);
+    row[AT.queryBreadth] = breadths[term.index];
+    row[AT.base] = 1;
+    for (const index of candidates) {
+      let tied = 0;
+      for (let at = 0; at < SUMMED; at++) {
+        const sum = sums[index * SUMMED + at];
+        row[at] = sum && Math.sqrt(sum);
+        if (at <= AT.definedByQuery && at !== TIE.siblingThing) tied += sum;
+      }
+      const isSameSense = row[TIE.sameSense] > 0;
+      row[AT.sharesSense] = isSameSense;
+      row[AT.listedBothWays] = row[AT.listedByQuery] * row[AT.listsQuery];
+      row[AT.mobyOverlap] = mobyOverlapOf(index);
+      row[AT.thingOverlap] = row[AT.mobyOverlap] * thingShares[index];
+      row[AT.fieldOverlap] = Math.log(fieldOverlapOf(index));
+      row[AT.untied] = tied === 0;
+      row[AT.untiedThing] = tied === 0 ? Math.max(thingShares[index], thingShares[term.index]) : 0;
+      row[AT.rivalOfKind] = !isSameSense && ownKinds.includes(kinds[index]);
+      row[AT.rarity] = rarities[index];
+      row[AT.raritySquared] = rarities[index] ** 2;
+      row[AT.wordClass] = classShares[index];
+      row[AT.phraseWords] = phraseWords[index];
+      row[AT.breadth] = breadths[index];
+      visit(index, row);
+    }
+    for (const index of credited) {
+      states[index] = 0;
+      sums.fill(0, index * SUMMED, (index + 1) * SUMMED);
+    }
+    credited = [];
   };
 }

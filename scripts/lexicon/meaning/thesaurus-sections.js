@@ -1,9 +1,12 @@
+import maxBy from 'lodash/maxBy.js';
 import { SHARE_STEPS } from '../../../api/lexicon/term-table.js';
 import { MAX_INFLECTIONS, NOUN } from '../../../api/lexicon/parts-of-speech.js';
 import { createAssociates } from './associates.js';
-import { packTermLists } from './pack-term-lists.js';
+import { chooseSynonyms } from './choose-synonyms.js';
+import { antonymsOf } from './exclusions.js';
+import { kindOf } from './kinds.js';
+import { packTermLists, packTermSenses } from './pack-term-lists.js';
 import { isIdentity } from './sensitive-terms.js';
-import { WEIGHTS } from './synonym-weights.js';
 
 /** List lengths by how common the word is: the file is read at every launch, and common words are what people search. */
 const LIST_LIMITS = [
@@ -13,70 +16,51 @@ const LIST_LIMITS = [
   { upToRank: Infinity, synonyms: 6, associates: 0 },
 ];
 const PHRASE_LIMITS = { synonyms: 12, associates: 0 };
-const GOOD_SCORE = 0.5;
-// Weaker candidates may follow a screenful of good ones, but never pad a short list.
-const FAIR_SCORE = -0.7;
-const SCREENFUL = 18;
-// However rare the word, its few best candidates are worth showing.
-const ALWAYS_KEPT = 5;
-// A minor class keeps this many, for its inflections: "lit" needs the verbs of "light".
-const KEPT_PER_CLASS = 18;
-const LEAST_CLASS_SHARE = 0.07;
+// A word that a group names has at least this room, however rare it is.
+const GROUP_ROOM = 18;
+const OPPOSITES_KEPT = 3;
 const LEAST_READING_SHARE = 0.06;
 // The reader finds a plain inflection rarer than this by a slower search, which keeps the file small.
 const RAREST_INDEXED_FORM = 10000;
 
-const NO_LISTS = { synonymList: [], associateList: [] };
+const NO_LISTS = { rows: [], senses: [], opposites: [], associates: [] };
 
-const mainTermOf = (lemma) => lemma.terms.reduce((main, term) => (term.weight > main.weight ? term : main));
+const mainTermOf = (lemma) => maxBy(lemma.terms, 'weight');
 
-const limitsOf = ({ text, familyRank }) =>
-  text.includes(' ') ? PHRASE_LIMITS : LIST_LIMITS.find(({ upToRank }) => familyRank <= upToRank);
-
-/** One list for all of a word's classes. A synonym in two classes (a walk, to walk) is in it once for each. */
-function synonymListOf(lemma, synonyms, limit) {
-  const mixed = lemma.terms.flatMap((term) => {
-    const penalty = WEIGHTS.wordClass * Math.log(term.share);
-    const isUsed = term.share >= LEAST_CLASS_SHARE;
-    const inflects = term.forms.some((spellings) => spellings.length);
-    return synonyms[term.index].slice(0, limit).map(({ term: other, score, isSameSense }, position) => ({
-      term: other,
-      score: score + penalty,
-      isGood: isUsed && (score > GOOD_SCORE || (isSameSense && position < ALWAYS_KEPT)),
-      isForInflections: inflects && position < Math.min(KEPT_PER_CLASS, limit / 2),
-    }));
-  });
-  mixed.sort((a, b) => b.score - a.score);
-  const good = mixed.filter(({ isGood }) => isGood);
-  const isFair = ({ isGood, score }, position) => isGood || (score > FAIR_SCORE && position >= SCREENFUL);
-  const kept = new Set();
-  return (good.length < SCREENFUL ? good : mixed.filter(isFair))
-    .filter(({ term, isGood, isForInflections }) =>
-      kept.size < limit ? kept.add(term.lemma) : isGood && isForInflections,
-    )
-    .map(({ term }) => term);
+export function limitsOf({ text, familyRank, terms }) {
+  const limits = text.includes(' ') ? PHRASE_LIMITS : LIST_LIMITS.find(({ upToRank }) => familyRank <= upToRank);
+  const isInGroup = terms.some(({ groups }) => groups.some(({ isCore }) => isCore));
+  return isInGroup ? { ...limits, synonyms: Math.max(limits.synonyms, GROUP_ROOM) } : limits;
 }
 
 /** The arrays that api/lexicon/term-table.js reads. */
-export function packThesaurus(graph, synonyms) {
+export function packThesaurus(graph, rankedFor) {
   const { words, ownEntries, lemmas, readingsOf } = graph;
   const associatesOf = createAssociates(graph);
   const lists = new Map();
   for (const lemma of lemmas.values()) {
     const limits = limitsOf(lemma);
-    const synonymList = synonymListOf(lemma, synonyms, limits.synonyms);
-    const listed = new Set(synonymList.map((term) => term.lemma));
+    const { rows, senses } = chooseSynonyms(lemma, rankedFor, limits.synonyms);
+    const listed = new Set(rows.map(({ term }) => term.lemma));
     const associates = limits.associates ? associatesOf(lemma).filter((other) => !listed.has(other)) : [];
-    lists.set(lemma, { synonymList, associateList: associates.slice(0, limits.associates).map(mainTermOf) });
+    const opposites = [...new Set(lemma.terms.flatMap(antonymsOf))].map((text) => lemmas.get(text));
+    lists.set(lemma, {
+      rows,
+      senses,
+      opposites: opposites
+        .filter((other) => other?.id !== undefined)
+        .slice(0, OPPOSITES_KEPT)
+        .map(mainTermOf),
+      associates: associates.slice(0, limits.associates).map(mainTermOf),
+    });
   }
 
-  const used = new Set([...lists.values()].flatMap(({ synonymList }) => synonymList.map((term) => term.lemma)));
+  const used = new Set([...lists.values()].flatMap(({ rows }) => rows.map(({ term }) => term.lemma)));
   const all = [...lemmas.values()];
   const offered = all.filter((lemma) => lemma.id !== undefined).sort((a, b) => a.id - b.id);
   const spelledOut = all
     .filter(
-      (lemma) =>
-        lemma.id === undefined && (used.has(lemma) || (lemma.listed.length && lists.get(lemma).synonymList.length)),
+      (lemma) => lemma.id === undefined && (used.has(lemma) || (lemma.listed.length && lists.get(lemma).rows.length)),
     )
     .sort((a, b) => (a.text < b.text ? -1 : 1));
   const wordTerms = offered.flatMap((lemma) => lemma.terms);
@@ -85,8 +69,8 @@ export function packThesaurus(graph, synonyms) {
   const numberOf = new Map(terms.map((term, number) => [term, number]));
 
   const ownLists = terms.map((term) => (term === term.lemma.terms[0] ? lists.get(term.lemma) : NO_LISTS));
-  const termLists = ownLists.map(({ synonymList, associateList }) =>
-    [...synonymList, ...associateList].map((other) => numberOf.get(other)),
+  const termLists = ownLists.map(({ rows, opposites, associates }) =>
+    [...rows.map(({ term }) => term), ...opposites, ...associates].map((other) => numberOf.get(other)),
   );
   const firstTerms = terms.map((term) => numberOf.get(term.lemma.terms[0]));
 
@@ -122,7 +106,9 @@ export function packThesaurus(graph, synonyms) {
     termParts: Uint8Array.from(terms, (term) => term.part),
     termForms,
     ...packTermLists(termLists, (number) => firstTerms[number]),
-    termSynonymCounts: Uint8Array.from(ownLists, ({ synonymList }) => synonymList.length),
+    ...packTermSenses(ownLists),
+    termOppositeCounts: Uint8Array.from(ownLists, ({ opposites }) => opposites.length),
+    termKinds: Uint8Array.from(terms, (term) => (term === term.lemma.terms[0] ? kindOf(mainTermOf(term.lemma)) : 0)),
     readingWords: Uint16Array.from(readings, ({ id }) => id),
     readingTerms: Uint16Array.from(readings, ({ term }) => numberOf.get(term)),
     readingCodes: Uint8Array.from(

@@ -4,16 +4,20 @@ import { openWordTable } from '../../../api/lexicon/word-table.js';
 import { isSlur } from '../../../api/text/offensive.js';
 import { createSpellings } from '../../../api/words/spellings.js';
 import { createThesaurus } from '../../../api/words/thesaurus.js';
-import { readLexiconFileSync } from '../../support/lexicon.js';
+import { readEngineFilesSync } from '../../support/lexicon.js';
 import { assertProperty } from '../../support/property.js';
 
-const sections = readSections(readLexiconFileSync('words'));
+const sections = readSections(...readEngineFilesSync());
 const words = openWordTable(sections);
 const spellings = createSpellings(sections, words);
 const thesaurus = createThesaurus(sections, words);
 
 const textOf = (word) => (typeof word === 'number' ? words.textOf(word) : word);
-const synonymsOf = (query, limit = Infinity) => thesaurus.synonymsOf(query).slice(0, limit).map(textOf);
+const synonymsOf = (query, limit = Infinity) =>
+  thesaurus
+    .synonymsOf(query)
+    .slice(0, limit)
+    .map(({ word }) => textOf(word));
 const listedWord = fc.nat(20000).map((id) => words.textOf(id));
 const typedText = fc.oneof(listedWord, fc.stringMatching(/^[a-zé' -]{1,20}$/));
 
@@ -106,7 +110,7 @@ describe('synonymsOf', () => {
   test('lists real words once each, without the query or a slur', () => {
     assertProperty(
       fc.property(typedText, (query) => {
-        const found = thesaurus.synonymsOf(query);
+        const found = thesaurus.synonymsOf(query).map(({ word }) => word);
         const ids = found.filter((word) => typeof word === 'number');
         const texts = found.map(textOf);
         expect(ids.filter((id) => !words.isOffered(id))).toEqual([]);
@@ -146,7 +150,7 @@ describe('relatedTo', () => {
   test('stays within 0 and 1 for any text', () => {
     assertProperty(
       fc.property(typedText, typedText, (topic, word) => {
-        const closeness = thesaurus.relatedTo(topic)(word);
+        const closeness = thesaurus.relatedTo(topic)?.(word) ?? 0;
         expect(closeness).toBeGreaterThanOrEqual(0);
         expect(closeness).toBeLessThanOrEqual(1);
       }),
