@@ -66,6 +66,8 @@ export function openDictionary(bytes) {
   }
 
   return {
+    has: (text) => findMeanings(text.toLowerCase()).length > 0,
+
     /**
      * `{ meanings, headword? }` or null, with one meaning per word class, commonest first. `headword` is the
      * dictionary form where that differs from the word. Swearing is left out of the word lists unless asked for.
