@@ -4,7 +4,7 @@ import { CONSONANT_COSTS, RUN_SHARES, SYLLABLE_COSTS } from './costs.js';
 import { ODDNESS_STEP } from './phrase-table.js';
 import { DIGIT_BITS, DIGIT_MASK, isStressed } from './spans.js';
 
-const { anyChange, extraConsonant, openSyllable, otherOnset, otherVowel, otherStress } = SYLLABLE_COSTS;
+const { anyChange, extraConsonant, openSyllable, otherOnset, otherVowel, otherStress, wholeRhyme } = SYLLABLE_COSTS;
 
 const lengthOf = (run) => ((31 - Math.clz32(run) + DIGIT_BITS) / DIGIT_BITS) | 0;
 
@@ -21,77 +21,81 @@ export function createComparer(sections) {
   const { spanVowels, spanRuns, spanCodas } = sections;
   const { swapsFor } = createDistance(CONSONANT_COSTS);
 
-  /** What one of the query's syllables asks. Before a beat, only the consonants that close it have to match. */
-  function aimFor(span, at, lastBeat) {
+  /** By a phrase's syllable, the cost of hearing it in place of one of the query's. It is 0 if they sound the same. */
+  function costerFor(span, at, lastBeat) {
     const { vowel, run, coda } = span[at];
+    // Before a beat, only the consonants that close the syllable have to match.
     const isBeforeBeat = at < lastBeat && isStressed(span[at + 1].vowel);
-    const consonants = isBeforeBeat ? coda : run;
-    return {
-      vowel,
-      run,
-      consonants,
-      theirs: isBeforeBeat ? spanCodas : spanRuns,
-      length: lengthOf(consonants),
-      swaps: swapsFor(consonants & DIGIT_MASK),
-      share: shareOf(span, at, lastBeat),
-      // After a weak syllable the last can be sung either way: memoRY, set me FREE.
-      stressCost: at > 0 && isStressed(span[at - 1].vowel) ? otherStress : 0,
+    const [own, theirs] = isBeforeBeat ? [coda, spanCodas] : [run, spanRuns];
+    const [length, swaps, share] = [lengthOf(own), swapsFor(own & DIGIT_MASK), shareOf(span, at, lastBeat)];
+    // After a weak syllable the next can be sung either way: memoRY, set me FREE.
+    const stressCost = at > 0 && isStressed(span[at - 1].vowel) ? otherStress : 0;
+    const vowelCostOf = (other) =>
+      (soundOf(other) === soundOf(vowel) ? 0 : otherVowel * share) +
+      (isStressed(other) === isStressed(vowel) ? 0 : stressCost);
+
+    return (syllable) => {
+      const vowelCost = spanVowels[syllable] === vowel ? 0 : vowelCostOf(spanVowels[syllable]);
+      if (spanRuns[syllable] === run) return vowelCost;
+      const other = theirs[syllable];
+      if (other === own) return vowelCost + otherOnset;
+      const first = other === 0 || own === 0 ? openSyllable : swaps[other & DIGIT_MASK];
+      const extra = lengthOf(other) - length;
+      return vowelCost + (anyChange + first + extraConsonant * (extra < 0 ? -extra : extra)) * share;
     };
   }
 
-  function costOf(aim, syllable) {
-    const vowel = spanVowels[syllable];
-    let cost = 0;
-    if (vowel !== aim.vowel) {
-      if (soundOf(vowel) !== soundOf(aim.vowel)) cost += otherVowel * aim.share;
-      if (isStressed(vowel) !== isStressed(aim.vowel)) cost += aim.stressCost;
+  const hasSameVowel = ({ vowel }, syllable) => soundOf(spanVowels[syllable]) === soundOf(vowel);
+
+  /** Whether the phrase whose syllables are at `start` sounds the same as the span from its last beat on. */
+  function sharesLastBeat(span, start, lastBeat) {
+    for (let at = lastBeat; at < span.length; at++) {
+      const syllable = phraseSyllables[start + at];
+      if (spanRuns[syllable] !== span[at].run || !hasSameVowel(span[at], syllable)) return false;
     }
-    if (spanRuns[syllable] === aim.run) return cost;
-    const consonants = aim.theirs[syllable];
-    if (consonants === aim.consonants) return cost + otherOnset;
-    const first = consonants === 0 || aim.consonants === 0 ? openSyllable : aim.swaps[consonants & DIGIT_MASK];
-    return cost + (anyChange + first + extraConsonant * Math.abs(lengthOf(consonants) - aim.length)) * aim.share;
+    return isStressed(spanVowels[phraseSyllables[start + lastBeat]]);
   }
 
-  /** The first of the span's syllables from which a phrase sounds the same to the end. */
-  function sameFrom(span, start) {
-    let at = span.length;
-    for (; at > 0; at--) {
-      const syllable = phraseSyllables[start + at - 1];
-      const { vowel, run } = span[at - 1];
-      if (spanRuns[syllable] !== run || soundOf(spanVowels[syllable]) !== soundOf(vowel)) break;
+  /** Whether the syllables before the last beat rhyme too, in one run (my way, highway) or word by word. */
+  function sharesOpening(span, start, lastBeat) {
+    for (let at = 0; at < lastBeat; at++) {
+      const [own, syllable] = [span[at], phraseSyllables[start + at]];
+      const isClosedAlike = spanRuns[syllable] === own.run || (at === lastBeat - 1 && spanCodas[syllable] === own.coda);
+      if (!isClosedAlike || !hasSameVowel(own, syllable)) return false;
     }
-    return at;
+    return true;
   }
 
-  /** A perfect rhyme is the same from the last beat on, and does not get there by repeating that whole syllable. */
-  function isPerfect(span, start, lastBeat) {
-    const from = sameFrom(span, start);
-    if (from > lastBeat || !isStressed(spanVowels[phraseSyllables[start + lastBeat]])) return false;
-    if (from < lastBeat || lastBeat === 0) return true;
-    const [own, other] = [span[lastBeat - 1], phraseSyllables[start + lastBeat - 1]];
-    const isWordByWord = own.coda === spanCodas[other];
-    return isWordByWord || onsetOf(own.run, own.coda) !== onsetOf(spanRuns[other], spanCodas[other]);
+  function repeatsOnset({ run, coda }, syllable) {
+    return onsetOf(run, coda) === onsetOf(spanRuns[syllable], spanCodas[syllable]);
   }
 
-  /** `compare(shelf, found)` adds `{ phrase, cost }` to the shortlist `found.perfect` or `found.near`. */
+  /** `compare(shelf, found)` adds `{ phrase, cost, isWhole }` to the shortlist `found.perfect` or `found.near`. */
   return function comparerFor({ syllables: span, cost: spanCost }) {
+    const last = span.length - 1;
     const lastBeat = Math.max(0, span.map(({ vowel }) => isStressed(vowel)).lastIndexOf(true));
-    const aims = span.map((_, at) => aimFor(span, at, lastBeat));
-    const finalRun = span[span.length - 1].run;
+    const costers = span.map((_, at) => costerFor(span, at, lastBeat));
+    const finalRun = span[last].run;
 
-    return function compare(shelf, found) {
+    return function compare(shelf, { perfect, near }) {
       const [first, end] = [phraseShelfStarts[shelf], phraseShelfStarts[shelf + 1]];
       const length = (phraseShelfSyllables[shelf + 1] - phraseShelfSyllables[shelf]) / (end - first);
       let start = phraseShelfSyllables[shelf] + length - span.length;
       for (let phrase = first; phrase < end; phrase++, start += length) {
-        const mayBePerfect =
-          spanRuns[phraseSyllables[start + span.length - 1]] === finalRun && isPerfect(span, start, lastBeat);
-        const list = mayBePerfect ? found.perfect : found.near;
         let cost = spanCost + phraseOddness[phrase] * ODDNESS_STEP;
-        for (let at = span.length - 1; at >= 0 && cost <= list.ceiling; at--)
-          cost += costOf(aims[at], phraseSyllables[start + at]);
-        if (cost <= list.ceiling) list.add({ phrase, cost: cost | 0 });
+        let list = near;
+        let isWhole = false;
+        if (spanRuns[phraseSyllables[start + last]] === finalRun && sharesLastBeat(span, start, lastBeat)) {
+          isWhole = sharesOpening(span, start, lastBeat);
+          // Saying the last syllable again is no rhyme, unless what comes before it rhymes.
+          if (isWhole || !repeatsOnset(span[lastBeat - 1], phraseSyllables[start + lastBeat - 1])) list = perfect;
+          if (isWhole && last > 0) cost += wholeRhyme;
+        }
+        const { ceiling } = list;
+        for (let at = last; at >= 0 && cost <= ceiling; at--) {
+          cost += costers[at](phraseSyllables[start + at]);
+          if (at === 0 && cost <= ceiling) list.add({ phrase, cost: cost | 0, isWhole });
+        }
       }
     };
   };

@@ -12,7 +12,9 @@ export const SYLLABLE_COSTS = {
   // A word that rhymes may be followed by any other: top spot, pop shot.
   otherOnset: 10,
   otherVowel: 50,
-  otherStress: 70,
+  otherStress: 110,
+  // For a phrase in which every syllable rhymes: let it go, let it show.
+  wholeRhyme: -150,
 };
 
 /** How much the consonants after a vowel count, by where it is. */
@@ -23,24 +25,32 @@ export const SPAN_COSTS = {
   extraSyllable: -110,
   weakOpener: 80,
   otherReading: 100,
+  // A last word said in its second weak way: "you" as "ya".
+  slurredEnding: 60,
   // A phrase that starts before the span, so that only its end rhymes.
   longerPhrase: 150,
 };
 
 /** What each further phrase costs that starts or ends with the same word. */
-export const CROWDING_COSTS = { firstWord: 60, lastWord: 25, mostPerWord: 4 };
+export const CROWDING_COSTS = { firstWord: 60, lastWord: 25, mostUses: 4 };
 
 /**
  * How phrases share a list with single words. The first may stand at `firstPlace`, each further one at least `gap`
  * later, and none before its cost has fallen due at `pointsPerPlace` past `freeCost`. None costs more than `ceiling`.
  */
 export const SHARES = {
-  phrase: {
-    perfect: { firstPlace: 0, gap: 1.3, freeCost: 250, pointsPerPlace: 6, ceiling: 600 },
-    near: { firstPlace: 0, gap: 1.3, freeCost: 400, pointsPerPlace: 4, ceiling: 700 },
+  // Few single words answer both beats of "top spot".
+  endsOnBeat: {
+    perfect: { firstPlace: 0, gap: 1.4, freeCost: 250, pointsPerPlace: 6, ceiling: 600 },
+    near: { firstPlace: 0, gap: 1.2, freeCost: 450, pointsPerPlace: 4, ceiling: 700 },
+  },
+  // Many answer "check it".
+  leans: {
+    perfect: { firstPlace: 0, gap: 1.4, freeCost: 250, pointsPerPlace: 6, ceiling: 600 },
+    near: { firstPlace: 1, gap: 3.5, freeCost: 300, pointsPerPlace: 4, ceiling: 550 },
   },
   word: {
     perfect: { firstPlace: 3, gap: 3, freeCost: 150, pointsPerPlace: 8, ceiling: 500 },
-    near: { firstPlace: 7, gap: 6, freeCost: 250, pointsPerPlace: 4, ceiling: 550 },
+    near: { firstPlace: 6, gap: 5, freeCost: 300, pointsPerPlace: 4, ceiling: 550 },
   },
 };

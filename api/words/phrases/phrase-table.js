@@ -10,9 +10,8 @@ export const ODDNESS_STEP = 10;
  * Reads the phrases in place. A shelf holds those whose spans have one key, the most natural first, and shelves are in
  * order of key. A phrase is `MOST_WORDS` word ids, each plus one, and its span is a run of numbered syllables.
  */
-export function openPhraseTable(sections, words) {
-  const { phraseShelfKeys: keys, phraseWords, wordStems } = sections;
-
+export function openPhraseTable({ phraseShelfKeys: keys, phraseWords }, words) {
+  /** The first shelf whose key is this or higher. */
   const shelfFrom = (key) => firstIndexWhere(0, keys.length, (shelf) => keys[shelf] >= key);
 
   function wordsOf(phrase) {
@@ -27,10 +26,5 @@ export function openPhraseTable(sections, words) {
     return new PhraseRow(rows, ids.some(words.isExplicit));
   }
 
-  return {
-    shelfFrom,
-    wordsOf,
-    rowOf,
-    stemOf: (id) => (wordStems[id] ? wordStems[id] - 1 : id),
-  };
+  return { shelfFrom, wordsOf, rowOf };
 }

@@ -1,35 +1,43 @@
 // The spans of a query that phrases are looked up by.
-import { isPrimary } from '../../lexicon/phones.js';
+import { countSyllables, isPrimary } from '../../lexicon/phones.js';
 import { isArticle, isWeakWord } from '../sound/phrases.js';
 import { SPAN_COSTS } from './costs.js';
 import { LONGEST_SPAN, isStressed, waysOfSaying } from './spans.js';
 
 const SHORTEST_SPAN = 2;
 
-/** From each beat of the first of `parts` up to its main one: UNderSTAND gives two spans, and TOMbstone one. */
-function spansFrom(parts, accent) {
-  return waysOfSaying(parts, accent).flatMap((syllables) => {
-    const main = syllables.findIndex(({ vowel, word }) => word === 0 && isPrimary(vowel));
-    return syllables.slice(0, main + 1).flatMap(({ vowel }, at) => (isStressed(vowel) ? [syllables.slice(at)] : []));
-  });
+/** Each way to say `parts`, as `{ syllables, cost }`. */
+function pricedWaysOf(parts, accent, cost) {
+  const { onBeat, leaning } = waysOfSaying(parts, accent);
+  return [
+    ...onBeat.map((syllables) => ({ syllables, cost })),
+    ...leaning.map((syllables, at) => ({ syllables, cost: cost + at * SPAN_COSTS.slurredEnding })),
+  ];
 }
 
+/** From each beat of each word but the last, up to its main one: UNderSTAND gives two spans, and TOMBstone one. */
 function ownSpansOf(parts, accent) {
   const spans = [];
-  for (let first = Math.max(0, parts.length - LONGEST_SPAN); first < Math.max(1, parts.length - 1); first++) {
+  for (let first = Math.max(0, parts.length - 2); first >= 0; first--) {
     const { word } = parts[first];
-    if (parts.length > 1 && isArticle(word)) continue;
-    const cost = first > 0 && isWeakWord(word) ? SPAN_COSTS.weakOpener : 0;
-    for (const syllables of spansFrom(parts.slice(first), accent)) spans.push({ syllables, cost, isOpen: false });
+    const rest = parts.slice(first + 1);
+    if (rest.reduce((sum, { phones }) => sum + countSyllables(phones), 0) >= LONGEST_SPAN) break;
+    if (isArticle(word)) continue;
+    const openerCost = first > 0 && isWeakWord(word) ? SPAN_COSTS.weakOpener : 0;
+    for (const { syllables, cost } of pricedWaysOf(parts.slice(first), accent, openerCost)) {
+      const main = syllables.findIndex(({ vowel }) => isPrimary(vowel));
+      for (let at = 0; at <= main; at++)
+        if (isStressed(syllables[at].vowel)) spans.push({ syllables: syllables.slice(at), cost, isOpen: false });
+    }
   }
   return spans;
 }
 
 /** The last `count` syllables, or else those from the last main stress, which longer phrases may end in. */
 const openSpansOf = (parts, accent, count) =>
-  waysOfSaying(parts, accent).map((syllables) => {
+  pricedWaysOf(parts, accent, SPAN_COSTS.longerPhrase).map(({ syllables, cost }) => {
     const lastBeat = syllables.map(({ vowel }) => isPrimary(vowel)).lastIndexOf(true);
-    return { syllables: syllables.slice(count ? -count : lastBeat), cost: SPAN_COSTS.longerPhrase, isOpen: true };
+    return { syllables: syllables.slice(count ? -count : lastBeat), cost, isOpen: true };
   });
 
 /**
@@ -38,16 +46,14 @@ const openSpansOf = (parts, accent, count) =>
  */
 export function spansOfQuery({ mainWays }, accent, { match, isWide }) {
   return mainWays.flatMap(({ parts }, reading) => {
-    const own = ownSpansOf(parts, accent).filter(({ syllables }) => syllables.length >= (match ?? SHORTEST_SPAN));
+    const own = ownSpansOf(parts, accent).filter(({ syllables }) => syllables.length >= (match || SHORTEST_SPAN));
+    const readingCost = reading > 0 ? SPAN_COSTS.otherReading : 0;
     return [...own, ...(isWide ? openSpansOf(parts, accent, match) : [])]
       .filter(({ syllables }) => syllables.length <= LONGEST_SPAN)
       .map(({ syllables, cost, isOpen }) => ({
         syllables,
         isOpen,
-        cost:
-          cost +
-          (reading > 0 ? SPAN_COSTS.otherReading : 0) +
-          (syllables.length - SHORTEST_SPAN) * SPAN_COSTS.extraSyllable,
+        cost: cost + readingCost + (syllables.length - SHORTEST_SPAN) * SPAN_COSTS.extraSyllable,
       }));
   });
 }

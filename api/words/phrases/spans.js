@@ -1,5 +1,5 @@
 // A span is the part of a text that a multi-word rhyme answers: its syllables from one of its beats to the end.
-import { UNSTRESSED, isPrimary, phoneIndexOf, stressOf } from '../../lexicon/phones.js';
+import { PHONE, UNSTRESSED, isPrimary, isVowel, phoneIndexOf, stressOf } from '../../lexicon/phones.js';
 import { runTogether, vowelClassesOf } from '../sound/phrases.js';
 import { vowelsIn } from '../sound/tails.js';
 
@@ -7,6 +7,12 @@ import { vowelsIn } from '../sound/tails.js';
 export const LONGEST_SPAN = 5;
 export const DIGIT_BITS = 6;
 export const DIGIT_MASK = 2 ** DIGIT_BITS - 1;
+
+const WEAK_ER = PHONE.ER + UNSTRESSED;
+// A writer may put the beat on one of these, but a reader would not hear it there in a list: heard of THEM.
+const DULL_ENDINGS = /^(?:him|her|them|us)$/;
+
+export const isStressed = (vowel) => stressOf(vowel) !== UNSTRESSED;
 
 /** A run of consonants as a number, the first in the lowest digit. A sound said twice (bad day) counts once. */
 const packRun = (consonants) =>
@@ -32,22 +38,30 @@ function syllablesOf(sounds, accent) {
   });
 }
 
-/** The syllables of `parts` (`{ word, phones }`), once for each way that the last word can be said. */
+/** A word as it is said on the way to another, without the middle vowel of ev'ry or diff'rent. */
+function hurried(phones) {
+  const at = phones.findIndex((code, place) => code === WEAK_ER && isVowel(phones[place + 1]) && !isStressed(phones[place + 1]));
+  return at > 0 && !isVowel(phones[at - 1]) ? phones.map((code, place) => (place === at ? PHONE.R : code)) : phones;
+}
+
+/** The ways to say `parts` (`{ word, phones }`), each as its syllables: `{ onBeat, leaning }`, as runTogether has them. */
 export function waysOfSaying(parts, accent) {
   const { before, onBeat, leaning } = runTogether(
     parts.map(({ word }) => word),
     parts.map(({ phones }) => phones),
   );
-  return (onBeat ? [onBeat, ...leaning] : leaning).map((ending) => syllablesOf([...before, ending], accent));
+  const opening = before.map(hurried);
+  const endingIn = (phones) => syllablesOf([...opening, phones], accent);
+  return { onBeat: onBeat ? [endingIn(onBeat)] : [], leaning: leaning.map(endingIn) };
 }
 
-export const isStressed = (vowel) => stressOf(vowel) !== UNSTRESSED;
-
 /** The spans that a listed phrase is found by. They start on the main stress of its first word that has one. */
-export const spansOfPhrase = (parts, accent) =>
-  waysOfSaying(parts, accent)
+export function spansOfPhrase(parts, accent) {
+  const { onBeat, leaning } = waysOfSaying(parts, accent);
+  return [...(DULL_ENDINGS.test(parts.at(-1).word) ? [] : onBeat), ...leaning]
     .map((syllables) => syllables.slice(syllables.findIndex(({ vowel }) => isPrimary(vowel))))
     .filter((span) => span.length <= LONGEST_SPAN && span[0].word < parts.length - 1);
+}
 
 /** Spans with the same vowels share a key. The last vowel is its highest digit, so keys sort by how spans end. */
 export const keyOf = (span) =>

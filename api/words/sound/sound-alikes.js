@@ -1,4 +1,5 @@
 // Compares whole words: those one sound away, then, for a long word, those two close sounds away.
+import { PHONE } from '../../lexicon/phones.js';
 import { OUT_OF_REACH, SCHWA_SOUND, costsBySound, createDistance, isVowelSound, soundOf } from './distance.js';
 import { USABILITY_STEP } from './rhyme-index.js';
 import { sortByCost } from './shortlist.js';
@@ -16,6 +17,8 @@ const REACH_BY_LENGTH = [0, 180, 180, 180, 180, 215, 250, 280, 300, 340];
 const RANK_COSTS = { change: 2.5, rarity: 100, usability: 0.2, secondChange: 1500, ownStem: 600 };
 const FAMILIAR_WORDS = 1000;
 
+const [ER, R] = [PHONE.ER, PHONE.R].map(soundOf);
+
 export function createSoundAlikeFinder({ treeSounds, treeNumbers, wordCosts, wordStems }) {
   const distance = createDistance(CONSONANT_COSTS);
   const swapRows = [];
@@ -31,6 +34,8 @@ export function createSoundAlikeFinder({ treeSounds, treeNumbers, wordCosts, wor
     return Math.min(CHANGE_COSTS.swap + distance.swapsFor(a)[b], CHANGE_COSTS.furthestSwap);
   }
   const swapsFor = (sound) => (swapRows[sound] ??= costsBySound((other) => swapCost(sound, other)));
+
+  const sizeOf = (node) => (treeSounds[node] === WORD_END ? 1 : treeNumbers[node]);
 
   /** Records in `changes`, by word id, the least that it costs to turn `sounds` into each word within reach. */
   function walk(sounds, changes) {
@@ -58,10 +63,21 @@ export function createSoundAlikeFinder({ treeSounds, treeNumbers, wordCosts, wor
         else if (mayChange) {
           if (at < length && swaps[at][sound] <= room) visit(node + 1, next, at + 1, cost + swaps[at][sound]);
           if (mayGap && gaps[sound] <= room) visit(node + 1, next, at, cost + gaps[sound]);
+          if (own === ER || sound === ER) visitWithR(node, at, cost + CHANGE_COSTS.vowel);
         }
         node = next;
       }
     }
+
+    // A vowel and the R after it are one sound, to be swapped with that of "her": heart, hurt.
+    function visitWithR(node, at, cost) {
+      if (cost > reach || !isVowelSound(sounds[at]) || !isVowelSound(treeSounds[node])) return;
+      const end = node + treeNumbers[node];
+      if (sounds[at + 1] === R) return visit(node + 1, end, at + 2, cost);
+      for (let child = node + 1; child < end && sounds[at] === ER; child += sizeOf(child))
+        if (treeSounds[child] === R) visit(child + 1, child + sizeOf(child), at + 1, cost);
+    }
+
     visit(0, treeSounds.length, 0, 0);
   }
 
