@@ -1,11 +1,13 @@
 #!/usr/bin/env node
+import { engineFilesFor } from '../api/lexicon/accents.js';
 import { createDeviceCheck } from '../api/search/check-definitions.js';
 import { cleanQuery } from '../api/text/clean-query.js';
 import { startSearch } from '../api/search/results.js';
 import { createEngine } from '../api/words/engine.js';
 import { readLexiconFileSync } from './lexicon-files.js';
 import { HELP, QUERY_ERRORS, readArguments, UsageError } from './search/arguments.js';
-import { asJson, asText } from './search/output.js';
+import { choose } from './search/choices.js';
+import { asText, createJsonWriter } from './search/output.js';
 
 const EXIT = { failure: 1, usage: 2 };
 
@@ -14,18 +16,19 @@ function complain(message, exitCode) {
   if (exitCode) process.exitCode = exitCode;
 }
 
-function openLexiconFile(name, open) {
+function openLexiconFiles(names, open) {
   try {
-    return open(readLexiconFileSync(name));
+    return open(...names.map(readLexiconFileSync));
   } catch {
-    complain(`The lexicon's ${name}.bin cannot be read. Build it with "npm run lexicon".`, EXIT.failure);
+    const files = names.map((name) => `${name}.bin`).join(' or ');
+    complain(`The lexicon's ${files} cannot be read. Build it with "npm run lexicon".`, EXIT.failure);
     return null;
   }
 }
 
 async function withDeviceDictionary(options) {
   const { openDictionary } = await import('../api/lexicon/dictionary.js');
-  const dictionary = openLexiconFile('definitions', openDictionary);
+  const dictionary = openLexiconFiles(['definitions'], openDictionary);
   return { ...options, isDefinedOnDevice: dictionary && createDeviceCheck(dictionary) };
 }
 
@@ -38,29 +41,36 @@ async function readLines() {
   return createInterface({ input: process.stdin, crlfDelay: Infinity })[Symbol.asyncIterator]();
 }
 
-async function run({ phrase, isJson, isOnline, options: asked }) {
-  const engine = openLexiconFile('words', createEngine);
+async function run({ phrase, isJson, isOnline, accent, choices, options: asked }) {
+  const engine = openLexiconFiles(engineFilesFor(accent), createEngine);
   if (!engine) return;
   const options = asked.filters.withDefinitionOnly ? await withDeviceDictionary(asked) : asked;
+  const { about } = options.filters;
+  if (about && !engine.relatedTo(about)) complain(`"${about}" is not a known subject, so the order is unchanged.`);
 
   // The HTTP client and the schemas take longer to load than a whole search takes to run.
   const online = isOnline && (await import('./search/online.js'));
   const search = online
-    ? (query) => online.searchOnline(engine, query, options, complain)
-    : (query) => startSearch(engine, query, options)();
+    ? (query, chosen) => online.searchOnline(engine, query, chosen, complain)
+    : (query, chosen) => startSearch(engine, query, chosen)();
+  const write = isJson ? createJsonWriter(engine) : asText;
 
-  const lines = phrase === null ? await readLines() : [phrase];
-  for await (const typed of lines) {
-    const { query, error } = cleanQuery(typed);
-    if (!error) {
-      const groups = await search(query);
-      await print(isJson ? asJson(query, groups) : asText(query, groups, engine.analyse(query)));
-    } else if (isJson) {
-      await print(`${JSON.stringify({ query: typed.trim(), error: QUERY_ERRORS[error] })}\n`);
-    } else if (error !== 'empty' || phrase !== null) {
-      complain(`${JSON.stringify(typed.trim().slice(0, 60))}: ${QUERY_ERRORS[error]}`, EXIT.failure);
-    }
+  async function refuse(typed, error) {
+    if (isJson) await print(`${JSON.stringify({ query: typed.trim(), error })}\n`);
+    else complain(`${JSON.stringify(typed.trim().slice(0, 60))}: ${error}`, EXIT.failure);
   }
+
+  async function answer(typed) {
+    const { query, error } = cleanQuery(typed);
+    // A blank line in a list is no mistake, but JSON has a line for every line.
+    if (error === 'empty' && phrase === null && !isJson) return;
+    if (error) return refuse(typed, QUERY_ERRORS[error]);
+    const { reading, sense, analysis, error: badChoice } = choose(engine, query, choices);
+    if (badChoice) return refuse(typed, badChoice);
+    await print(write(query, await search(query, { ...options, reading, sense }), analysis, options));
+  }
+
+  for await (const typed of phrase === null ? await readLines() : [phrase]) await answer(typed);
 }
 
 process.stdout.on('error', (error) => {

@@ -1,7 +1,7 @@
 import { getDefinition } from '../../api/definitions/get-definition.js';
 import { ONLINE_PROVIDERS } from '../../api/providers/index.js';
 import { checkBatch, nextBatch } from '../../api/search/check-definitions.js';
-import { askProvider, failuresOf } from '../../api/search/gather.js';
+import { askProvider, failuresOf, hintsFor } from '../../api/search/gather.js';
 import { startSearch } from '../../api/search/results.js';
 
 const REASONS = {
@@ -26,8 +26,9 @@ function reportFailures(outcomes, warn) {
 
 /** A whole search over all six sources, with no cache. Services that fail are named through `warn`. */
 export async function searchOnline(engine, query, options, warn) {
+  const hints = hintsFor(engine, query);
   const outcomes = await Promise.all(
-    ONLINE_PROVIDERS.map(async (provider) => ({ ...provider, ...(await askProvider(provider, query)) })),
+    ONLINE_PROVIDERS.map(async (provider) => ({ ...provider, ...(await askProvider(provider, query, { hints })) })),
   );
   reportFailures(outcomes, warn);
   const replies = Object.fromEntries(outcomes.filter(({ reply }) => reply).map(({ id, reply }) => [id, reply]));

@@ -24,7 +24,9 @@ const loaded = followImports(bin['rhyme-search']);
 test('the package holds every file that the command loads, and the lexicon with its licence notices', () => {
   const [{ files }] = JSON.parse(execSync('npm pack --dry-run --json --ignore-scripts', { stdio: 'pipe' }));
   const packed = files.map(({ path }) => path);
-  const lexicon = ['words.bin', 'definitions.bin', 'notices.json'].map((name) => `assets/lexicon/${name}`);
+  const lexicon = ['words.bin', 'us.bin', 'gb.bin', 'definitions.bin', 'notices.json'].map(
+    (name) => `assets/lexicon/${name}`,
+  );
 
   expect(loaded.files).toEqual(expect.arrayContaining(['api/words/engine.js', 'api/providers/index.js']));
   expect([...loaded.files, ...lexicon].filter((file) => !packed.includes(file))).toEqual([]);

@@ -30,7 +30,7 @@ const wordsOf = (rows) => rows.map(({ word }) => word);
 
 test('prints five groups for a person, from any folder, and sends nothing', async () => {
   const { stdout, stderr, code } = await run(['light']);
-  expect(stdout).toMatch(/^light\n\nPerfect rhymes \(18 of \d+\)\n[^(]*\bnight,/);
+  expect(stdout).toMatch(/^light\n\nPerfect rhymes \(18 of 96\)\n[^(]*\bnight,/);
   expect(stdout).toMatch(/Near rhymes[^]+Synonyms[^]+Sound-alikes[^]+Homophones/);
   expect({ stderr, code, requests: standIn.requests }).toEqual({ stderr: '', code: 0, requests: [] });
 });
@@ -98,6 +98,71 @@ test('the filter and sort flags reach the search', async () => {
   expect(common.perfect.length).toBeLessThan(all.perfect.length);
 });
 
+test('counts promise only the rows that a plan shows', async () => {
+  const [best, alphabetical, lettered] = await Promise.all([
+    run(['day', '--plan', 'pro']),
+    run(['day', '--plan', 'pro', '--sort', 'alpha']),
+    resultsFor('day', '--sort', 'alpha', '--first-letter', 'W'),
+  ]);
+  expect(best.stdout).toContain('Perfect rhymes (best 96)');
+  expect(alphabetical.stdout).toContain('Perfect rhymes (first 96)');
+  expect(wordsOf(lettered.perfect)).toContain('way');
+  expect(wordsOf(lettered.perfect).filter((word) => !word.startsWith('w'))).toEqual([]);
+});
+
+test('a row has its kind and the pronunciation that matched, and capitals beside its lower-case word', async () => {
+  const [bed, said] = await Promise.all([resultsFor('bed', '--plan', 'pro'), resultsFor('embarrass')]);
+  expect(bed.perfect).toContainEqual(expect.objectContaining({ word: 'read', kind: 'exact', ipa: 'ɹɛd' }));
+  expect(said.perfect).toContainEqual(expect.objectContaining({ word: 'paris', display: 'Paris' }));
+  expect((await run(['embarrass'])).stdout).toContain('Paris');
+});
+
+test('--kind, --match and --accent reach the search', async () => {
+  const [kinds, matched, british, american] = await Promise.all([
+    resultsFor('nervous wreck', '--kind', 'Phrase, same-vowels'),
+    resultsFor('nervous wreck', '--match', '3'),
+    resultsFor('dawn', '--accent', 'GB'),
+    resultsFor('dawn'),
+  ]);
+  expect(new Set(kinds.perfect.map(({ kind }) => kind))).toEqual(new Set(['phrase']));
+  expect(kinds.near.filter(({ kind }) => kind !== 'phrase' && kind !== 'sameVowels')).toEqual([]);
+  expect(wordsOf(matched.near)).toContain('surf the net');
+  expect(wordsOf(matched.perfect)).not.toContain('check');
+  expect([british, american].map(({ perfect }) => wordsOf(perfect).includes('born'))).toEqual([true, false]);
+});
+
+test('a pronunciation and a meaning are chosen by number or by label', async () => {
+  const [{ readings, senses }] = answersIn(await run(['tear', '--json']));
+  const [first, second, named, meant, numbered] = await Promise.all([
+    resultsFor('tear', '--reading', '1'),
+    resultsFor('tear', '--reading', '2'),
+    resultsFor('tear', '--reading', readings[1].toUpperCase()),
+    resultsFor('tear', '--sense', senses[1].label),
+    resultsFor('tear', '--sense', '2'),
+  ]);
+  const rhymesOf = ({ perfect }) => ['care', 'fear'].filter((word) => wordsOf(perfect).includes(word));
+  expect([first, second].map(rhymesOf).sort()).toEqual([['care'], ['fear']]);
+  expect(named).toEqual(second);
+  expect(new Set(meant.synonym.map(({ sense }) => sense))).toEqual(new Set([senses[1].id]));
+  expect(numbered).toEqual(meant);
+});
+
+test('a choice that the query lacks is refused with those that it has', async () => {
+  expect(await run(['tear', '--reading', '3'])).toEqual({
+    stdout: '',
+    stderr: expect.stringMatching(/"tear": --reading takes one of: 1 \w+, 2 \w+\n$/),
+    code: 1,
+  });
+  expect(answersIn(await run(['zzyx', '--sense', '1', '--json']))).toEqual([
+    { query: 'zzyx', error: 'It has no choice of --sense' },
+  ]);
+});
+
+test('an unknown subject is named, and changes nothing', async () => {
+  const [about, plain] = await Promise.all([run(['day', '--about', 'zzyx']), run(['day'])]);
+  expect(about).toEqual({ ...plain, stderr: expect.stringContaining('"zzyx" is not a known subject') });
+});
+
 test.each([
   [['--plan', 'gold'], '--plan takes one of: free, pro'],
   [['--plan'], '--plan'],
@@ -105,6 +170,10 @@ test.each([
   [['--syllables', '0'], '--syllables takes one of: 1, 2, 3, 4, 5'],
   [['--stress', 'loud'], '--stress takes a pattern'],
   [['--about', '42'], '--about: Use letters only'],
+  [['--accent', 'uk'], '--accent takes one of: us, gb'],
+  [['--match', '5'], '--match takes one of: 2, 3, 4'],
+  [['--kind', 'phrase,slant'], '--kind takes one of: exact, close'],
+  [['--first-letter', 'ab'], '--first-letter takes one letter'],
   [['--rhyme'], "Unknown option '--rhyme'"],
 ])('%j is refused with its cause', async (flags, message) => {
   expect(await run(['light', ...flags])).toEqual({ stdout: '', stderr: expect.stringContaining(message), code: 2 });
@@ -124,7 +193,7 @@ test('ends quietly when its reader does', async () => {
 
 describe('--online', () => {
   test.each(Object.entries(RAIN_EXTRAS))('merges in what only %s lists', async (id, { type, word }) => {
-    const results = await resultsFor('rain', '--online');
+    const results = await resultsFor('rain', '--online', '--plan', 'pro');
     expect(results[type]).toContainEqual(expect.objectContaining({ word, sources: [id] }));
   });
 
@@ -165,8 +234,9 @@ describe('in a copy with no packages installed', () => {
   });
   afterEach(() => rmSync(folder, { recursive: true }));
 
-  test('an on-device search needs nothing but words.bin', async () => {
-    symlinkSync(resolve('assets/lexicon/words.bin'), join(folder, 'assets/lexicon/words.bin'));
+  test('an on-device search needs nothing but words.bin and its accent', async () => {
+    for (const file of ['assets/lexicon/words.bin', 'assets/lexicon/us.bin'])
+      symlinkSync(resolve(file), join(folder, file));
     expect(await run(['light'], { script })).toEqual({ stdout: expect.stringContaining('night'), stderr: '', code: 0 });
   });
 
@@ -174,7 +244,7 @@ describe('in a copy with no packages installed', () => {
     writeFileSync(join(folder, 'assets/lexicon/words.bin'), 'not a lexicon');
     expect(await run(['rain', ...flags], { script })).toEqual({
       stdout: '',
-      stderr: expect.stringContaining('words.bin cannot be read'),
+      stderr: expect.stringContaining('words.bin or us.bin cannot be read'),
       code: 1,
     });
   });

@@ -1,4 +1,5 @@
 // Multi-word rhymes: the listed phrases whose vowels follow the query's from one of its beats to the end.
+import { openRhymeIndex } from '../sound/rhyme-index.js';
 import { createShortlist } from '../sound/shortlist.js';
 import { createComparer } from './compare.js';
 import { SHARES } from './costs.js';
@@ -22,7 +23,7 @@ const withoutBreaks = (text) => text.replace(/[ -]/g, '');
 export function createPhraseSearch(sections, words) {
   const table = openPhraseTable(sections, words);
   const comparerFor = createComparer(sections);
-  const vary = createVarier(sections, table);
+  const vary = createVarier(table, openRhymeIndex(sections));
 
   /** A shortlist of the phrases that `accepts` passes, if that is given. */
   function shortlistFor({ gap, ceiling }, { isWide, limit, accepts }) {
@@ -44,7 +45,7 @@ export function createPhraseSearch(sections, words) {
     return found;
   }
 
-  /** Gives each match its row and its place. "High way" is only highway again. */
+  /** Gives each match its row and its place. One that spells the query's own end is left out: "high way". */
   function placed(matches, query, { firstPlace, gap, freeCost, pointsPerPlace }, isWide) {
     const ownLetters = withoutBreaks(query.sound.text);
     const listed = [];
@@ -53,7 +54,7 @@ export function createPhraseSearch(sections, words) {
       const next = Math.max(place + gap, (cost - freeCost) / pointsPerPlace);
       if (next > LAST_MIXED_PLACE && !isWide) break;
       const row = table.rowOf(ids);
-      if (row.word[0] === ownLetters[0] && withoutBreaks(row.word) === ownLetters) continue;
+      if (ownLetters.endsWith(withoutBreaks(row.word))) continue;
       place = next;
       listed.push({ text: row.word, row, place: Math.floor(place) });
     }

@@ -1,7 +1,8 @@
 // A span is the part of a text that a multi-word rhyme answers: its syllables from one of its beats to the end.
 import { PHONE, UNSTRESSED, isPrimary, isVowel, phoneIndexOf, stressOf } from '../../lexicon/phones.js';
-import { runTogether, vowelClassesOf } from '../sound/phrases.js';
+import { runTogether } from '../sound/phrases.js';
 import { vowelsIn } from '../sound/tails.js';
+import { vowelClassesOf } from '../sound/vowel-classes.js';
 
 /** The most syllables in a span, and the most consonants in a run. Either takes six bits, and five fit an integer. */
 export const LONGEST_SPAN = 5;
@@ -40,19 +41,19 @@ function syllablesOf(sounds, accent) {
 
 /** A word as it is said on the way to another, without the middle vowel of ev'ry or diff'rent. */
 function hurried(phones) {
-  const at = phones.findIndex((code, place) => code === WEAK_ER && isVowel(phones[place + 1]) && !isStressed(phones[place + 1]));
+  const at = phones.findIndex(
+    (code, place) => code === WEAK_ER && isVowel(phones[place + 1]) && !isStressed(phones[place + 1]),
+  );
   return at > 0 && !isVowel(phones[at - 1]) ? phones.map((code, place) => (place === at ? PHONE.R : code)) : phones;
 }
 
 /** The ways to say `parts` (`{ word, phones }`), each as its syllables: `{ onBeat, leaning }`, as runTogether has them. */
 export function waysOfSaying(parts, accent) {
-  const { before, onBeat, leaning } = runTogether(
-    parts.map(({ word }) => word),
-    parts.map(({ phones }) => phones),
-  );
-  const opening = before.map(hurried);
-  const endingIn = (phones) => syllablesOf([...opening, phones], accent);
-  return { onBeat: onBeat ? [endingIn(onBeat)] : [], leaning: leaning.map(endingIn) };
+  const sounds = parts.map(({ phones }, at) => (at < parts.length - 1 ? hurried(phones) : phones));
+  const words = parts.map(({ word }) => word);
+  const { onBeat, leaning } = runTogether(words, sounds, accent);
+  const asSyllables = (way) => syllablesOf(way, accent);
+  return { onBeat: onBeat.map(asSyllables), leaning: leaning.map(asSyllables) };
 }
 
 /** The spans that a listed phrase is found by. They start on the main stress of its first word that has one. */

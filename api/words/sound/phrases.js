@@ -1,15 +1,15 @@
 // How several words are said and rhymed together.
 import {
-  PHONE,
   UNSTRESSED,
   countSyllables,
   demoted,
+  isPrimary,
   isVowel,
   parsePhones,
-  phoneIndexOf,
   stressOf,
   withoutStress,
 } from '../../lexicon/phones.js';
+import { joinedInBritish, withLinkingR } from '../british/derive.js';
 import { BEAT, tailFrom, tailsOf, vowelsIn } from './tails.js';
 
 /** Words that lean on the one before at the end of a line, and how they then sound. */
@@ -64,7 +64,10 @@ const LONGEST_REACH = 3;
 
 export const isLeaningWord = (word) => LEANING_WORDS.has(word);
 
-const leaningSoundsOf = (word) => LEANING_WORDS.get(word).split('/').map(parsePhones);
+function leaningSoundsOf(word, accent) {
+  const sounds = LEANING_WORDS.get(word).split('/').map(parsePhones);
+  return accent === 'gb' ? sounds.map(joinedInBritish) : sounds;
+}
 
 export const withoutMainStress = demoted;
 
@@ -81,25 +84,33 @@ export const isWeakWord = (word) => isLeaningWord(word) || UNSTRESSED_OPENERS.te
 export const isArticle = (word) => ARTICLES.test(word);
 
 // A phrase can start on a beat with any word but an article: MY way, as in highway.
-function soundInPhrase(word, phones, at) {
+function soundInPhrase(word, phones, at, accent) {
   if (!isWeakWord(word) || (at === 0 && !isArticle(word))) return phones;
-  return isLeaningWord(word) ? leaningSoundsOf(word)[0] : phones.map(withoutStress);
+  return isLeaningWord(word) ? leaningSoundsOf(word, accent)[0] : phones.map(withoutStress);
 }
 
 const endsStressed = (phones) => stressOf(phones[vowelsIn(phones).pop()]) !== UNSTRESSED;
 
+// Britain sounds a last R again before a vowel: hear it, spirit.
+const linked = (words, sounds) =>
+  sounds.map((phones, at) => (isVowel(sounds[at + 1]?.[0]) ? withLinkingR(words[at], phones) : phones));
+
 /**
- * How words sound when they are run together, from one heard pronunciation of each: `before` has the sounds of all but
- * the last, which can be said `onBeat` (else undefined) or in any of its `leaning` ways.
+ * The ways that words sound when they are run together, from one heard pronunciation of each. `onBeat` holds the way
+ * that stresses the last word, if it can be, and `leaning` those that do not. A way is each word's phones.
  */
-export function runTogether(words, sounds) {
+export function runTogether(words, sounds, accent) {
   const last = words.length - 1;
   const word = words[last];
-  const before = sounds.slice(0, last).map((phones, at) => soundInPhrase(words[at], phones, at));
-  if (last === 0 || !isLeaningWord(word)) return { before, onBeat: sounds[last], leaning: [] };
+  const before = sounds.slice(0, last).map((phones, at) => soundInPhrase(words[at], phones, at, accent));
+  const endingIn = (phones) => (accent === 'gb' ? linked(words, [...before, phones]) : [...before, phones]);
+  if (last === 0 || !isLeaningWord(word)) return { onBeat: [endingIn(sounds[last])], leaning: [] };
   const mustLean = NEVER_ON_BEAT.test(word) || (OBJECT_PRONOUNS.test(word) && endsStressed(before[last - 1]));
-  return { before, onBeat: mustLean ? undefined : sounds[last], leaning: leaningSoundsOf(word) };
+  return { onBeat: mustLean ? [] : [endingIn(sounds[last])], leaning: leaningSoundsOf(word, accent).map(endingIn) };
 }
+
+/** A way's phones in one run, with the main stress left only in the word at `beatWord`. */
+const withBeatOn = (way, beatWord) => way.flatMap((phones, at) => (at === beatWord ? phones : demoted(phones)));
 
 /** A pronoun that has to lean can still be drawn out in song, as a weak ending can: love YOU, true. */
 const drawnOutTailsOf = (word, phones) =>
@@ -119,41 +130,18 @@ function tailsFromEarlierBeat(opening, whole) {
  * A phrase's tails, from one heard pronunciation of each word: `short` are the last word's own, and `long` start in
  * an earlier word (aBOUT it, TOP spot). A last word that leans has no stressed tail: "got it" does not rhyme with "sit".
  */
-export function phraseTailsOf(words, sounds) {
+export function phraseTailsOf(words, sounds, accent) {
   const last = words.length - 1;
-  const { before, onBeat, leaning } = runTogether(words, sounds);
-  const opening = before.flatMap(demoted);
-  const whole = [...opening, ...sounds[last]];
-  const short = onBeat ? tailsOf(whole, words[last]) : drawnOutTailsOf(words[last], whole);
-  if (leaning.length === 0) return { short, long: tailsFromEarlierBeat(opening, whole) };
+  const { onBeat, leaning } = runTogether(words, sounds, accent);
+  const whole = withBeatOn(onBeat[0] ?? sounds, last);
+  const short = onBeat.length > 0 ? tailsOf(whole) : drawnOutTailsOf(words[last], whole);
+  if (leaning.length === 0) return { short, long: tailsFromEarlierBeat(onBeat[0].slice(0, last).flat(), whole) };
   const beatWord = beatWordOf(words);
-  const start = before.flatMap((phones, at) => (at === beatWord ? sounds[at] : demoted(phones)));
-  const long = leaning.flatMap((ending) => tailsOf([...start, ...ending], ''));
+  // A word that is weak elsewhere takes the beat before one that leans on it: stand BY me.
+  const stressed = (way) =>
+    way[beatWord].some(isPrimary) ? way : way.map((own, at) => (at === beatWord ? sounds[at] : own));
+  const long = leaning.flatMap((way) => tailsOf(withBeatOn(stressed(way), beatWord)));
   return { short, long: long.filter((tail) => tail.syllables.length > 1) };
 }
 
-const { AA, AH, AO, ER, IH, R, UH } = PHONE;
-const REDUCED_VOWELS = [AH, ER, IH, UH];
-const WEAK_CLASS = 1;
-const FIRST_FULL_CLASS = 2;
-const COLOURED_BY_R = 32;
-
-/**
- * A number from 1 to 63 for each vowel, equal for those that a line of rhymes treats alike. Weak vowels are all one,
- * unless they end the line in full (baby, narrow). An R changes the vowel that it closes, and America merges cot and caught.
- */
-export function vowelClassesOf(phones, accent) {
-  return vowelsIn(phones).map((at, place, positions) => {
-    const vowel = withoutStress(phones[at]);
-    const isWeak = stressOf(phones[at]) === UNSTRESSED;
-    if (isWeak && (place < positions.length - 1 || REDUCED_VOWELS.includes(vowel))) return WEAK_CLASS;
-    if (phones[at + 1] === R && accent !== 'gb') return FIRST_FULL_CLASS + COLOURED_BY_R + phoneIndexOf(vowel);
-    return FIRST_FULL_CLASS + phoneIndexOf(vowel === AO && accent !== 'gb' ? AA : vowel);
-  });
-}
-
-/** Whether `other` ends in the query's last `count` vowels, or in all of them if it has fewer. */
-export function lastVowelsMatch(query, other, count, accent) {
-  const own = vowelClassesOf(query, accent).slice(-count);
-  return own.join() === vowelClassesOf(other, accent).slice(-own.length).join();
-}
+export { lastVowelsMatch } from './vowel-classes.js';

@@ -1,7 +1,7 @@
 // Compares whole words: those one sound away, then, for a long word, those two close sounds away.
 import { PHONE } from '../../lexicon/phones.js';
 import { OUT_OF_REACH, SCHWA_SOUND, costsBySound, createDistance, isVowelSound, soundOf } from './distance.js';
-import { USABILITY_STEP } from './rhyme-index.js';
+import { USABILITY_STEP, openRhymeIndex } from './rhyme-index.js';
 import { sortByCost } from './shortlist.js';
 
 /** In the tree of sounds, the node that holds a word. */
@@ -19,7 +19,8 @@ const FAMILIAR_WORDS = 1000;
 
 const [ER, R] = [PHONE.ER, PHONE.R].map(soundOf);
 
-export function createSoundAlikeFinder({ treeSounds, treeNumbers, wordCosts, wordStems }) {
+export function createSoundAlikeFinder(sections) {
+  const { treeSounds, treeNumbers, wordCosts, stemOf } = openRhymeIndex(sections);
   const distance = createDistance(CONSONANT_COSTS);
   const swapRows = [];
   // A full vowel more or less is another syllable, and no longer the same shape.
@@ -80,8 +81,6 @@ export function createSoundAlikeFinder({ treeSounds, treeNumbers, wordCosts, wor
 
     visit(0, treeSounds.length, 0, 0);
   }
-
-  const stemOf = (id) => (wordStems[id] ? wordStems[id] - 1 : id);
 
   /** The ids of the query's sound-alikes, best first. */
   return function findSoundAlikes({ mainWays, beatId }) {
