@@ -44,11 +44,11 @@ export function cleanSelection(text) {
   return cleanQuery(OPENING_QUOTE.test(words) ? words.slice(1).replace(/'$/, '') : words.replace(CLOSING_QUOTE, '$1'));
 }
 
-/** The nearest query to refused text, or undefined: its words without their punctuation, as many of the last as fit. */
+/** The nearest query to refused text, or undefined: as many of its last words as fit, less punctuation and digits. */
 export function suggestQuery(raw) {
   const words = foldText(raw.slice(-LONGEST_TEXT_MENDED))
     .split(BETWEEN_WORDS)
-    .map((word) => cleanSelection(word.replace(/^\d+|\d+$/g, '')).query)
+    .map((word) => cleanSelection(word).query)
     .filter(Boolean);
   return words.map((_, first) => cleanQuery(words.slice(first).join(' ')).query).find(Boolean);
 }

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { cleanQuery, cleanSelection, MAX_QUERY_LENGTH } from '../../../api/text/clean-query.js';
+import { cleanQuery, cleanSelection, isOtherScript, MAX_QUERY_LENGTH, suggestQuery } from '../../../api/text/clean-query.js';
 import { assertProperty } from '../../support/property.js';
 
 test.each([
@@ -64,3 +64,35 @@ test.each([
   ['2night', { error: 'letters' }],
   ['…', { error: 'empty' }],
 ])('the selection %j gives %j', (selection, expected) => expect(cleanSelection(selection)).toEqual(expected));
+
+test.each([
+  ['Rain.', 'rain'],
+  ['“Let it go!”', 'let it go'],
+  ['night,day', 'night day'],
+  ['‘again’?', 'again'],
+  ['drivin’…', "drivin'"],
+  ['1. rain 🌧️', 'rain'],
+  ['light™', 'light'],
+  ['I walked the long road home again beneath the falling rain', 'road home again beneath the falling rain'],
+  ['gr8', undefined],
+  ['2night', undefined],
+  ['?!', undefined],
+  ['a'.repeat(MAX_QUERY_LENGTH + 1), undefined],
+])('for the refused %j, %j is offered', (typed, query) => expect(suggestQuery(typed)).toBe(query));
+
+test('whatever is offered is accepted as it stands', () => {
+  assertProperty(
+    fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), (typed) => {
+      const query = suggestQuery(typed);
+      if (query !== undefined) expect(cleanQuery(query)).toEqual({ query });
+    }),
+  );
+});
+
+test.each([
+  ['любовь', true],
+  ['雨', true],
+  ['my любовь', true],
+  ['café', false],
+  ['ø', false],
+])('%s is in another script: %s', (query, expected) => expect(isOtherScript(query)).toBe(expected));

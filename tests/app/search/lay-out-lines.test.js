@@ -1,6 +1,6 @@
 import { array, constantFrom, integer, property, record, stringMatching } from 'fast-check';
 import { RESULT_TYPES } from '../../../api/words/result-types.js';
-import { layOutLines } from '../../../components/search/lay-out-lines';
+import { indexAt, layOutLines, offsetOf, placeAt } from '../../../components/search/lay-out-lines';
 import { assertProperty } from '../../support/property.js';
 
 const groupOf = (words) => ({ rows: words.map((word) => ({ word })), total: words.length });
@@ -36,4 +36,17 @@ test('a phone has two columns, and a long phrase has a line to itself', () => {
 
 test('200% text falls to one column', () => {
   expect(wordsByLine(['sea', 'key'], { width: 390, scale: 2 })).toEqual([['sea'], ['key']]);
+});
+
+test('a place leads back to its offset, and stays in its group whatever the other lists become', () => {
+  assertProperty(
+    property(anyGroups, anyGroups, integer({ min: 0, max: 99 }), (before, after, percent) => {
+      const [lines, changed] = [before, after].map((groups) => layOutLines(groups, { width: 390, scale: 1 }));
+      const offset = Math.floor((lines.at(-1).offset * percent) / 100);
+      const place = placeAt(lines, offset);
+      expect(Math.abs(offsetOf(lines, place) - offset)).toBeLessThanOrEqual(1);
+      expect(changed[Math.floor(indexAt(changed, offsetOf(changed, place)))].type).toBe(place.type);
+    }),
+    { numRuns: 50 },
+  );
 });

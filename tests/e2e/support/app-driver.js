@@ -1,14 +1,33 @@
 import { expect } from '@playwright/test';
 
+// Runs in the page.
+function readWordsInView(list) {
+  const { top, bottom } = list.getBoundingClientRect();
+  return [...list.querySelectorAll('button[lang=en]')]
+    .map((row) => ({ word: row.ariaLabel.split(', ')[0], box: row.getBoundingClientRect() }))
+    .filter(({ box }) => box.top >= top - 1 && box.bottom <= bottom + 1)
+    .map(({ word, box }) => ({ word, top: Math.round(box.top - top) }));
+}
+
 /** What a writer does in the app, in English. */
 export function driveApp(page) {
   const button = (name) => page.getByRole('button', { name, exact: true });
   const field = page.getByRole('textbox', { name: 'Word or phrase' });
-  const result = (word) => page.getByTestId('results').getByRole('button', { name: new RegExp(`^${word}, `) });
+  const list = page.getByTestId('results');
+  const groupChips = page.getByRole('group', { name: 'Result groups' }).getByRole('button');
+  const result = (word) => list.getByRole('button', { name: new RegExp(`^${word}, `) });
 
   return {
     button,
     field,
+    list,
+    radio: (name) => page.getByRole('radio', { name, exact: true }),
+    jumpTo: (group) => groupChips.and(page.getByLabel(new RegExp(`^${group}, `))).click(),
+    currentGroup: groupChips.and(page.locator('[aria-current=true]')),
+
+    /** `{ word, top }` for each row that is wholly on screen, `top` being its distance below the list's edge. */
+    wordsInView: () => list.evaluate(readWordsInView),
+
     sheet: page.getByRole('dialog'),
     result: (word) => result(word).first(),
     openTab: (name) => page.getByRole('tab', { name }).click(),
@@ -36,12 +55,32 @@ export function driveApp(page) {
       }, state);
     },
 
+    /** Jumps to a group and scrolls on, to where no line starts. Resolves to the words then in view. */
+    async scrollInto(group, distance = 110) {
+      await this.jumpTo(group);
+      const heading = page.getByRole('heading', { name: group });
+      await expect(heading).toBeInViewport();
+      // The list is measured a moment after it is drawn, and then goes to its opening line once more.
+      await expect(async () => {
+        const above = async () => (await list.boundingBox()).y - (await heading.locator('..').boundingBox()).y;
+        await list.evaluate((element, by) => element.scrollBy(0, by), distance - (await above()));
+        await page.waitForTimeout(200);
+        expect(await above()).toBe(distance);
+      }).toPass();
+      return this.wordsInView();
+    },
+
     /** The words of each group, by the type that rows announce. A tall window mounts every row. */
     async readGroups() {
       const viewport = page.viewportSize();
       await page.setViewportSize({ ...viewport, height: 16_000 });
-      await expect(page.getByRole('heading', { name: 'Homophones' })).toBeVisible();
-      const labels = await result('[^,]+').evaluateAll((rows) => rows.map((row) => row.ariaLabel));
+      const labelsOf = (controls) => controls.evaluateAll((all) => all.map((each) => each.ariaLabel));
+      let labels;
+      await expect(async () => {
+        labels = await labelsOf(list.locator('button[lang=en]'));
+        const counts = (await labelsOf(groupChips)).map((label) => Number(label.match(/\d+/)));
+        expect(labels).toHaveLength(counts.reduce((sum, count) => sum + count));
+      }).toPass({ timeout: 30_000 });
       await page.setViewportSize(viewport);
       const groups = {};
       for (const [word, type] of labels.map((label) => label.split(', '))) (groups[type] ??= []).push(word);
