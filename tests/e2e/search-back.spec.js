@@ -16,7 +16,10 @@ async function expectPlace(app, { query, words }) {
 async function hopTwice(app) {
   await app.search('light');
   const places = [];
-  for (const [group, row] of [['Near rhymes', 2], ['Perfect rhymes', 5]]) {
+  for (const [group, row] of [
+    ['Near rhymes', 2],
+    ['Perfect rhymes', 5],
+  ]) {
     const words = await app.scrollInto(group);
     places.push({ query: await app.field.inputValue(), words });
     await app.button(`Search ${words[row].word}`).first().click();
@@ -35,7 +38,11 @@ test('Back on screen steps to the same place in each search, as far as the first
 
 test('the browser’s Back and Forward do the same, with no query in an address', async ({ app, page }) => {
   const [first, second] = await hopTwice(app);
-  for (const [move, place] of [['goBack', second], ['goBack', first], ['goForward', second]]) {
+  for (const [move, place] of [
+    ['goBack', second],
+    ['goBack', first],
+    ['goForward', second],
+  ]) {
     await page.waitForTimeout(100);
     await page[move]();
     await expectPlace(app, place);
@@ -54,7 +61,10 @@ test('a search from History is a step too, after visits to other tabs', async ({
   const words = await app.scrollInto('Near rhymes');
   await app.openTab('Settings');
   await app.openTab('History');
-  await page.getByRole('button', { name: /^(Search )?rain/ }).first().click();
+  await page
+    .getByRole('button', { name: /^(Search )?rain/ })
+    .first()
+    .click();
   await expect(app.field).toHaveValue('rain');
   await expect(page).toHaveURL('/');
   await page.waitForTimeout(300);

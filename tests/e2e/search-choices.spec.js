@@ -27,9 +27,15 @@ test('12 or more show with every chip in use, under a notice', async ({ app, pag
   await app.search('light');
   await app.search('tear');
   await app.button('US accent. Switch to British').click();
-  await page.getByRole('radio', { name: /^as in / }).last().click();
+  await page
+    .getByRole('radio', { name: /^as in / })
+    .last()
+    .click();
   await app.jumpTo('Synonyms');
-  await page.getByRole('radio', { name: /^tear: / }).first().click();
+  await page
+    .getByRole('radio', { name: /^tear: / })
+    .first()
+    .click();
   await filter(app, 'Common words only', '1 syllable', 'Exact', 'Close', 'Added or dropped ending', 'Same vowels');
   await app.radio('A–Z').click();
   await expect(app.radio('All letters')).toBeChecked();
@@ -154,7 +160,10 @@ test('History reopens a search with its choices', async ({ app, page }) => {
   await filter(app, '2 syllables');
   await app.search('rain');
   await app.openTab('History');
-  await page.getByRole('button', { name: /^(Search )?light/ }).first().click();
+  await page
+    .getByRole('button', { name: /^(Search )?light/ })
+    .first()
+    .click();
   await expect(app.button('Remove filter: 2 syllables')).toBeVisible();
   await expect(app.field).toHaveValue('light');
 });

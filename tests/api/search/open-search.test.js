@@ -4,13 +4,13 @@ import { NO_SAVED_FILTERS } from '../../../api/search/filters.js';
 import { openSearch } from '../../../api/search/open-search.js';
 import { createCaches } from '../../../api/store/persistence/caches.js';
 import { createEngine } from '../../../api/words/engine.js';
-import { readLexiconFileSync } from '../../support/lexicon.js';
+import { readEngineFilesSync, readLexiconFileSync } from '../../support/lexicon.js';
 import { createMemoryDisk } from '../../support/memory-storage.js';
 import { ONLINE_ONLY_WORD, RAIN_EXTRAS } from '../../support/stand-in/index.js';
 import { standIn } from '../../support/stand-in/jest.js';
 import { until } from '../../support/until.js';
 
-const engine = createEngine(readLexiconFileSync('words'));
+const engine = createEngine(...readEngineFilesSync());
 const EXTRA = RAIN_EXTRAS.datamuse.word;
 const ALL_BUT_ONE = ['datamuse', 'rhymebrain', 'wiktionary', 'freedictionary'];
 const WITH_DEFINITIONS = {

@@ -3,9 +3,9 @@ import { createDeviceCheck, nextBatch } from '../../../api/search/check-definiti
 import { startSearch } from '../../../api/search/results.js';
 import { createEngine } from '../../../api/words/engine.js';
 import { RESULT_TYPES } from '../../../api/words/result-types.js';
-import { readLexiconFileSync } from '../../support/lexicon.js';
+import { readEngineFilesSync, readLexiconFileSync } from '../../support/lexicon.js';
 
-const engine = createEngine(readLexiconFileSync('words'));
+const engine = createEngine(...readEngineFilesSync());
 
 const search = (query, options, replies) => startSearch(engine, query, { cap: 300, ...options })(replies);
 const wordsOf = ({ rows }) => rows.map(({ word }) => word);

@@ -1,5 +1,11 @@
 import * as fc from 'fast-check';
-import { cleanQuery, cleanSelection, isOtherScript, MAX_QUERY_LENGTH, suggestQuery } from '../../../api/text/clean-query.js';
+import {
+  cleanQuery,
+  cleanSelection,
+  isOtherScript,
+  MAX_QUERY_LENGTH,
+  suggestQuery,
+} from '../../../api/text/clean-query.js';
 import { assertProperty } from '../../support/property.js';
 
 test.each([

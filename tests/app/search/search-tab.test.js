@@ -1,5 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { BackHandler, Platform, TextInput } from 'react-native';
 import {
   eventually,
   find,
@@ -18,8 +19,10 @@ const ROW_TYPES = ['perfect rhyme', 'near rhyme', 'synonym', 'sound-alike', 'hom
 
 /** Counts each group's rows, on a screen tall enough to mount them all. */
 async function rowsPerGroup() {
-  fireEvent(screen.getByTestId('results'), 'layout', { nativeEvent: { layout: { height: 20000 } } });
-  await eventually(() => screen.getByRole('heading', { name: 'Homophones' }));
+  const list = screen.getByTestId('results');
+  fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 20000 } } });
+  fireEvent(list, 'contentSizeChange', 390, 20000);
+  await eventually(() => screen.getAllByLabelText(resultLabel('[^,]+', 'homophone')));
   return ROW_TYPES.map((type) => screen.queryAllByLabelText(resultLabel('[^,]+', type)).length);
 }
 
@@ -104,6 +107,38 @@ test('a screen reader is offered the long-press menu as actions', async () => {
   expect(await find('night, perfect rhyme, 1 syllable, favourite')).toBeOnTheScreen();
   await perform('search');
   expect(screen.getByLabelText('Word or phrase')).toHaveDisplayValue('night');
+});
+
+test('Android’s back button steps through the searches, and then is left to the system', async () => {
+  const listeners = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  // As React Native does, the newest listener is asked first.
+  const pressBack = () => act(async () => [...listeners].reverse().some((listener) => listener()));
+  await launchApp();
+  await search('light');
+  await search('rain');
+  await press('History');
+
+  expect(await pressBack()).toBe(true);
+  expect(await find('Word or phrase')).toHaveDisplayValue('rain');
+  expect(await pressBack()).toBe(true);
+  expect(await find(resultLabel('night'))).toHaveProp('accessibilityLanguage', 'en');
+  expect(await pressBack()).toBe(false);
+  BackHandler.addEventListener.mockRestore();
+});
+
+test('focus selects the query, on Android without the prop that selects again at each layout', async () => {
+  const setSelection = (TextInput.prototype.setSelection = jest.fn());
+  await launchApp();
+  await search('light');
+  const field = screen.getByLabelText('Word or phrase');
+  fireEvent(field, 'focus');
+  const isAndroid = Platform.OS === 'android';
+  expect(Boolean(field.props.selectTextOnFocus)).toBe(!isAndroid);
+  expect(setSelection.mock.calls).toEqual(isAndroid ? [[0, 5]] : []);
 });
 
 test('a copy that fails says so', async () => {
