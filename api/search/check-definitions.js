@@ -7,7 +7,7 @@ const BATCH_TIMEOUT_MS = 4000;
 export function createDeviceCheck(dictionary) {
   const answers = new Map();
   return (word) => {
-    if (!answers.has(word)) answers.set(word, dictionary.lookUp(word) !== null);
+    if (!answers.has(word)) answers.set(word, dictionary.has(word));
     return answers.get(word);
   };
 }

@@ -91,7 +91,7 @@ describe('online rows', () => {
 
   test('are kept when new to the lexicon, with their details filled in', () => {
     const replies = { datamuse: reply({ perfect: ['pale moonlight', { word: 'glimmerbright', frequency: 0.01 }] }) };
-    const { perfect } = search('night', { cap: 18 }, replies);
+    const { perfect } = search('night', {}, replies);
     expect(rowFor(perfect, 'pale moonlight')).toMatchObject({ syllables: 3, sources: ['datamuse'] });
     expect(rowFor(perfect, 'glimmerbright')).toMatchObject({ syllables: 3, frequency: 0.01 });
     expect(allWords(search('night', { filters: { commonOnly: true } }, replies))).not.toContain('glimmerbright');
