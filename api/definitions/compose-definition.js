@@ -1,77 +1,94 @@
 import { isExplicit, isSlur } from '../text/offensive.js';
 
 const WORDNET_CREDIT = { name: 'WordNet 3.1', url: 'https://wordnet.princeton.edu', licence: 'WordNet licence' };
-/** The lexicon's entries for other parts of speech are the project's own. */
-const WORDNET_PARTS = ['noun', 'verb', 'adjective', 'adverb'];
-const RELATED_WORDS_SHOWN = 12;
+const OWN_SYNONYMS_SHOWN = 6;
+const RELATED_WORDS_SHOWN = 10;
 
-const countDefinitions = (meanings) => meanings.reduce((count, { definitions }) => count + definitions.length, 0);
-
-/** Deals `room` definitions out a round at a time, so that every part of speech has one before any has two. */
-function dealDefinitions(meanings, room, plan) {
-  const counts = meanings.map(() => 0);
-  let dealt = 0;
-  for (let round = 0; round < plan.definitionsPerPartOfSpeech; round += 1) {
-    meanings.forEach(({ definitions }, index) => {
-      if (round >= definitions.length || dealt >= room) return;
-      counts[index] += 1;
-      dealt += 1;
-    });
+/** The first senses that the plan has room for, grouped by word class in order of appearance. */
+function fitToPlan(senses, plan) {
+  const classes = new Map();
+  let count = 0;
+  for (const sense of senses) {
+    const shown = classes.get(sense.partOfSpeech) ?? [];
+    if (count === plan.definitionsInAll || shown.length === plan.definitionsPerPartOfSpeech) continue;
+    classes.set(sense.partOfSpeech, [...shown, sense]);
+    count += 1;
   }
-  return meanings
-    .map((meaning, index) => ({ ...meaning, definitions: meaning.definitions.slice(0, counts[index]) }))
-    .filter(({ definitions }) => definitions.length > 0);
+  return [...classes];
 }
+
+/** A service's senses a round at a time, so that every word class has one before any has two. */
+const inRounds = (meanings) =>
+  meanings
+    .flatMap(({ partOfSpeech, definitions }) =>
+      definitions.map((definition, round) => ({ ...definition, partOfSpeech, round, isOnline: true })),
+    )
+    .sort((a, b) => a.round - b.round);
+
+/** The thesaurus's words for the senses on show, in their order. */
+const synonymsFor = (senses, rows) =>
+  senses.flatMap(({ sense, partOfSpeech }) =>
+    rows.filter((row) => row.sense === sense && row.partOfSpeech === partOfSpeech),
+  );
 
 /**
  * What Word Detail shows, from whichever parts have come, cut to a plan: `{ definition, isGuess }`.
  *
- * `entry` is the lexicon's, `spoken` the engine's description of the word, and `online` and `recording` the services'.
- * The lexicon's definitions are on screen first, so they never change; the online ones fill the parts of speech that
- * it lacks, and add to its synonyms and antonyms.
+ * `entry` is the lexicon's (`deviceEntryOf`), `spoken` the engine's description of the word, and `online` and
+ * `recording` the services'. The lexicon's definitions are on screen first, so they never change; the online ones fill
+ * the word classes that it lacks, and add to its synonyms and antonyms.
  */
-export function composeDefinition({ word, entry, spoken, online, recording }, plan, showExplicit) {
+export function composeDefinition({ word, accent, entry, spoken, online, recording }, plan, showExplicit) {
   const hasExtras = plan.hasDefinitionExtras;
-  const ownMeanings = entry?.meanings ?? [];
-  const onlineMeanings = online?.meanings ?? [];
-  const samePartIn = (meanings, { partOfSpeech }) => meanings.find((one) => one.partOfSpeech === partOfSpeech);
-
-  const own = dealDefinitions(ownMeanings, plan.definitionsInAll, plan);
-  const lacking = onlineMeanings.filter((meaning) => !samePartIn(ownMeanings, meaning));
-  const added = dealDefinitions(lacking, plan.definitionsInAll - countDefinitions(own), plan);
+  const { senses: ownSenses = [], synonyms: ownSynonyms = [], isOneOfSeveral } = entry ?? {};
+  // The services do not say which pronunciation of "tear" a sense or a recording goes with.
+  const onlineMeanings = (!isOneOfSeveral && online?.meanings) || [];
+  const lacking = onlineMeanings.filter((one) => !ownSenses.some((own) => own.partOfSpeech === one.partOfSpeech));
+  const classes = fitToPlan([...ownSenses, ...inRounds(lacking)], plan);
+  const headword = ownSenses[0]?.lemma;
 
   const isClean = (text) => !isSlur(text) && (showExplicit || !isExplicit(text));
-  const relatedWords = (kind, ...meanings) =>
-    [...new Set(meanings.flatMap((meaning) => meaning?.[kind] ?? []))]
-      .filter((other) => hasExtras && other.toLowerCase() !== word && isClean(other))
-      .slice(0, RELATED_WORDS_SHOWN);
+  let hasOnlineWords = false;
+  function relatedWords(own, listed = []) {
+    const isShown = (other) => hasExtras && other.word !== word && isClean(other.word);
+    const ours = own.filter(isShown).slice(0, OWN_SYNONYMS_SHOWN);
+    const theirs = listed.map((text) => ({ word: text.toLowerCase() })).filter(isShown);
+    const all = [...ours, ...theirs].filter((one, at, rows) => rows.findIndex((row) => row.word === one.word) === at);
+    hasOnlineWords ||= all.some((row) => theirs.includes(row));
+    return all.slice(0, RELATED_WORDS_SHOWN);
+  }
 
-  const meanings = [...own, ...added].map((meaning) => ({
-    partOfSpeech: meaning.partOfSpeech,
-    definitions: meaning.definitions.map(({ text, example }) =>
-      hasExtras && example && isClean(example) ? { text, example } : { text },
-    ),
-    synonyms: relatedWords('synonyms', meaning, samePartIn(onlineMeanings, meaning)),
-    antonyms: relatedWords('antonyms', meaning, samePartIn(onlineMeanings, meaning)),
-  }));
+  const meanings = classes.map(([partOfSpeech, senses]) => {
+    const listed = onlineMeanings.find((one) => one.partOfSpeech === partOfSpeech);
+    const ownAntonyms = (senses[0].antonyms ?? []).map((antonym) => ({ word: antonym }));
+    return {
+      partOfSpeech,
+      definitions: senses.map(({ text, example, lemma }) => ({
+        text,
+        ...(hasExtras && example && isClean(example) && { example }),
+        ...(lemma && lemma !== headword && { lemma }),
+      })),
+      synonyms: relatedWords(synonymsFor(senses, ownSynonyms), listed?.synonyms),
+      antonyms: relatedWords(ownAntonyms, listed?.antonyms),
+    };
+  });
 
-  const hasOnlinePhonetic = Boolean(online?.phonetics?.us) && (!spoken?.ipa || spoken.isGuess);
-  const hasOnlineRelatedWords = own.some((meaning, index) =>
-    ['synonyms', 'antonyms'].some((kind) => meanings[index][kind].length > relatedWords(kind, meaning).length),
-  );
-  const hasRecording = hasExtras && Boolean(recording);
-  const ownPhonetic = spoken?.ipa ? `/${spoken.ipa}/` : undefined;
+  const shown = classes.flatMap(([, senses]) => senses);
+  const onlinePhonetic = !spoken?.ipa || spoken.isGuess ? online?.phonetics?.[accent] : undefined;
+  const hasRecording = hasExtras && Boolean(recording) && !isOneOfSeveral;
+  const ownPhonetic = spoken?.ipa && [{ text: '/' }, ...(spoken.ipaParts ?? [{ text: spoken.ipa }]), { text: '/' }];
 
   return {
-    isGuess: !hasOnlinePhonetic && Boolean(ownPhonetic && spoken.isGuess),
+    isGuess: !onlinePhonetic && Boolean(ownPhonetic && spoken.isGuess),
     definition: {
-      phonetic: hasOnlinePhonetic ? online.phonetics.us : ownPhonetic,
+      phoneticParts: onlinePhonetic ? [{ text: onlinePhonetic }] : ownPhonetic || [],
+      syllables: spoken?.syllables,
       audioUrl: hasRecording ? recording.audioUrl : undefined,
-      headword: entry?.headword,
+      headword,
       meanings,
       credits: [
-        ...(own.some(({ partOfSpeech }) => WORDNET_PARTS.includes(partOfSpeech)) ? [WORDNET_CREDIT] : []),
-        ...(added.length > 0 || hasOnlinePhonetic || hasOnlineRelatedWords ? online.credits : []),
+        ...(shown.some(({ sense }) => sense) ? [WORDNET_CREDIT] : []),
+        ...(shown.some(({ isOnline }) => isOnline) || onlinePhonetic || hasOnlineWords ? online.credits : []),
         ...(hasRecording ? [recording.credit] : []),
       ],
     },

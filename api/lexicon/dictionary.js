@@ -1,7 +1,7 @@
 import { unstretchedSpellingsOf, withFinalG, withoutAccents } from '../text/letters.js';
-import { isExplicit } from '../text/offensive.js';
-import { decodeEntry, ENTRY_PARTS, SENSES_PER_PART } from './entry-format.js';
+import { decodeEntry, MOST_SENSES } from './entry-format.js';
 import { readSections } from './sections.js';
+import { senseIdOf, senseKeyOf } from './term-senses.js';
 import { openTextBlocks } from './text-blocks.js';
 
 /** What else the writer may have meant, most literal first. */
@@ -51,17 +51,20 @@ export function openDictionary(bytes) {
     return [];
   }
 
-  /** One class's senses. Where two lemmas share the class (lay, and lay from lie), each gets at least one. */
-  function definitionsOf(meanings, word, headword) {
-    let room = SENSES_PER_PART;
-    return meanings.flatMap(({ lemma, part, senses }, at) => {
-      const shown = senses.slice(0, Math.max(0, room - Math.min(1, meanings.length - 1 - at)));
-      room -= shown.length;
-      const label = lemma === headword ? '' : `(${lemma === word ? 'as' : 'from'} “${lemma}”) `;
-      return shown.map((sense) => ({
-        text: label + (sense.text ?? ownMeaningOf(sense.lemma, part).senses[sense.position].text),
-        ...(sense.example && { example: sense.example }),
-      }));
+  /** A meaning's senses, each with the `turn` that orders it among the word's others. */
+  function sensesOf({ lemma, part, leadCount, senses, positions, antonyms }) {
+    return (positions?.map((position) => senses[position]) ?? senses).map((stored, at) => {
+      const { text, offset } = stored.lemma ? ownMeaningOf(stored.lemma, part).senses[stored.position] : stored;
+      const sense = offset === undefined ? undefined : senseIdOf(senseKeyOf(part, offset));
+      return {
+        lemma,
+        part,
+        sense,
+        text,
+        example: stored.example,
+        antonyms,
+        turn: at + (at < leadCount ? 0 : MOST_SENSES),
+      };
     });
   }
 
@@ -69,26 +72,13 @@ export function openDictionary(bytes) {
     has: (text) => findMeanings(text.toLowerCase()).length > 0,
 
     /**
-     * `{ meanings, headword? }` or null, with one meaning per word class, commonest first. `headword` is the
-     * dictionary form where that differs from the word. Swearing is left out of the word lists unless asked for.
+     * A word's senses, commonest first, or none: `{ lemma, part, sense, text, example, antonyms }`. `lemma` is the
+     * dictionary form, `part` indexes ENTRY_PARTS, and `sense` is WordNet's id, which the project's own senses lack.
      */
-    lookUp(text, { showExplicit = false } = {}) {
-      const word = text.toLowerCase();
-      const found = findMeanings(word);
-      if (!found.length) return null;
-      const headword = found[0].lemma;
-      const listed = (words) =>
-        [...new Set(words)].filter((other) => other !== word && (showExplicit || !isExplicit(other)));
-      const meanings = [...new Set(found.map(({ part }) => part))].map((part) => {
-        const ofPart = found.filter((meaning) => meaning.part === part);
-        return {
-          partOfSpeech: ENTRY_PARTS[part],
-          definitions: definitionsOf(ofPart, word, headword),
-          synonyms: listed(ofPart[0].synonyms),
-          antonyms: listed(ofPart[0].antonyms),
-        };
-      });
-      return headword === word ? { meanings } : { meanings, headword };
-    },
+    lookUp: (text) =>
+      findMeanings(text.toLowerCase())
+        .flatMap(sensesOf)
+        .sort((a, b) => a.turn - b.turn)
+        .map(({ turn, ...sense }) => sense),
   };
 }

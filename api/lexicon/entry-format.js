@@ -11,22 +11,33 @@ export const ENTRY_PARTS = [
   'contraction',
 ];
 
-/** No plan shows more, so no more are stored. */
-export const SENSES_PER_PART = 3;
+/** A sense's position in its meaning is stored as one digit. */
+export const MOST_SENSES = 10;
 
 /*
- * An entry is a list of meanings, each either borrowed, `{ part, lemma }` (ran is the verb run), or its own,
- * `{ part, senses, synonyms, antonyms }`. A sense is `{ text, example }` or, where another word's entry already holds
- * the text, `{ lemma, position, example }`.
+ * An entry is a list of meanings, each either its own, `{ part, leadCount, senses, antonyms }`, or borrowed,
+ * `{ part, leadCount, lemma, positions? }` (ran is the verb run; lied has only some of the senses of lie). `leadCount`
+ * says how many of the word's three commonest senses it holds.
+ *
+ * A sense is `{ text, example, offset? }`, with its offset in WordNet if it is from there, or, where another word's
+ * entry already holds the text, `{ lemma, position, example }`.
  */
-const [MEANING, SENSE, LIST, EXAMPLE, BORROWED, ITSELF] = ['\t', '|', '\\', '~', '@', '{'];
+const [MEANING, SENSE, LIST, EXAMPLE, BORROWED, ITSELF, OWN] = ['\t', '|', '\\', '~', '@', '{', '}'];
+const OFFSET_LENGTH = 5;
 
-const encodeSense = ({ text, lemma, position, example }) =>
-  (text ?? `${BORROWED}${position}${lemma}`) + (example ? EXAMPLE + example : '');
+// Capitals, since the text blocks replace runs of small letters by codes.
+const encodeOffset = (offset) => offset.toString(36).toUpperCase().padStart(OFFSET_LENGTH, '0');
+
+function encodeSense({ text, offset, lemma, position, example }) {
+  const origin = offset === undefined ? OWN : encodeOffset(offset);
+  return (lemma ? `${BORROWED}${position}${lemma}` : origin + text) + (example ? EXAMPLE + example : '');
+}
 
 function decodeSense(encoded) {
   const [text, example] = encoded.split(EXAMPLE);
-  return text[0] === BORROWED ? { position: Number(text[1]), lemma: text.slice(2), example } : { text, example };
+  if (text[0] === BORROWED) return { position: Number(text[1]), lemma: text.slice(2), example };
+  if (text[0] === OWN) return { text: text.slice(1), example };
+  return { offset: parseInt(text.slice(0, OFFSET_LENGTH), 36), text: text.slice(OFFSET_LENGTH), example };
 }
 
 /** How many letters two words start with in common. */
@@ -36,31 +47,38 @@ export function sharedStartOf(a, b) {
   return length;
 }
 
+const joinFields = (...fields) => fields.filter(Boolean).join(LIST);
+
 /** A borrowed meaning's lemma is stored as a change to the end of the word: "loved" drops one letter and adds none. */
-function encodeMeaning({ part, lemma, senses, synonyms = [], antonyms = [] }, word) {
+function encodeMeaning({ part, leadCount, lemma, positions, senses, antonyms }, word) {
   if (lemma) {
     const shared = sharedStartOf(word, lemma);
-    return `${BORROWED}${part}${word.length - shared}${lemma.slice(shared)}`;
+    const change = `${word.length - shared}${lemma.slice(shared)}`;
+    return `${BORROWED}${part}${leadCount}${joinFields(change, positions?.join(''))}`;
   }
-  const fields = [senses.map(encodeSense).join(SENSE), synonyms.join(), antonyms.join()];
-  while (fields.at(-1) === '') fields.pop();
-  return part + fields.join(LIST).replaceAll(word, ITSELF);
+  return `${part}${leadCount}${joinFields(senses.map(encodeSense).join(SENSE), antonyms?.join()).replaceAll(word, ITSELF)}`;
 }
 
 function decodeMeaning(encoded, word) {
   if (encoded[0] === BORROWED) {
-    const [, dropped, added] = encoded.slice(2).match(/^(\d+)(.*)/);
-    return { part: Number(encoded[1]), lemma: word.slice(0, word.length - Number(dropped)) + added };
+    const [change, positions] = encoded.slice(3).split(LIST);
+    const [, dropped, added] = change.match(/^(\d+)(.*)/);
+    return {
+      part: Number(encoded[1]),
+      leadCount: Number(encoded[2]),
+      lemma: word.slice(0, word.length - Number(dropped)) + added,
+      positions: positions && Array.from(positions, Number),
+    };
   }
-  const [senses, synonyms, antonyms] = encoded.slice(1).split(ITSELF).join(word).split(LIST);
+  const [senses, antonyms] = encoded.slice(2).split(ITSELF).join(word).split(LIST);
   return {
     part: Number(encoded[0]),
+    leadCount: Number(encoded[1]),
     senses: senses.split(SENSE).map(decodeSense),
-    synonyms: synonyms ? synonyms.split(',') : [],
     antonyms: antonyms ? antonyms.split(',') : [],
   };
 }
 
-export const withoutSeparators = (text) => text.replace(/[\t\n|\\~@{]/g, '');
+export const withoutSeparators = (text) => text.replace(/[\t\n|\\~@{}]/g, '');
 export const encodeEntry = (word, meanings) => meanings.map((meaning) => encodeMeaning(meaning, word)).join(MEANING);
 export const decodeEntry = (word, encoded) => encoded.split(MEANING).map((meaning) => decodeMeaning(meaning, word));

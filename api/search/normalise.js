@@ -19,6 +19,8 @@ export const CURVES = {
     perfect: { halfway: 100, steep: 1 },
     near: { halfway: 100, steep: 1 },
     synonym: { halfway: 100, steep: 1 },
+    soundAlike: { halfway: 100, steep: 1 },
+    homophone: { halfway: 100, steep: 1 },
   },
   datamuse: { perfect: { halfway: 20, lift: 0.01 }, near: { halfway: 20, lift: 0.01 } },
   rhymebrain: { perfect: { halfway: 20, lift: 0.01 }, near: { halfway: 20, lift: 0.01 } },

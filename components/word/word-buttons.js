@@ -1,55 +1,52 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { spellingOf } from '../../api/store/browse.js';
 import { selectIsFavourite } from '../../api/store/favourites.js';
 import { useRunSearch } from '../data/search-request';
 import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
-import { Text } from '../ui/text';
-import { useAnnouncement } from '../ui/use-announcement';
-import { useCopy } from './use-copy';
+import { ToastOutlet } from '../ui/toast';
+import { useCopyWithToast } from './use-copy';
 import { useToggleFavourite } from './use-toggle-favourite';
 
 export function WordButtons({ target, onClose }) {
   const { t } = useTranslation('word');
-  const copy = useCopy();
+  const copy = useCopyWithToast();
   const runSearch = useRunSearch();
   const toggleFavourite = useToggleFavourite();
   const isFavourite = useSelector((state) => selectIsFavourite(state, target.word, target.type));
-  // A toast would be hidden behind the sheet.
-  const [copied, setCopied] = useState(null);
-  useAnnouncement(copied?.message);
 
   function search() {
     onClose();
-    runSearch(target.word);
+    (target.onSearch ?? runSearch)(target.word);
   }
 
   return (
     <>
-      <IconButton
-        icon={isFavourite ? 'star' : 'star-outline'}
-        size={24}
-        tone="accent"
-        label={t(isFavourite ? 'removeFavourite' : 'addFavourite')}
-        onPress={() => toggleFavourite(target)}
-      />
+      <ToastOutlet style={styles.toasts} />
+      {/* A favourite is a word and a type, which the query itself and an antonym lack. */}
+      {target.type && (
+        <IconButton
+          icon={isFavourite ? 'star' : 'star-outline'}
+          size={24}
+          tone="accent"
+          label={t(isFavourite ? 'removeFavourite' : 'addFavourite')}
+          onPress={() => toggleFavourite(target, { from: 'detail' })}
+        />
+      )}
       <IconButton
         icon="copy-outline"
         size={22}
         tone="accent"
         label={t('common:copy')}
-        onPress={() => copy(target.word).then(setCopied)}
+        onPress={() => copy(spellingOf(target))}
       />
-      {copied && (
-        <Text role="alert" variant="small" tone={copied.isError ? 'danger' : 'muted'} style={styles.copied}>
-          {copied.message}
-        </Text>
+      {target.word !== target.fromQuery && (
+        <Button icon="search" title={t('search')} kind="primary" onPress={search} style={styles.search} />
       )}
-      <Button icon="search" title={t('search')} kind="primary" onPress={search} style={styles.search} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ copied: { alignSelf: 'center' }, search: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({ toasts: { width: '100%' }, search: { marginLeft: 'auto' } });

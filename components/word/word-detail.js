@@ -1,41 +1,56 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ONLINE_SOURCES } from '../../api/providers/sources.js';
+import { spellingOf } from '../../api/store/browse.js';
 import { openUpgrade, usePlan } from '../data/use-plan';
-import { SPACE } from '../theme/tokens';
 import { Button } from '../ui/button';
 import { Link } from '../ui/link';
 import { Text } from '../ui/text';
-import { ListenButton } from './listen-button';
+import { FavouriteDetails } from './favourite-details';
 import { Meaning } from './meaning';
 import { useDefinition } from './use-definition';
+import { useWordSheet } from './word-sheet-context';
+import { WordSound } from './word-sound';
 
-export function WordDetail({ target: { word, type, syllables, sources } }) {
+export function WordDetail({ target }) {
   const { t } = useTranslation('word');
+  const { word, sources, draftId, onSearch, cameFrom } = target;
   const { hasDefinitionExtras } = usePlan();
-  const { status, definition, isGuess, retry } = useDefinition(word);
-  const facts = [t(`common:types.${type}`), syllables && t('common:syllables', { count: syllables })];
+  const showSheet = useWordSheet();
+  const { status, definition, isGuess, retry } = useDefinition(target);
   const nameOf = (sourceId) => ONLINE_SOURCES.find(({ id }) => id === sourceId)?.name ?? t('onDevice');
+
+  const openRelated = (related) =>
+    showSheet('detail', { ...related, fromQuery: word, draftId, onSearch, cameFrom: target });
+  const openSynonym = ({ word, display, sense, partOfSpeech }) =>
+    openRelated({ word, display, sense, partOfSpeech, type: 'synonym' });
 
   return (
     <>
-      <View style={styles.sound}>
-        <View style={styles.facts}>
-          {definition?.phonetic ? <Text variant="phonetic">{definition.phonetic}</Text> : null}
-          <Text variant="small" tone="muted">
-            {[...facts, isGuess && t('guess')].filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-        <ListenButton word={word} audioUrl={definition?.audioUrl} />
-      </View>
+      {cameFrom && (
+        <Button
+          kind="plain"
+          icon="arrow-back"
+          title={t('backTo', { word: spellingOf(cameFrom) })}
+          onPress={() => showSheet('detail', cameFrom)}
+          style={styles.flush}
+        />
+      )}
+      <WordSound target={target} definition={definition} isGuess={isGuess} />
+      <FavouriteDetails target={target} />
 
       {status === 'found' ? (
         <>
           {definition.headword && definition.headword !== word ? (
             <Text variant="quote">{t('formOf', { headword: definition.headword })}</Text>
           ) : null}
-          {definition.meanings.map((meaning, index) => (
-            <Meaning key={index} {...meaning} />
+          {definition.meanings.map((meaning) => (
+            <Meaning
+              key={meaning.partOfSpeech}
+              {...meaning}
+              onSynonymPressed={openSynonym}
+              onAntonymPressed={openRelated}
+            />
           ))}
         </>
       ) : (
@@ -45,7 +60,7 @@ export function WordDetail({ target: { word, type, syllables, sources } }) {
       )}
       {status === 'failed' && <Button title={t('common:retry')} onPress={retry} style={styles.start} />}
       {status === 'found' && !hasDefinitionExtras && (
-        <Button kind="plain" icon="lock-closed" title={t('moreOnPro')} onPress={openUpgrade} style={styles.more} />
+        <Button kind="plain" icon="lock-closed" title={t('moreOnPro')} onPress={openUpgrade} style={styles.flush} />
       )}
 
       <View>
@@ -54,7 +69,7 @@ export function WordDetail({ target: { word, type, syllables, sources } }) {
             {t('foundBy', { names: sources.map(nameOf).join(', ') })}
           </Text>
         )}
-        {definition?.credits?.map(({ name, url, licence }) => (
+        {definition.credits.map(({ name, url, licence }) => (
           <Link key={name + url} url={url} title={licence ? t('credit', { name, licence }) : name} />
         ))}
       </View>
@@ -63,8 +78,6 @@ export function WordDetail({ target: { word, type, syllables, sources } }) {
 }
 
 const styles = StyleSheet.create({
-  sound: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  facts: { flexGrow: 1, flexShrink: 1 },
   start: { alignSelf: 'flex-start' },
-  more: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+  flush: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 });

@@ -1,104 +1,70 @@
-import { SENSES_PER_PART, withoutSeparators } from '../../../api/lexicon/entry-format.js';
-import { isExplicit, isSlur } from '../../../api/text/offensive.js';
+// While it is built, every sense has a `weight`, and a borrowed meaning the `share` of those weights that its word has.
+import { MOST_SENSES } from '../../../api/lexicon/entry-format.js';
 import { NOUN } from '../../../api/lexicon/parts-of-speech.js';
+import { isSlur } from '../../../api/text/offensive.js';
 import { antonymsOf } from './exclusions.js';
-import { weightOfSense } from './lemmas.js';
-import { linkedSynsets } from './wordnet.js';
+import { definitionOf, exampleFor } from './glosses.js';
+import { sensesOfForm, weightOfSense } from './lemmas.js';
+import { readAddedSenses } from './own-entries.js';
+import { inTurn } from './sense-turns.js';
 
 const COMMON_RANK = 15000;
-const SYNONYMS_SHOWN = { common: 4, rare: 2 };
 const RARE_RANK = 25000;
-const RARE_SENSES = 2;
-const SYNONYMS_TRIED = 15;
+const RARE_SENSES = 3;
+const LEADING_SENSES = 3;
 const ANTONYMS_SHOWN = 3;
-const LONGEST_EXAMPLE = 60;
-const FULL_DEFINITION = 60;
-const LEAST_MAIN_SHARE = 0.32;
 const LEAST_READING_SHARE = 0.03;
 // A word that the project defines keeps a WordNet class only if that is really used: "will" the noun, not "are" the unit.
 const LEAST_WEIGHT_BESIDE_OWN = 4;
+const NEXT_OWN_SENSE = 0.4;
 
-/** WordNet quotes `like this' and has a few stray characters. */
-const tidy = (text) =>
-  withoutSeparators(text)
-    .replace(/`([^`']*)'/g, '"$1"')
-    .replaceAll('`', "'")
-    .replaceAll('s.th.', 'something')
-    .replace(/\s+/g, ' ')
-    .replace(/(?:; ?)+$/, '');
+const byWeight = (a, b) => b.weight - a.weight;
+const totalWeightOf = (senses) => senses.reduce((sum, { weight }) => sum + weight, 0);
+const ownMeaningIn = (meanings, part) => meanings?.find((meaning) => meaning.senses && meaning.part === part);
 
-/** Ends a long definition at a semicolon, after which WordNet only restates it or turns to history and habitat. */
-function shortened(definition) {
-  const end = [...definition.matchAll(/;(?![^(]*\))/g)].find(({ index }) => index >= FULL_DEFINITION);
-  return definition.slice(0, end?.index);
+/** An insult is defined only where the word means nothing else. */
+function politeSensesOf({ lemma, senses }) {
+  const polite = senses.filter(({ synset }) => !synset.isOffensive);
+  return polite.length && !isSlur(lemma.text) ? polite : senses;
 }
 
-/** A synset's examples may use any of its words, and only one that uses this word helps. */
-function exampleFor({ synset, spelling, term }) {
-  const spellings = [spelling, ...(term?.forms.flat() ?? [])].map((form) => ` ${form.replaceAll('-', ' ')} `);
-  return synset.examples.map(tidy).find((example) => {
-    const spaced = ` ${example.toLowerCase().replace(/[^a-z]+/g, ' ')} `;
-    if (example.length > LONGEST_EXAMPLE || !spellings.some((form) => spaced.includes(form))) return false;
-    // Those that name people and nations are dated, and often unkind.
-    return !/ [A-Z][a-z]/.test(example) && !isSlur(example) && !isExplicit(example);
-  });
-}
-
-function meaningOf(term, { words }, synonyms) {
-  const { lemma, part } = term;
-  const isCommon = lemma.rank < COMMON_RANK;
-  // An insult is defined only where the word means nothing else.
-  const polite = term.senses.filter(({ synset }) => !synset.isOffensive);
-  const senses = (polite.length && !isSlur(lemma.text) ? polite : term.senses).slice(
-    0,
-    lemma.familyRank < RARE_RANK || lemma.text.includes(' ') ? SENSES_PER_PART : RARE_SENSES,
-  );
-  // The synonyms should fit the definitions shown, and the main ones: not "toilet" under "can".
-  const main = senses.filter(({ weight }) => weight >= LEAST_MAIN_SHARE * senses[0].weight).map(({ synset }) => synset);
-  const linked = isCommon
-    ? main.flatMap((synset) => linkedSynsets(synset, 'similar', 'seeAlso', 'verbGroup', 'broader', 'narrower'))
-    : [];
-  const nearSynsets = new Set([...main, ...linked]);
-  const antonyms = new Set(antonymsOf(term).map(words.listedSpellingOf));
-  return {
-    part,
-    weight: term.weight,
-    senses: senses.map((sense, at) => ({
-      synset: sense.synset,
-      example: isCommon || at === 0 ? exampleFor(sense) : undefined,
-    })),
-    synonyms: synonyms[term.index]
-      .slice(0, SYNONYMS_TRIED)
-      .filter((candidate) => candidate.term.senses.some(({ synset }) => nearSynsets.has(synset)))
-      .slice(0, SYNONYMS_SHOWN[isCommon ? 'common' : 'rare'])
-      .map((candidate) => candidate.term.lemma.text),
-    antonyms: [...antonyms].filter((word) => !isSlur(word)).slice(0, ANTONYMS_SHOWN),
-  };
+function meaningsOfLemma({ terms, rank, familyRank }, words) {
+  const ordered = inTurn(terms.flatMap(politeSensesOf));
+  return terms
+    .filter(({ senses }) => senses.length > 0)
+    .map((term) => ({
+      part: term.part,
+      senses: ordered
+        .filter((sense) => sense.term === term)
+        .slice(0, familyRank < RARE_RANK ? MOST_SENSES : RARE_SENSES)
+        .map((sense, at) => ({
+          synset: sense.synset,
+          weight: sense.weight,
+          example: at < (rank < COMMON_RANK ? LEADING_SENSES : 1) ? exampleFor(sense) : undefined,
+        })),
+      antonyms: [...new Set(antonymsOf(term).map(words.listedSpellingOf))]
+        .filter((word) => !isSlur(word))
+        .slice(0, ANTONYMS_SHOWN),
+    }));
 }
 
 /**
  * A capitalised sense counts where the word is offered as a name (Paris), has no other (Monday), or is often used so
  * (March). Abbreviations never do: "me" is not Maine.
  */
-function addNameSenses(meanings, { word, isOffered, isProper }, { sensesOf }) {
+function nameSensesOf({ word, isOffered, isProper }, otherWeight, { sensesOf }) {
   const capitalised = word[0].toUpperCase() + word.slice(1);
-  const ownWeight = meanings.reduce((sum, { weight }) => sum + weight, 0);
   const isWanted = ({ synset, count }) =>
     synset.words.includes(capitalised) &&
     !synset.words.some((name) => name.startsWith('genus ')) &&
-    (isProper || (isOffered && !meanings.length) || (isOffered && count > 2 && count > ownWeight / 8));
-  const named = (sensesOf.get(word) ?? []).filter((sense) => sense.isName && isWanted(sense));
-  // After the first, the uncounted ones are small towns and forgotten surnames.
-  for (const sense of named.filter(({ count }, at) => at === 0 || count > 0)) {
-    const { synset } = sense;
-    let meaning = meanings.find(({ part, senses }) => senses && part === synset.part);
-    if (!meaning) meanings.push((meaning = { part: synset.part, weight: 0, senses: [] }));
-    const shown = { synset, example: exampleFor({ synset, spelling: word }) };
-    if (weightOfSense(sense) > meaning.weight) meaning.senses.unshift(shown);
-    else meaning.senses.splice(meaning.isNamed ? Infinity : SENSES_PER_PART - 1, 0, shown);
-    Object.assign(meaning, { isNamed: true, weight: meaning.weight + weightOfSense(sense) });
-    meaning.senses.length = Math.min(meaning.senses.length, SENSES_PER_PART);
-  }
+    (isProper || (isOffered && otherWeight === 0) || (isOffered && count > 2 && count > otherWeight / 8));
+  return (
+    (sensesOf.get(word) ?? [])
+      .filter((sense) => sense.isName && isWanted(sense))
+      // After the first, the uncounted ones are small towns and forgotten surnames.
+      .filter(({ count }, at) => at === 0 || count > 0)
+      .map((sense) => ({ ...sense, weight: weightOfSense(sense), example: exampleFor({ ...sense, spelling: word }) }))
+  );
 }
 
 /** Stores a definition that several words share in the commonest one's entry, which the others point to. */
@@ -107,46 +73,84 @@ function shareSenses(entries, rankOf) {
   for (const [lemma, meanings] of [...entries].sort((a, b) => rankOf(a[0]) - rankOf(b[0]))) {
     for (const { senses = [] } of meanings) {
       senses.forEach((sense, position) => {
-        if (!sense.synset) return;
-        if (homes.has(sense.synset)) return Object.assign(sense, homes.get(sense.synset));
-        homes.set(sense.synset, { lemma, position });
-        sense.text = shortened(tidy(sense.synset.definition));
+        const { synset } = sense;
+        if (!synset) return;
+        if (homes.has(synset)) return Object.assign(sense, homes.get(synset));
+        homes.set(synset, { lemma, position });
+        Object.assign(sense, { text: definitionOf(synset), offset: Number(synset.id.slice(1)) });
       });
     }
   }
 }
 
 /** Maps each word to its meanings, commonest first, in the shape of api/lexicon/entry-format.js. */
-export function buildEntries(graph, synonyms) {
-  const { words, wordNet, ownEntries, lemmas, readingsOf } = graph;
+export function buildEntries({ words, wordNet, ownEntries, lemmas, readingsOf }) {
   const entries = new Map();
   const meaningsOf = (word) => entries.get(word) ?? entries.set(word, []).get(word);
 
-  for (const { text, terms } of lemmas.values()) {
-    for (const term of terms) if (term.senses.length) meaningsOf(text).push(meaningOf(term, graph, synonyms));
+  /** A meaning's senses as its word has them: `{ meaning, position, weight }`. */
+  function weighedSensesOf(meaning) {
+    const { senses = [] } = meaning.lemma ? (ownMeaningIn(entries.get(meaning.lemma), meaning.part) ?? {}) : meaning;
+    return senses.flatMap(({ synset, weight }, position) =>
+      meaning.synsets && synset && !meaning.synsets.has(synset)
+        ? []
+        : [{ meaning, position, weight: weight * (meaning.share ?? 1) }],
+    );
   }
+  const rankedSensesOf = (word) => meaningsOf(word).flatMap(weighedSensesOf).sort(byWeight);
+
+  function addSense(word, part, sense) {
+    if (!ownMeaningIn(meaningsOf(word), part)) meaningsOf(word).push({ part, senses: [] });
+    const meaning = ownMeaningIn(meaningsOf(word), part);
+    meaning.senses = [...meaning.senses, sense].sort(byWeight).slice(0, MOST_SENSES);
+  }
+
+  for (const lemma of lemmas.values()) meaningsOf(lemma.text).push(...meaningsOfLemma(lemma, words));
+
   for (const [form, readings] of readingsOf) {
-    for (const { term, weight, share } of readings) {
-      if (share >= LEAST_READING_SHARE) meaningsOf(form).push({ part: term.part, lemma: term.lemma.text, weight });
+    for (const { term, weight } of readings.filter(({ share }) => share >= LEAST_READING_SHARE)) {
+      const senses = sensesOfForm(term, form);
+      const synsets = senses.length < term.senses.length && new Set(senses.map(({ synset }) => synset));
+      meaningsOf(form).push({
+        part: term.part,
+        lemma: term.lemma.text,
+        share: weight / totalWeightOf(senses),
+        synsets,
+      });
     }
   }
+
   for (const entry of words.entries) {
-    if ((entry.isOffered || entry.isProper) && !ownEntries.has(entry.word))
-      addNameSenses(meaningsOf(entry.word), entry, wordNet);
+    if (!(entry.isOffered || entry.isProper) || ownEntries.has(entry.word)) continue;
+    for (const { synset, weight, example } of nameSensesOf(entry, totalWeightOf(rankedSensesOf(entry.word)), wordNet))
+      addSense(entry.word, synset.part, { synset, weight, example });
   }
   for (const { word, isOffered } of words.entries) {
     const stem = word.slice(0, -1);
     const isPluralOfName = isOffered && word.endsWith('s') && !entries.get(word)?.length && words.isProper(stem);
     if (isPluralOfName) meaningsOf(word).push({ part: NOUN, lemma: stem });
   }
-  for (const meanings of entries.values()) meanings.sort((a, b) => b.weight - a.weight);
 
+  // The project's own classes come first, and replace WordNet's.
   for (const [word, own] of ownEntries) {
-    const isKept = ({ part, weight }) =>
-      !own.some((meaning) => meaning.part === part) &&
-      (part !== NOUN || word.length > 2) &&
-      weight >= LEAST_WEIGHT_BESIDE_OWN;
-    entries.set(word, [...own, ...meaningsOf(word).filter(isKept)]);
+    const isKept = (meaning) =>
+      !own.some(({ part }) => part === meaning.part) &&
+      (meaning.part !== NOUN || word.length > 2) &&
+      totalWeightOf(weighedSensesOf(meaning)) >= LEAST_WEIGHT_BESIDE_OWN;
+    entries.set(word, meaningsOf(word).filter(isKept));
+    const top = 1.01 * (rankedSensesOf(word)[0]?.weight ?? 1);
+    const weighed = (senses) => senses.map((sense, at) => ({ ...sense, weight: top * NEXT_OWN_SENSE ** at }));
+    meaningsOf(word).unshift(
+      ...own.map((meaning) =>
+        meaning.senses ? { ...meaning, senses: weighed(meaning.senses) } : { ...meaning, share: 1e6 },
+      ),
+    );
+  }
+
+  for (const { word, place, part, text, example } of readAddedSenses()) {
+    const [above, below] = [place - 2, place - 1].map((at) => rankedSensesOf(word)[at]?.weight);
+    const weight = below ? below * 1.0001 : (above ?? 1) / 2;
+    addSense(word, part, { text, example, weight });
   }
 
   // Another spelling borrows every meaning of the listed one.
@@ -155,15 +159,20 @@ export function buildEntries(graph, synonyms) {
     if (listed === spelling || !entries.get(listed)?.length || ownEntries.has(spelling)) continue;
     entries.set(
       spelling,
-      entries.get(listed).map(({ part, lemma = listed }) => ({ part, lemma })),
+      entries.get(listed).map(({ senses, antonyms, lemma = listed, ...rest }) => ({ ...rest, lemma })),
     );
   }
 
-  const isHeld = ({ part, lemma }) =>
-    !lemma || entries.get(lemma)?.some((meaning) => meaning.senses && meaning.part === part);
-  const whole = new Map(
-    [...entries].map(([word, meanings]) => [word, meanings.filter(isHeld)]).filter(([, meanings]) => meanings.length),
-  );
+  const whole = new Map();
+  for (const word of entries.keys()) {
+    const ranked = rankedSensesOf(word);
+    const meanings = [...new Set(ranked.map(({ meaning }) => meaning))].map((meaning) => ({
+      ...meaning,
+      leadCount: ranked.slice(0, LEADING_SENSES).filter((sense) => sense.meaning === meaning).length,
+      positions: meaning.synsets ? weighedSensesOf(meaning).map(({ position }) => position) : undefined,
+    }));
+    if (meanings.length > 0) whole.set(word, meanings);
+  }
   shareSenses(whole, words.rankOf);
   return whole;
 }

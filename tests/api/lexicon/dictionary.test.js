@@ -1,26 +1,30 @@
 import * as fc from 'fast-check';
 import { openDictionary } from '../../../api/lexicon/dictionary.js';
+import { ENTRY_PARTS } from '../../../api/lexicon/entry-format.js';
 import { readSections } from '../../../api/lexicon/sections.js';
 import { openWordTable } from '../../../api/lexicon/word-table.js';
-import { isExplicit, isSlur } from '../../../api/text/offensive.js';
-import { readLexiconFileSync } from '../../support/lexicon.js';
+import { isSlur } from '../../../api/text/offensive.js';
+import { readEngineFilesSync, readLexiconFileSync } from '../../support/lexicon.js';
 import { assertProperty } from '../../support/property.js';
 
-const { lookUp } = openDictionary(readLexiconFileSync('definitions'));
-const words = openWordTable(readSections(readLexiconFileSync('words')));
+const { lookUp, has } = openDictionary(readLexiconFileSync('definitions'));
+const words = openWordTable(readSections(...readEngineFilesSync()));
 
-const partsOf = (word) => lookUp(word).meanings.map((meaning) => meaning.partOfSpeech);
-const firstTextOf = (word) => lookUp(word).meanings[0].definitions[0].text;
-const listedWordsOf = (entry) => entry.meanings.flatMap(({ synonyms, antonyms }) => [...synonyms, ...antonyms]);
+const firstTextOf = (word) => lookUp(word)[0].text;
+const textsOf = (word, count) =>
+  lookUp(word)
+    .slice(0, count)
+    .map(({ text }) => text)
+    .join(' | ');
 
-test('gives definitions, examples, synonyms and antonyms', () => {
-  const { meanings, headword } = lookUp('happy');
-  expect(headword).toBeUndefined();
-  expect(meanings[0]).toMatchObject({ partOfSpeech: 'adjective', antonyms: ['unhappy'] });
-  expect(meanings[0].synonyms).toContain('glad');
-  expect(meanings[0].definitions[0]).toEqual({
+test('gives a sense with its class, id, example and antonyms', () => {
+  expect(lookUp('happy')[0]).toEqual({
+    lemma: 'happy',
+    part: ENTRY_PARTS.indexOf('adjective'),
+    sense: expect.stringMatching(/^a\d{8}$/),
     text: 'enjoying or showing or marked by joy or pleasure',
     example: 'a happy smile',
+    antonyms: ['unhappy'],
   });
 });
 
@@ -37,7 +41,7 @@ test.each([
   ['ice cream', 'noun'],
   ['yeah', 'interjection'],
 ])('starts %s with the %s', (word, part) => {
-  expect(partsOf(word)[0]).toBe(part);
+  expect(ENTRY_PARTS[lookUp(word)[0].part]).toBe(part);
 });
 
 test.each([
@@ -54,10 +58,9 @@ test.each([
   ['gave up', 'give up'],
   ['mondays', 'monday'],
 ])('defines %s by %s', (word, headword) => {
-  expect(lookUp(word).headword).toBe(headword);
-  expect(firstTextOf(word)).toBe(
-    lookUp(headword).meanings.find((meaning) => meaning.partOfSpeech === partsOf(word)[0]).definitions[0].text,
-  );
+  const [first] = lookUp(word);
+  expect(first.lemma).toBe(headword);
+  expect(first).toEqual(lookUp(headword).find(({ part }) => part === first.part));
 });
 
 test.each([
@@ -70,36 +73,55 @@ test.each([
   expect(firstTextOf(typed)).toBe(firstTextOf(standard));
 });
 
-test('says which word a sense belongs to where two are spelt alike', () => {
-  const { headword, meanings } = lookUp('wolves');
-  expect(headword).toBe('wolf');
-  expect(meanings[0].definitions[0].text).not.toMatch(/^\((as|from) “/);
-  const noun = lookUp('leaves').meanings.find((meaning) => meaning.partOfSpeech === 'noun');
-  expect(noun.definitions[0].text).toMatch(/^\(from “leaf”\) /);
+test('an inflection of two words has senses of both among its first three', () => {
+  const lemmas = lookUp('leaves').map(({ lemma }) => lemma);
+  expect(new Set(lemmas.slice(0, 3))).toEqual(new Set(['leave', 'leaf']));
+});
+
+test.each([
+  ['lied', /untruth/, /located|horizontal/],
+  ['lain', /horizontal/, /untruth/],
+  ['hanged', /kill/, /suspended or hanging/],
+])('%s has only the senses that take that form', (word, wanted, unwanted) => {
+  expect(textsOf(word, 3)).toMatch(wanted);
+  expect(textsOf(word)).not.toMatch(unwanted);
+});
+
+test.each([
+  ['blues', /depression/],
+  ['chip', /potato/],
+  ['john', /name/],
+  ['lit', /exciting/],
+  ['flexing', /show off/],
+  ['bars', /rap/],
+  ['rizz', /charm/],
+  ['march', /month/],
+])('%s has the sense that a writer means among its first three', (word, wanted) => {
+  expect(textsOf(word, 3)).toMatch(wanted);
+});
+
+test('a gloss that is only a label gives way to a definition', () => {
+  expect(textsOf('alright')).not.toMatch(/nonstandard usage/);
+  expect(firstTextOf('pooch')).toBe('(informal) dogs');
 });
 
 test('takes a name for a word only where it is used as one', () => {
-  expect(JSON.stringify([lookUp('me'), lookUp('or'), lookUp('hi')])).not.toMatch(/\bstate in\b/);
+  expect(['me', 'or', 'hi'].map((word) => textsOf(word)).join()).not.toMatch(/\bstate in\b/);
   expect(firstTextOf('paris')).toMatch(/France/);
-  expect(JSON.stringify(lookUp('march'))).toMatch(/month/);
 });
 
 test('puts slang after the plain sense', () => {
-  expect(firstTextOf('lettuce')).toMatch(/plant/);
-});
-
-test('lists swearing only when asked', () => {
-  expect(listedWordsOf(lookUp('crap', { showExplicit: true })).some(isExplicit)).toBe(true);
-  expect(listedWordsOf(lookUp('crap')).some(isExplicit)).toBe(false);
+  expect(firstTextOf('lettuce')).not.toMatch(/money/);
 });
 
 test.each(['zzxq', '', ' ', "'", '__proto__', 'love\tx', '雨'])('has no entry for %j', (word) => {
-  expect(lookUp(word)).toBeNull();
+  expect(lookUp(word)).toEqual([]);
+  expect(has(word)).toBe(false);
 });
 
 test('defines each of the 2,000 commonest words', () => {
   const common = Array.from({ length: 2000 }, (_, id) => words.rowOf(id));
-  expect(common.filter((row) => !row.hasDefinition).map((row) => row.word)).toEqual([]);
+  expect(common.filter((row) => !has(row.word)).map((row) => row.word)).toEqual([]);
 });
 
 test('has a whole, clean entry for every word that is flagged as defined', () => {
@@ -107,12 +129,11 @@ test('has a whole, clean entry for every word that is flagged as defined', () =>
     fc.property(fc.nat(words.offeredCount - 1), (id) => {
       const { word, hasDefinition } = words.rowOf(id);
       fc.pre(hasDefinition);
-      const entry = lookUp(word, { showExplicit: true });
-      expect(new Set(partsOf(word)).size).toBe(entry.meanings.length);
-      expect(listedWordsOf(entry).filter((other) => other === word || isSlur(other))).toEqual([]);
-      for (const { definitions } of entry.meanings) {
-        expect([1, 2, 3]).toContain(definitions.length);
-        for (const { text } of definitions) expect(text).toMatch(/^[^@|\\{~`]{2,}$/);
+      const senses = lookUp(word);
+      expect(senses.length).toBeGreaterThan(0);
+      for (const { text, antonyms } of senses) {
+        expect(text).toMatch(/^[^@|\\{}~`]{2,}$/);
+        expect(antonyms.filter(isSlur)).toEqual([]);
       }
     }),
     { numRuns: 500 },

@@ -8,18 +8,20 @@ import { ONLINE_ONLY_WORD } from '../../support/stand-in/index.js';
 import { standIn } from '../../support/stand-in/jest.js';
 
 async function openWord(word, status, options) {
-  const hook = renderAppHook(() => useDefinition(word), options);
+  const row = { word };
+  const hook = renderAppHook(() => useDefinition(row), options);
   await eventually(() => expect(hook.result.current.status).toBe(status));
   return hook;
 }
 
 const countsOf = ({ current }) => current.definition.meanings.map(({ definitions }) => definitions.length);
+const phoneticOf = ({ current }) => current.definition.phoneticParts.map(({ text }) => text).join('');
 const askedSources = () => standIn.requests.map(({ sourceId }) => sourceId).sort();
 
 test('the lexicon answers while the services hang, inflections included', async () => {
   standIn.behave('all', 'hang');
   const { result } = await openWord('ran', 'found');
-  await eventually(() => expect(result.current.definition.phonetic).toMatch(/^\/.*æn\/$/));
+  await eventually(() => expect(phoneticOf(result)).toBe('/ɹæn/'));
   expect(result.current).toMatchObject({ definition: { headword: 'run' }, isGuess: false });
   expect(countsOf(result).reduce((sum, count) => sum + count)).toBe(3);
 });
@@ -37,7 +39,10 @@ test('Pro gets the extras and the recording', async () => {
   const { result } = await openWord(ONLINE_ONLY_WORD, 'found', { isPro: true });
   await eventually(() => expect(result.current.definition.audioUrl).toMatch(/moonlane-us\.mp3$/));
   expect(countsOf(result)).toEqual([3, 1]);
-  expect(result.current.definition.meanings[0]).toMatchObject({ synonyms: ['moonglade'], antonyms: ['shadow'] });
+  expect(result.current.definition.meanings[0]).toMatchObject({
+    synonyms: [{ word: 'moonglade' }],
+    antonyms: [{ word: 'shadow' }],
+  });
 });
 
 test('a word that no one has is not found, once a dictionary has said so', async () => {
@@ -62,10 +67,10 @@ test.each([
 });
 
 test('an unreadable lexicon leaves the online entry', async () => {
-  readLexiconFile.mockRejectedValueOnce(new Error('Unreadable')).mockRejectedValueOnce(new Error('Unreadable'));
+  for (let file = 0; file < 3; file++) readLexiconFile.mockRejectedValueOnce(new Error('Unreadable'));
   const { result } = await openWord('night', 'found');
   expect(result.current.definition).toMatchObject({
-    phonetic: '/naɪt/',
+    phoneticParts: [{ text: '/naɪt/' }],
     meanings: [{ definitions: [{ text: 'The dark hours.' }] }],
   });
 });
