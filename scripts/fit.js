@@ -5,8 +5,9 @@ import { readSections } from '../api/lexicon/sections.js';
 import { writeWeights } from './fit/rhyme-weights.js';
 import { createRhymeFitter, FOLDS } from './fit/rhymes.js';
 import { CAPS, formatPercents } from './gold/pairs.js';
-import { readLexiconFileSync } from './lexicon-files.js';
+import { readEngineFilesSync } from './lexicon-files.js';
 import { describeRhymeWords } from './lexicon/rhymes/rhyme-words.js';
+import { inEachAccent } from './lexicon/vocabulary/accents.js';
 import { buildVocabulary } from './lexicon/vocabulary/index.js';
 
 const { values: options } = parseArgs({ options: { gold: { type: 'string' }, write: { type: 'boolean' } } });
@@ -15,8 +16,9 @@ if (!options.gold) {
   process.exit(2);
 }
 
-const sections = readSections(readLexiconFileSync('words'));
-const rhymes = createRhymeFitter(options.gold, sections, describeRhymeWords(buildVocabulary()));
+const sections = readSections(...readEngineFilesSync());
+const [american] = inEachAccent(buildVocabulary());
+const rhymes = createRhymeFitter(options.gold, sections, describeRhymeWords(american));
 
 console.log(`Percent of writers' rhymes shown within ${CAPS.join(' / ')} rows, cross-validated in ${FOLDS} folds`);
 console.table(mapValues(rhymes.crossValidate(), ({ pairs, percents }) => ({ pairs, shown: formatPercents(percents) })));

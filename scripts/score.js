@@ -5,7 +5,7 @@ import { cleanQuery } from '../api/text/clean-query.js';
 import { startSearch } from '../api/search/results.js';
 import { createEngine } from '../api/words/engine.js';
 import { CAPS, formatPercents, percentsShown, readPairs, RHYME_TYPES } from './gold/pairs.js';
-import { readLexiconFileSync } from './lexicon-files.js';
+import { readEngineFilesSync } from './lexicon-files.js';
 
 const SETS = {
   poems: { types: RHYME_TYPES, targets: [72, 85] },
@@ -22,7 +22,7 @@ if (!options.gold) {
   process.exit(2);
 }
 
-const engine = createEngine(readLexiconFileSync('words'));
+const engine = createEngine(...readEngineFilesSync());
 
 function listsOf(typed, types) {
   const { query } = cleanQuery(typed);

@@ -1,11 +1,9 @@
 import { countSyllables, ipaSymbolsOf, stressPatternOf } from '../lexicon/phones.js';
 import { bestOf } from '../order/best-of.js';
 import { isExplicit } from '../text/offensive.js';
+import { PhraseRow } from './phrases/phrase-row.js';
 import { matchingSounds } from './sound/matching-sounds.js';
-import { isLeaningWord } from './sound/phrases.js';
 import { queryFor } from './sound/query.js';
-
-const isWeakInPhrase = (word, at) => isLeaningWord(word) && (at > 0 || /^(?:a|an|the)$/.test(word));
 
 const copyOf = ({ word, display, variant, syllables, stress, frequency, isCommon, isExplicit, hasDefinition }) => ({
   word,
@@ -30,25 +28,8 @@ function runsOf(symbols, matching) {
   return runs;
 }
 
-/** Rows as plain objects for any text, in the lexicon or not. A phrase is as common as its rarest word. */
+/** Rows as plain objects for any text, in the lexicon or not. */
 export function createDescriber(words, { pronounceAll, listenTo }) {
-  function phraseRowOf(text, rows) {
-    const stress = rows.map((row, at) => (isWeakInPhrase(row.word, at) ? '0' : row.stress)).join('');
-    const frequencies = rows.map(({ frequency }) => frequency);
-    const display = rows.map((row) => row.display ?? row.word).join(' ');
-    return {
-      word: text,
-      display: display === text ? undefined : display,
-      variant: 0,
-      syllables: stress.length || undefined,
-      stress: stress || undefined,
-      frequency: frequencies.includes(undefined) ? undefined : Math.min(...frequencies),
-      isCommon: rows.every(({ isCommon }) => isCommon),
-      isExplicit: isExplicit(text),
-      hasDefinition: undefined,
-    };
-  }
-
   function wordRowOf(word, variant = 0) {
     const id = words.idOf(word);
     if (id >= 0) return copyOf(words.rowOf(id, variant));
@@ -66,7 +47,7 @@ export function createDescriber(words, { pronounceAll, listenTo }) {
   function rowOf(text, variant) {
     if (!text.includes(' ')) return wordRowOf(text, variant);
     const rows = text.split(' ').map((word) => wordRowOf(word));
-    return phraseRowOf(text, rows);
+    return copyOf(new PhraseRow(rows, isExplicit(text)));
   }
 
   /** The phonetic spelling in runs, with those marked that match the query. `said` has each word's phones. */

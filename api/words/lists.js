@@ -31,7 +31,13 @@ export function createLister({ words, spellings, listener, sounds, phrases, thes
     return id < 0 ? text : id;
   }
 
-  const respelt = (text, { variety }) => (variety ? spellings.listedSpellingOf(text, variety) : text);
+  /** A match's row in the search's variety of spelling. A phrase comes with its row, which is seldom in another. */
+  function rowFor({ id, variant, text, row }, variety) {
+    if (id !== undefined) return words.rowOf(spellings.listedIdOf(id, variety), variant);
+    if (row?.rows.every((word) => spellings.listedIdOf(word.id, variety) === word.id)) return row;
+    const key = keyOf(spellings.listedSpellingOf(text, variety));
+    return typeof key === 'number' ? words.rowOf(key) : rowOf(key);
+  }
 
   /** Gives each match its row, and leaves out the query, second spellings and the rows that are not accepted. */
   function withRows(matches, search, accepts, limit) {
@@ -39,12 +45,10 @@ export function createLister({ words, spellings, listener, sounds, phrases, thes
     const kept = [];
     for (let at = 0; at < matches.length && kept.length < limit; at++) {
       const match = matches[at];
-      const { id } = match;
-      const key = id === undefined ? keyOf(respelt(match.text, search)) : spellings.listedIdOf(id, search.variety);
+      const row = rowFor(match, search.variety);
+      const key = row.id ?? row.word;
       if (seen.has(key)) continue;
       seen.add(key);
-      const row =
-        typeof key === 'number' ? words.rowOf(key, match.variant) : key === match.row?.word ? match.row : rowOf(key);
       row.kind = match.kind;
       match.row = row;
       if (accepts(row)) kept.push(match);

@@ -14,6 +14,7 @@ const BELIEFS = {
   CODA_COSTS: CONSONANTS,
   INNER_COSTS: CONSONANTS,
   WEAK_CODA_COSTS: CONSONANTS,
+  LEANING_COSTS: CONSONANTS,
   VOWEL_COSTS: { prior: 200, least: 10 },
   SYLLABLE_COSTS: { prior: 300, least: 10 },
   PAIR_COSTS: { prior: 0, least: -Infinity },

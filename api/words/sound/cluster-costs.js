@@ -1,11 +1,12 @@
 // What it costs to hear one run of consonants in place of another.
 import { PHONE } from '../../lexicon/phones.js';
-import { costOfRow, createAlignment, createDistance, extend, soundOf } from './distance.js';
+import { costOfRow, createAlignment, extend } from './alignment.js';
+import { createDistance, soundOf } from './distance.js';
 
 /** In `known`, a cluster that has not been worked out yet. */
 export const UNKNOWN = -1;
 
-const COLOURING_SOUNDS = [PHONE.R, PHONE.L].map(soundOf);
+const [L, R] = [PHONE.L, PHONE.R].map(soundOf);
 // Consonants that are far apart are simply different, so points past the knee count for less.
 const KNEE = 200;
 const SHARE_PAST_KNEE = 0.6;
@@ -23,7 +24,8 @@ function shapeCost(own, other, costs) {
   const size =
     own.length === other.length ? costs.sameCount : own.length < other.length ? costs.moreSounds : costs.fewerSounds;
   if (own[0] === other[0]) return size;
-  const colouring = COLOURING_SOUNDS.includes(own[0]) || COLOURING_SOUNDS.includes(other[0]) ? costs.colouring : 0;
+  const opensEither = (sound) => own[0] === sound || other[0] === sound;
+  const colouring = (opensEither(L) ? costs.colouringL : 0) + (opensEither(R) ? costs.colouringR : 0);
   return size + colouring + (own.length === 0 || other.length === 0 ? costs.openSyllable : costs.firstSound);
 }
 

@@ -4,20 +4,21 @@
 /** Where a list of near rhymes ends. */
 export const LIMITS = {
   /** The greatest distance between tails of one, two, and three or more syllables. */
-  furthest: [700, 700, 760],
+  furthest: [560, 620, 720],
   /** Past this distance, rhymes share only their vowels. */
   close: 260,
   /** Past this cost a word is too obscure for anything but a perfect rhyme. */
   obscure: 800,
   /** Past this cost a near rhyme is both remote and rare. */
-  ceiling: 1200,
+  ceiling: 1100,
 };
 
 /** What keeps a weaker reason for a rhyme behind a stronger one. */
 export const HANDICAPS = {
   otherReading: 60,
   rarerPronunciation: 200,
-  laterStress: 100,
+  laterStress: 500,
+  inflectedPerfect: 100,
   sameStem: 150,
 };
 

@@ -19,9 +19,9 @@ function searchShelf(index, meter, shape, taker) {
   const { vowel, length, least, cluster } = shape;
   const furthest = taker.furthestFor(shape);
   let room = taker.roomFor(shape);
-  if (least > furthest || least > room) return;
-
   const shelf = shelfOf(vowel, length);
+  if (least > furthest || least > room || shelfTails[shelf] === shelfTails[shelf + 1]) return;
+
   const [first, end] =
     cluster !== undefined
       ? index.tailsStartingWith([{ vowel, cluster }], length)

@@ -1,14 +1,13 @@
 // What a query and a word cost as a pair, beyond the distance between their tails.
 import { SCHWA_SOUND } from './distance.js';
-import { HANDICAPS } from './limits.js';
 import { USABILITY_STEP } from './rhyme-index.js';
 import { BEAT, NO_LEAD, spellingOfEnding, spellingOfTail } from './tails.js';
 import { PAIR_COSTS } from './weights.js';
 
 /** The cost of rhyming on one of the query's tails at all. */
 function costOfOwnTail({ tail, isLong, handicap }) {
-  const { ownSecondaryStress, otherAccent, ownLightEnding, ownWeakEnding, longerMatch } = PAIR_COSTS;
-  const byBeat = [0, ownSecondaryStress + HANDICAPS.laterStress, otherAccent, ownLightEnding, ownWeakEnding];
+  const { ownSecondaryStress, otherAccent, ownLightEnding, ownWeakEnding, ownFaintEnding, longerMatch } = PAIR_COSTS;
+  const byBeat = [0, ownSecondaryStress, otherAccent, ownLightEnding, ownWeakEnding, ownFaintEnding];
   return handicap + byBeat[tail.beat] + (isLong ? longerMatch : 0);
 }
 
@@ -29,15 +28,26 @@ function leadCostsFor({ lead }, isPhrase) {
 export function createPricer(index, query, own) {
   const { listingIds, listingBeats, listingVariants, listingOnsets, listingLeads, listingSpellings } = index;
   const { wordCosts, wordVerseCosts, wordEndings } = index;
-  const { secondaryStress, otherAccent, lightEnding, weakEnding, bothLight, rarerPronunciation } = PAIR_COSTS;
+  const {
+    secondaryStress,
+    otherAccent,
+    lightEnding,
+    weakEnding,
+    faintEnding,
+    bothLight,
+    looseAccent,
+    rarerPronunciation,
+  } = PAIR_COSTS;
   const { onset, beat, lead } = own.tail;
   const ownCost = costOfOwnTail(own);
-  const beatCosts = [0, secondaryStress, otherAccent, beat === BEAT.light ? bothLight : lightEnding, weakEnding];
+  const exactBeatCosts = [0, secondaryStress, otherAccent, lightEnding, weakEnding, faintEnding];
+  if (beat >= BEAT.light) exactBeatCosts[beat] = bothLight;
+  const looseBeatCosts = [beat === BEAT.accent ? looseAccent : 0, secondaryStress, otherAccent + looseAccent];
   const leadCosts = leadCostsFor(own.tail, query.isPhrase);
   const spelling = spellingOfTail(query.lastWord, own.tail);
   const ending = spellingOfEnding(query.lastWord);
 
-  const pricesWith = (usability, sameOnset, sameSpelling, sameEnding) => ({
+  const pricesWith = ({ usability, beatCosts = exactBeatCosts, sameOnset = 0, sameSpelling = 0, sameEnding = 0 }) => ({
     least: ownCost + Math.min(0, leadCosts[lead], sameOnset, sameSpelling, sameEnding),
     costOf: (listing) =>
       ownCost +
@@ -50,12 +60,15 @@ export function createPricer(index, query, own) {
       (wordEndings[listingIds[listing]] === ending ? sameEnding : 0),
   });
 
-  // Verse favours these three kinds and song the rest, and each has its own stock of words.
+  const { repeatedOnset, sameSpelling, eyeRhyme, speltEnding, alliteration, sameLastLetters } = PAIR_COSTS;
+  // Verse favours the first three kinds and song the rest, and each has its own stock of words.
+  const sung = { usability: wordCosts, sameOnset: alliteration, sameEnding: sameLastLetters };
   const byKind = {
-    exact: pricesWith(wordVerseCosts, PAIR_COSTS.repeatedOnset, PAIR_COSTS.sameSpelling, 0),
-    consonant: pricesWith(wordVerseCosts, 0, PAIR_COSTS.eyeRhyme, 0),
-    weakEnding: pricesWith(wordVerseCosts, 0, PAIR_COSTS.speltEnding, 0),
+    exact: pricesWith({ usability: wordVerseCosts, sameOnset: repeatedOnset, sameSpelling }),
+    consonant: pricesWith({ usability: wordVerseCosts, sameSpelling: eyeRhyme }),
+    weakEnding: pricesWith({ usability: wordVerseCosts, sameSpelling: speltEnding }),
+    otherAccent: pricesWith(sung),
   };
-  const sung = pricesWith(wordCosts, PAIR_COSTS.alliteration, 0, PAIR_COSTS.sameLastLetters);
-  return { ownCost, pricesFor: (kind) => byKind[kind] ?? sung };
+  const loose = pricesWith({ ...sung, beatCosts: looseBeatCosts });
+  return { ownCost, pricesFor: (kind) => byKind[kind] ?? loose };
 }

@@ -9,10 +9,12 @@ const FULL_CROWD = 16;
 const FUSED_PREFIX = /^(?:a|be|de|to)$/;
 
 export function createRanking(index, words) {
-  const { stemOf, fullFormOf, wordCosts } = index;
+  const { stemOf, fullFormOf, listingOnsets, wordCosts } = index;
 
   /** What a word from the query's own stem costs, or undefined if it only repeats the query: "times" for time. */
-  function ownStemCost({ id, kind }, { beatWord }) {
+  function ownStemCost({ id, kind, own, listing }, { beatWord }) {
+    // Sunday and Monday rhyme from before their stem.
+    if (kind === 'exact' && listingOnsets[listing] !== own.tail.onset) return 0;
     const text = words.textOf(id);
     if (kind !== 'exact' && text[0] === beatWord[0]) return undefined;
     const isRoot = beatWord.endsWith(text) && !FUSED_PREFIX.test(beatWord.slice(0, -text.length));

@@ -1,7 +1,7 @@
 // Gathers the words that are listed under a query's tails, and under the tails close to them.
 import { bestOf } from '../../order/best-of.js';
 import { OUT_OF_REACH } from './distance.js';
-import { LIMITS } from './limits.js';
+import { HANDICAPS, LIMITS } from './limits.js';
 import { findNearTails } from './near-tails.js';
 import { createPricer } from './pair-costs.js';
 import { USABILITY_STEP, WORD_TRAITS } from './rhyme-index.js';
@@ -16,7 +16,7 @@ import { PAIR_COSTS } from './weights.js';
  */
 function kindOnBeats(ownBeat, beat, kind) {
   if (ownBeat >= BEAT.light || beat >= BEAT.light) {
-    const isCarried = isStressedBeat(ownBeat) || isStressedBeat(beat) || (ownBeat === BEAT.light && beat === ownBeat);
+    const isCarried = isStressedBeat(ownBeat) || isStressedBeat(beat) || (ownBeat !== BEAT.weak && beat === ownBeat);
     return isCarried && kind === 'exact' ? 'weakEnding' : undefined;
   }
   if (kind === 'consonant') return ownBeat === BEAT.primary && beat === BEAT.primary ? kind : undefined;
@@ -34,7 +34,7 @@ function kindOnBeats(ownBeat, beat, kind) {
  */
 export function createRhymer(index) {
   const { tailListings, listingIds, listingBeats, listingVariants, listingOnsets } = index;
-  const { wordCosts, wordTraits, wordFullForms, syllableVowels, syllableClusters } = index;
+  const { wordCosts, wordStems, wordTraits, wordFullForms, syllableVowels, syllableClusters } = index;
   const meterFor = createTailMeters(index);
 
   const numberOf = (own) => (own.number ??= index.findTail(own.tail));
@@ -44,6 +44,7 @@ export function createRhymer(index) {
     variant: listingVariants[listing],
     kind,
     cost,
+    beat: Math.max(own?.tail.beat ?? 0, listingBeats[listing]),
     own,
     near,
     listing,
@@ -63,8 +64,10 @@ export function createRhymer(index) {
     const shortlist = createShortlist(size, OUT_OF_REACH);
     for (const own of query.tails) {
       const { costOf } = createPricer(index, query, own).pricesFor('exact');
+      // A match from the main stress on comes first.
+      const handicap = own.tail.beat === BEAT.primary ? 0 : HANDICAPS.laterStress;
       visitPerfect(own, (listing) => {
-        const cost = costOf(listing);
+        const cost = costOf(listing) + handicap;
         if (cost <= shortlist.ceiling && (!admits || admits(listingIds[listing], listingVariants[listing])))
           shortlist.add(matchOf(listing, 'exact', cost, own, undefined));
       });
@@ -94,7 +97,7 @@ export function createRhymer(index) {
       isTaken[id] = 1;
       const cost = PAIR_COSTS.otherAccent + wordCosts[id] * USABILITY_STEP;
       if (cost <= shortlist.ceiling && (!kinds || kinds.includes('otherAccent')) && (!admits || admits(id, 0)))
-        shortlist.add({ ...matchOf(0, 'otherAccent', cost), id, variant: 0 });
+        shortlist.add({ ...matchOf(0, 'otherAccent', cost), id, variant: 0, beat: BEAT.primary });
     }
   }
 
@@ -111,7 +114,9 @@ export function createRhymer(index) {
         if (wordCosts[id] > room) return;
         const kind = kindsByBeat[listingBeats[listing]];
         if (kind === undefined || isTaken[id]) continue;
-        const cost = near.distance + pricesFor(kind).costOf(listing);
+        // "Brains" adds little for rain, once "brain" is among its perfect rhymes.
+        const handicap = near.kind === 'ending' && isTaken[wordStems[id] - 1] ? HANDICAPS.inflectedPerfect : 0;
+        const cost = near.distance + pricesFor(kind).costOf(listing) + handicap;
         if (cost > shortlist.ceiling || !isNearWord(query, id) || (kinds && !kinds.includes(kind))) continue;
         if (!admits || admits(id, listingVariants[listing])) shortlist.add(matchOf(listing, kind, cost, own, near));
       }
@@ -126,7 +131,7 @@ export function createRhymer(index) {
       if (numberOf(own) >= 0) take({ tail: own.number, shape: undefined, start: 0, distance: 0, kind: 'exact' });
       return;
     }
-    const meter = meterFor(own.tail);
+    const meter = meterFor(own);
     // Whoever asks for consonant rhymes wants them on every vowel.
     const offBeatReach = ownBeat !== BEAT.primary ? -1 : meter.furthest + (kinds ? LIMITS.furthest[0] : 0);
     findNearTails(index, meter, {
@@ -147,9 +152,7 @@ export function createRhymer(index) {
 
   /** `(match) => cost` for the matches found for a query, by the weights as they now are. */
   function repricerFor(query) {
-    const tools = new Map(
-      query.tails.map((own) => [own, { ...createPricer(index, query, own), ...meterFor(own.tail) }]),
-    );
+    const tools = new Map(query.tails.map((own) => [own, { ...createPricer(index, query, own), ...meterFor(own) }]));
     return ({ id, kind, own, near, listing }) => {
       if (!own) return PAIR_COSTS.otherAccent + wordCosts[id] * USABILITY_STEP;
       const { pricesFor, shapeOf, distanceTo } = tools.get(own);
@@ -162,7 +165,7 @@ export function createRhymer(index) {
   /** The cheapest near rhyme, `{ kind, cost }` apart from usability, that tails from outside the index make; if any. */
   function judgeTails(query, tails) {
     const verdicts = query.tails.flatMap((own) => {
-      const meter = meterFor(own.tail);
+      const meter = meterFor(own);
       const { ownCost } = createPricer(index, query, own);
       return tails.map(({ beat, syllables }) => {
         const vowels = syllables.map(({ vowel }) => vowel);

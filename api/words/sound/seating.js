@@ -1,12 +1,16 @@
 // The first screenful of a list is what a writer judges it by, so some rows have to wait however well they score.
 import { isOffBeat } from './kinds.js';
 import { WORD_TRAITS } from './rhyme-index.js';
+import { BEAT } from './tails.js';
 
 const FIRST_SCREEN = 18;
 
 /** Of the first screen, each sort of row may take only `most` places, and none of the first `after`. */
-const SEATS = {
+export const SEATS = {
   offBeat: { after: 3, most: 2 },
+  // These keep the stressed vowel only as some accents say it.
+  accent: { after: 3, most: 2 },
+  faint: { after: FIRST_SCREEN, most: 0 },
   filler: { after: FIRST_SCREEN, most: 0 },
   clinical: { after: 3, most: 2 },
 };
@@ -19,16 +23,18 @@ export const firstPlaceFor = (kind) => (isOffBeat(kind) ? FIRST_SCREEN + 1 : 1);
  * since they would only pad a short list, unless a filter has picked them out. A kind that was asked for never waits.
  */
 export function createSeating({ wordTraits }) {
-  function sortOf({ id, kind }, kinds) {
+  function sortOf({ id, kind, beat }, kinds) {
     if (wordTraits[id] & WORD_TRAITS.filler && kind !== 'exact') return 'filler';
     if (wordTraits[id] & WORD_TRAITS.clinical) return 'clinical';
-    return isOffBeat(kind) && !kinds ? 'offBeat' : undefined;
+    if (kinds) return undefined;
+    if (isOffBeat(kind)) return beat === BEAT.faint ? 'faint' : 'offBeat';
+    return beat === BEAT.accent ? 'accent' : undefined;
   }
 
   return function seat(matches, { kinds, isFiltered }) {
     const seated = [];
     const waiting = [];
-    const taken = { offBeat: 0, filler: 0, clinical: 0 };
+    const taken = { offBeat: 0, accent: 0, faint: 0, filler: 0, clinical: 0 };
 
     function maySit(match) {
       const sort = sortOf(match, kinds);

@@ -13,7 +13,7 @@ import {
   weakVowelCost,
 } from './distance.js';
 import { LIMITS } from './limits.js';
-import { CODA_COSTS, INNER_COSTS, SYLLABLE_COSTS, VOWEL_COSTS, WEAK_CODA_COSTS } from './weights.js';
+import { CODA_COSTS, INNER_COSTS, LEANING_COSTS, SYLLABLE_COSTS, VOWEL_COSTS, WEAK_CODA_COSTS } from './weights.js';
 
 const [D, ER, R] = [PHONE.D, PHONE.ER + PRIMARY, PHONE.R].map(soundOf);
 const IS_WEAK = costsBySound(canBeWeak);
@@ -22,7 +22,7 @@ const IS_WEAK = costsBySound(canBeWeak);
 const VOWEL_RULES = {
   first: vowelCost,
   weak: weakVowelCost,
-  stressed: (vowel, other) => (isSameVowel(vowel, other) ? vowelCost(vowel, other) : VOWEL_COSTS.otherFull),
+  stressed: (vowel, other) => (isSameVowel(vowel, other) ? vowelCost(vowel, other) : VOWEL_COSTS.weakAndFull),
   lastBeat: (vowel, other) => (isSameVowel(vowel, other) ? vowelCost(vowel, other) : OUT_OF_REACH),
 };
 
@@ -41,20 +41,23 @@ function lengthCost({ syllables, endsOnBeat }, length) {
   return length === 1 ? SYLLABLE_COSTS.droppedLast : SYLLABLE_COSTS.droppedInner;
 }
 
-/** `meterFor(tail)` measures other tails against that one. They are given as the index lays them out. */
+/** `meterFor(own)` measures other tails against one of the query's. They are given as the index lays them out. */
 export function createTailMeters(index) {
-  const [codaCosts, innerCosts, weakCodaCosts] = [CODA_COSTS, INNER_COSTS, WEAK_CODA_COSTS].map((costs) =>
-    createClusterCosts(index, costs),
-  );
+  const [codaCosts, innerCosts, weakCodaCosts, leaningCosts] = [
+    CODA_COSTS,
+    INNER_COSTS,
+    WEAK_CODA_COSTS,
+    LEANING_COSTS,
+  ].map((costs) => createClusterCosts(index, costs));
   const vowelRows = {};
   const vowelCostsFor = (role, vowel) =>
     (vowelRows[role + vowel] ??= costsBySound((other) =>
       isVowelSound(other) ? VOWEL_RULES[role](vowel, other) : OUT_OF_REACH,
     ));
 
-  function syllableAt(tail, at) {
+  function syllableAt(tail, at, isPhrase) {
     const { vowel, consonants, isStressed } = tail.syllables[at];
-    const lastCosts = at === 0 || isStressed ? codaCosts : weakCodaCosts;
+    const lastCosts = at === 0 || isStressed ? codaCosts : isPhrase ? leaningCosts : weakCodaCosts;
     const { known, workOut } = (at === tail.syllables.length - 1 ? lastCosts : innerCosts)(consonants);
     const vowelCosts = vowelCostsFor(vowelRoleAt(tail, at), vowel);
     return { vowel, cluster: index.clusterOf(consonants), vowelCosts, known, workOut };
@@ -64,8 +67,8 @@ export function createTailMeters(index) {
   const soundsR = index.clusterOf([R, D]) >= 0;
   const isOneSoundMore = (a, b) => index.clusterParents[a] === b || index.clusterParents[b] === a;
 
-  return function meterFor(tail) {
-    const own = tail.syllables.map((_, at) => syllableAt(tail, at));
+  return function meterFor({ tail, isLong }) {
+    const own = tail.syllables.map((_, at) => syllableAt(tail, at, isLong));
     const [first] = own;
     const last = own.length - 1;
     const { consonants } = tail.syllables[0];

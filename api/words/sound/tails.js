@@ -16,14 +16,14 @@ import { firstSlotOf } from '../../lexicon/word-table.js';
 import { SCHWA } from './as-heard.js';
 import { SOUND_COUNT, soundOf } from './distance.js';
 
-const { AA, AE, AH, AO, EH, EY, IH, IY, L, M, N, NG, OW, R, UH, Z } = PHONE;
+const { AE, AH, AO, EH, EY, IH, IY, L, M, N, NG, OW, R, UH, Z } = PHONE;
 
 /**
  * What a tail starts on. The first two make perfect rhymes: the main stress (LIGHT) and a later one (midNIGHT).
- * The rest make near rhymes: a stressed syllable as another accent says it (saw, SORE), and an unstressed last syllable,
- * which is light if a line can lean on it (memoRY), else weak (baBY).
+ * The rest make near rhymes: a stressed syllable as another accent says it (pin, PEN), and an unstressed last syllable,
+ * which is light if a line can lean on it (memoRY), faint if its vowel is then a schwa (happiNESS), else weak (baBY).
  */
-export const BEAT = { primary: 0, secondary: 1, accent: 2, light: 3, weak: 4 };
+export const BEAT = { primary: 0, secondary: 1, accent: 2, light: 3, weak: 4, faint: 5 };
 
 export const isStressedBeat = (beat) => beat <= BEAT.secondary;
 
@@ -88,15 +88,13 @@ function endingTailsOf(phones, syllable, beat) {
   if (phones[at] !== SCHWA) return [tailFrom(phones, syllable, beat)];
   const vowels = beat === BEAT.light ? sungVowelsBefore(phones[at + 1]) : [];
   return vowels.map((vowel) =>
-    tailFrom([...phones.slice(0, at), vowel + SECONDARY, ...phones.slice(at + 1)], syllable, beat),
+    tailFrom([...phones.slice(0, at), vowel + SECONDARY, ...phones.slice(at + 1)], syllable, BEAT.faint),
   );
 }
 
-// How other accents say a stressed vowel `before` certain consonants. An R then falls silent, in some only at the end.
+// How regions of America say a stressed vowel `before` certain consonants. In one, an R at the end falls silent.
 const ACCENT_SHIFTS = [
-  { vowel: AO, before: [R], becomes: AO, dropsR: true }, // sort, sought
-  { vowel: AA, before: [R], becomes: AA, dropsR: true, isFinal: true }, // spar, spa
-  { vowel: AO, before: [R], becomes: OW, dropsR: true, isFinal: true }, // door, dough
+  { vowel: AO, before: [R], becomes: OW, dropsR: true }, // door, dough
   { vowel: UH, before: [R], becomes: AO }, // sure, shore
   { vowel: EH, before: [R], becomes: EY }, // Mary, maybe
   { vowel: EH, before: [N, M], becomes: IH }, // pen, pin
@@ -107,11 +105,10 @@ const ACCENT_SHIFTS = [
 
 function accentTailsOf(phones, syllable) {
   const at = vowelsIn(phones)[syllable];
-  const applies = ({ vowel, before, dropsR, isFinal }) =>
+  const applies = ({ vowel, before, dropsR }) =>
     withoutStress(phones[at]) === vowel &&
     before.includes(phones[at + 1]) &&
-    !(dropsR && isVowel(phones[at + 2])) &&
-    !(isFinal && at + 2 < phones.length && phones[at + 2] !== Z);
+    !(dropsR && at + 2 < phones.length && phones[at + 2] !== Z);
   return ACCENT_SHIFTS.filter(applies).map(({ becomes, dropsR }) =>
     tailFrom(
       [...phones.slice(0, at), becomes + PRIMARY, ...phones.slice(at + (dropsR ? 2 : 1))],

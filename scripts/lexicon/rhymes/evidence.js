@@ -1,4 +1,5 @@
 // What the bundled dictionaries show about how words are used.
+import { readFileSync } from 'node:fs';
 import once from 'lodash/once.js';
 import { readMoby } from '../meaning/moby.js';
 import { readPackageFile } from '../package-files.js';
@@ -10,9 +11,16 @@ const readCliches = () =>
     text.replaceAll('\\', ''),
   );
 
+const readStock = (name) =>
+  new Set(
+    readFileSync(new URL(`data/${name}-words.txt`, import.meta.url), 'utf8')
+      .replace(/^#.*/, '')
+      .match(/\S+/g),
+  );
+
 /**
  * `breadth` counts the Moby entries that list a word or phrase. `endings` counts the set phrases and WordNet example
- * sentences that end in a word.
+ * sentences that end in a word. `stocks` are the words that each kind of writing ends its lines on.
  */
 export const gatherEvidence = once((wordNet) => {
   const breadth = new Map();
@@ -27,5 +35,10 @@ export const gatherEvidence = once((wordNet) => {
     const lastSpace = text.lastIndexOf(' ');
     if (lastSpace > 0) count(endings, text.slice(lastSpace + 1).replace(/[.?!]+$/, ''));
   }
-  return { breadth, headwords, endings, cliches };
+  return {
+    breadth,
+    headwords,
+    endings,
+    stocks: { pop: readStock('pop'), rap: readStock('rap'), verse: readStock('verse') },
+  };
 });

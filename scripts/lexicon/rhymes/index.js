@@ -10,7 +10,7 @@ import { priceWords } from './usability.js';
 import { OPENING_WORDS, isFiller } from './word-classes.js';
 
 // Thousands of words end in -ing or -y, so only the more usable are listed under an unstressed ending.
-const MOST_COST = { [BEAT.accent]: 600, [BEAT.light]: 640, [BEAT.weak]: 400 };
+const MOST_COST = { [BEAT.accent]: 600, [BEAT.light]: 640, [BEAT.weak]: 400, [BEAT.faint]: 640 };
 
 function listingsOf({ id, word, cost, verseCost, ways }) {
   const listings = [];

@@ -2,19 +2,13 @@
 import { SOUND_COUNT } from '../../../api/words/sound/distance.js';
 import { LONGEST_TAIL, USABILITY_STEP, shelfOf } from '../../../api/words/sound/rhyme-index.js';
 import { BEAT } from '../../../api/words/sound/tails.js';
+import { startsOf } from '../starts.js';
 
 const SHELF_COUNT = LONGEST_TAIL * SOUND_COUNT;
 
 export const toSteps = (cost) => Math.max(0, Math.min(255, Math.round(cost / USABILITY_STEP)));
 
 const clusterKey = (consonants) => String.fromCharCode(...consonants);
-
-/** Where each of `lengths` starts when they are laid end to end, and then the total. */
-export function startsOf(lengths) {
-  const starts = new Uint32Array(lengths.length + 1);
-  lengths.forEach((length, at) => (starts[at + 1] = starts[at] + length));
-  return starts;
-}
 
 /** Every run of consonants and each of its beginnings, the shorter first. */
 function clustersIn(tails) {

@@ -37,6 +37,7 @@ export function traitsOf({ word, id, stem, pronunciations }, { lemmaOf, wordNet,
   const breadth = evidence.breadth.get(lemma) ?? 0;
   const lemmaEndings = lemma === word ? 0 : (evidence.endings.get(lemma) ?? 0);
   const { perMillion, endShare } = wordUse.get(word) ?? UNHEARD;
+  const { pop, rap, verse } = evidence.stocks;
   return {
     // The commonest words are about equally familiar, so rarity only starts to tell past them.
     rarity: Math.log1p(id / FAMILIAR_WORDS),
@@ -58,6 +59,11 @@ export function traitsOf({ word, id, stem, pronunciations }, { lemmaOf, wordNet,
     isPlural: lemma !== word && word.endsWith('s'),
     isParticiple: lemma !== word && word.endsWith('ing'),
     isCompound: stem !== lemma,
+    isPopWord: pop.has(word),
+    isRapWord: rap.has(word),
+    isVerseWord: verse.has(word),
+    inflectsSongWord: lemma !== word && !pop.has(word) && !rap.has(word) && (pop.has(lemma) || rap.has(lemma)),
+    inflectsVerseWord: lemma !== word && !verse.has(word) && verse.has(lemma),
     missingSources: id > GRAMMAR_WORDS ? (senses.length === 0) + !evidence.headwords.has(lemma) + (breadth === 0) : 0,
     isOpening: OPENING_WORDS.has(word),
     isLinking: LINKING_WORDS.has(word),

@@ -3,12 +3,12 @@ import { readSections } from '../../../api/lexicon/sections.js';
 import { openWordTable } from '../../../api/lexicon/word-table.js';
 import { createEngine } from '../../../api/words/engine.js';
 import { RESULT_TYPES } from '../../../api/words/result-types.js';
-import { readLexiconFileSync } from '../../support/lexicon.js';
+import { readEngineFilesSync } from '../../support/lexicon.js';
 import { assertProperty } from '../../support/property.js';
 
-const bytes = readLexiconFileSync('words');
-const engine = createEngine(bytes);
-const words = openWordTable(readSections(bytes));
+const files = readEngineFilesSync();
+const engine = createEngine(...files);
+const words = openWordTable(readSections(...files));
 
 const found = (query, type, options) => engine.find(query, type, options).map(({ word }) => word);
 
@@ -37,7 +37,7 @@ test.each([
   ['no perfect rhyme', 'silver', 'near', 96, ['river'], []],
   ['a made-up word', 'snorp', 'perfect', 18, ['warp'], []],
   ['a compound that no dictionary says', 'starsick', 'perfect', 96, ['trick'], []],
-  ['a dropped g', "burnin'", 'near', 96, ['turning'], ['burning']],
+  ['a dropped g', "burnin'", 'perfect', 18, ["turnin'"], ['burning']],
   ['an accent on a letter', 'cliché', 'perfect', 96, ['day'], ['cliche']],
   ['a British spelling', 'flavour', 'perfect', 18, ['favour'], ['flavor', 'favor']],
   ['a phrase, by its last word', 'all my life', 'perfect', 18, ['wife'], ['life']],
