@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import { readSections } from '../api/lexicon/sections.js';
 import { writeWeights } from './fit/rhyme-weights.js';
 import { createRhymeFitter, FOLDS } from './fit/rhymes.js';
+import { fitSynonyms } from './fit/synonyms.js';
 import { CAPS, formatPercents } from './gold/pairs.js';
 import { readEngineFilesSync } from './lexicon-files.js';
 import { describeRhymeWords } from './lexicon/rhymes/rhyme-words.js';
@@ -17,14 +18,18 @@ if (!options.gold) {
 }
 
 const sections = readSections(...readEngineFilesSync());
-const [american] = inEachAccent(buildVocabulary());
+const vocabulary = buildVocabulary();
+const [american] = inEachAccent(vocabulary);
 const rhymes = createRhymeFitter(options.gold, sections, describeRhymeWords(american));
 
 console.log(`Percent of writers' rhymes shown within ${CAPS.join(' / ')} rows, cross-validated in ${FOLDS} folds`);
 console.table(mapValues(rhymes.crossValidate(), ({ pairs, percents }) => ({ pairs, shown: formatPercents(percents) })));
+const synonyms = fitSynonyms(options.gold, vocabulary);
+console.table(synonyms.table);
 
 if (options.write) {
   rhymes.fit();
   writeWeights();
+  synonyms.write();
   console.log('Wrote the weights fitted on every pair. Run `npm run lexicon` to use them.');
 }

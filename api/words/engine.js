@@ -54,7 +54,7 @@ export function createEngine(...files) {
       return {
         readings: readingsOf(query.sound),
         isGuess: query.isGuess,
-        senses: thesaurus.sensesOf?.(text, said) ?? [],
+        senses: thesaurus.sensesOf(text, said),
       };
     },
 
@@ -66,7 +66,7 @@ export function createEngine(...files) {
 
     describe,
     relatedTo: thesaurus.relatedTo,
-    senseOf: (word, synonym) => thesaurus.judge?.(word, synonym, {})?.sense,
+    senseOf: (word, synonym) => thesaurus.judge(word, synonym, {})?.sense,
     meaningsSaidAs: thesaurus.meaningsSaidAs,
   };
 }

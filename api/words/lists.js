@@ -1,6 +1,6 @@
 // Turns what the finders give into the rows of one group.
 import { GROUP_LIMIT } from './result-types.js';
-import { lastVowelsMatch } from './sound/phrases.js';
+import { lastVowelsMatch } from './sound/vowel-classes.js';
 
 const acceptsAll = () => true;
 
@@ -58,7 +58,7 @@ export function createLister({ words, spellings, listener, sounds, phrases, thes
 
   function listSynonyms(search, { sense, accepts, limit }) {
     const matches = thesaurus.synonymsOf(search.text, { ...search.said, sense }).map((synonym) => {
-      const word = synonym.word ?? synonym;
+      const { word } = synonym;
       return typeof word === 'number' ? { id: word, synonym, row: undefined } : { text: word, synonym, row: undefined };
     });
     const kept = withRows(matches, search, accepts, limit);

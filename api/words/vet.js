@@ -20,7 +20,9 @@ const vowelsOf = ({ ways }) => ways.flatMap(({ short }) => short.map(({ syllable
 const mayShareVowel = (query, other) =>
   other.ways.length === 0 || vowelsOf(other).some((vowel) => vowelsOf(query).includes(vowel));
 
-export function createVetter({ words, spellings, listener, sounds, phrases, thesaurus, rowOf }, list) {
+export function createVetter({ words, spellings, listener, sounds, thesaurus, rowOf }, list) {
+  const isKnown = (text) => words.offeredIdOf(text) >= 0;
+
   /** The engine's own list of one type, with each word's place in it. Made once for a search. */
   function ownList(search, type, sense) {
     const key = type === 'synonym' ? `${type} ${sense}` : type;
@@ -48,13 +50,16 @@ export function createVetter({ words, spellings, listener, sounds, phrases, thes
     return { ...verdict, place: place > matches.length ? undefined : Math.max(place, firstPlaceFor(verdict.kind)) };
   }
 
-  function judgeSynonym(search, text, options) {
+  /** The thesaurus also puts the word into the query's inflection: "departs" for leaves. */
+  function judgeSynonym(search, listed, options) {
+    const verdict = thesaurus.judge(search.text, listed, { ...options, ...search.said });
+    const word = verdict?.word ?? listed;
+    const text = spellings.listedSpellingOf(typeof word === 'number' ? words.textOf(word) : word, search.variety);
     const own = findInOwnList(search, 'synonym', text, options.sense);
-    const verdict = own ?? thesaurus.judge?.(search.text, text, { ...options, ...search.said });
-    return verdict === null ? undefined : { ...verdict, type: 'synonym' };
+    return own || verdict !== null ? { ...(own ?? verdict), type: 'synonym', text } : undefined;
   }
 
-  function judgeBySound(search, type, text, { frequency }, isKnown) {
+  function judgeBySound(search, type, text, { frequency }) {
     const { query } = search;
     const ownTypes = type === 'soundAlike' ? ['homophone', type] : ['homophone', 'perfect', 'near'];
     const own = ownTypes.map((ownType) => findInOwnList(search, ownType, text)).find(Boolean);
@@ -63,18 +68,17 @@ export function createVetter({ words, spellings, listener, sounds, phrases, thes
     const other = listener.listenTo(text);
     const verdict = sounds.judge(query, other);
     if (verdict?.type === 'homophone') return verdict;
-    if (type === 'soundAlike') return isKnown && !query.isGuess ? undefined : { type };
-    const phraseVerdict = other.isPhrase && phrases.judge?.(query, text);
-    if (phraseVerdict) return { ...phraseVerdict, kind: 'phrase' };
+    if (type === 'soundAlike') return isKnown(text) && !query.isGuess ? undefined : { type };
 
     const usability = usabilityOf(rowOf(text), frequency);
     const kind = other.isPhrase ? 'phrase' : verdict?.kind;
-    if (verdict?.type === 'perfect') return isKnown ? verdict : { ...placeRhyme(search, verdict, usability), kind };
+    if (verdict?.type === 'perfect')
+      return isKnown(text) ? verdict : { ...placeRhyme(search, verdict, usability), kind };
     // A guess is trusted only as far as its stressed vowel: enough to tell that fribble is no perfect rhyme for double.
     if (query.isGuess || (other.isGuess && mayShareVowel(query, other)))
       return { type, kind: { perfect: 'exact', near: kind ?? 'close' }[type] };
     // The engine has weighed every word that it knows, and this one came after the end of the list.
-    const near = verdict && !isKnown && placeRhyme(search, verdict, usability);
+    const near = verdict && !isKnown(text) && placeRhyme(search, verdict, usability);
     return near ? { ...near, kind } : undefined;
   }
 
@@ -82,13 +86,11 @@ export function createVetter({ words, spellings, listener, sounds, phrases, thes
     const text = spellings.listedSpellingOf(listedText, search.variety);
     const { ownForms } = search;
     if (ownForms.has(listedText) || ownForms.has(text) || isSlur(listedText) || isNameOrJunk(text, words)) return null;
-    const isKnown = words.offeredIdOf(text) >= 0;
     const verdict =
-      listedType === 'synonym'
-        ? judgeSynonym(search, text, options)
-        : judgeBySound(search, listedType, text, options, isKnown);
+      listedType === 'synonym' ? judgeSynonym(search, text, options) : judgeBySound(search, listedType, text, options);
     if (!verdict) return null;
-    const { type, place, variant, kind, sense, partOfSpeech } = verdict;
-    return { type, row: { ...rowOf(text, variant), kind, sense, partOfSpeech }, isKnown, place };
+    const { type, place, variant, kind, sense, partOfSpeech, text: word = text } = verdict;
+    if (ownForms.has(word)) return null;
+    return { type, row: { ...rowOf(word, variant), kind, sense, partOfSpeech }, isKnown: isKnown(word), place };
   };
 }

@@ -41,7 +41,7 @@ export function createSoundSearch(sections, words, listener) {
 
   /** How any heard text stands to the query: `{ type, variant }`, with a rhyme's `kind` and a near rhyme's `cost`. */
   function judge(query, other) {
-    const same = sameWayOf(query, other);
+    const same = sameWayOf(query, other, words.accent);
     if (same) return { type: 'homophone', variant: same.variant };
     const perfect = perfectWayOf(query, other);
     if (perfect) return { type: 'perfect', variant: perfect.variant, kind: 'exact', cost: 0 };

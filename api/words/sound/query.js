@@ -1,8 +1,8 @@
 // Works out once how a word or phrase sounds, for every kind of search.
-import { PHONE, isPrimary, isVowel, phoneIndexOf } from '../../lexicon/phones.js';
+import { PHONE, demoted, isPrimary, isVowel, phoneIndexOf } from '../../lexicon/phones.js';
 import { asHeard } from './as-heard.js';
 import { HANDICAPS } from './limits.js';
-import { beatWordOf, phraseTailsOf, withoutMainStress } from './phrases.js';
+import { beatWordOf, phraseTailsOf } from './phrases.js';
 import { tailsOf } from './tails.js';
 
 const VOICING_PAIRS = { [PHONE.Z]: 'z', [PHONE.DH]: 'dh' };
@@ -46,9 +46,9 @@ export function createListener(words, pronounce) {
   function waysOfPhrase(texts, heard, beatWord) {
     return heard[beatWord].map(({ phones: beatPhones, variant }) => {
       const sounds = heard.map((ways, at) => (at === beatWord ? beatPhones : ways[0].phones));
-      const phones = sounds.flatMap((sound, at) => (at === beatWord ? sound : withoutMainStress(sound)));
+      const phones = sounds.flatMap((sound, at) => (at === beatWord ? sound : demoted(sound)));
       const parts = texts.map((word, at) => ({ word, phones: sounds[at] }));
-      return { phones, variant, parts, beatPhones, ...phraseTailsOf(texts, sounds) };
+      return { phones, variant, parts, beatPhones, ...phraseTailsOf(texts, sounds, words.accent) };
     });
   }
 
