@@ -1,10 +1,8 @@
 // What the find fields of History, Favourites and the Workspace match, and in what order.
 import once from 'lodash/once.js';
 
+import { foldText } from '../text/clean-query.js';
 import { withoutAccents } from '../text/letters.js';
-
-export const foldText = (text) =>
-  text.toLowerCase().replace(/[‘’]/g, "'").replaceAll('—', '-').replace(/\s+/g, ' ').trim();
 
 const PLAIN = /^[a-z]*$/;
 

@@ -2,12 +2,11 @@ import { createSelector } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual.js';
 import { z } from 'zod';
 
-import { cleanQuery } from '../text/clean-query.js';
+import { cleanQuery, foldText } from '../text/clean-query.js';
 import { byType } from '../words/result-types.js';
 import { choicesSchema, withoutBlanks } from './choices.js';
 import { defineCollection } from './define-collection.js';
 import { selectIsEntitlementKnown, selectPlan } from './entitlement.js';
-import { foldText } from './find.js';
 import { forgetAllSearches, forgetSearch } from './forget.js';
 import { listTimeOf, stampAbove, stampFields } from './stamp.js';
 import { selectLoadStatus } from './status.js';
@@ -152,8 +151,6 @@ export const updateSearch =
     });
     if (!isEqual(next, entry)) dispatch(history.changed({ put: [next] }));
   };
-
-export const updateSearchCounts = updateSearch;
 
 /** Deletes an entry, and what is cached of it. */
 export const deleteSearch = (id) => (dispatch) => {

@@ -18,9 +18,6 @@ import { useWordSheet } from '../word/word-sheet-context';
 import { ArrangementChips } from './arrangement-chips';
 import { FavouriteRow } from './favourite-row';
 
-// A keystroke of find refills the mounted rows, which is far quicker than mounting their gestures again.
-const keyOfPlace = (_line, index) => String(index);
-
 export function FavouritesScreen() {
   const { t } = useTranslation('favourites');
   const showSheet = useWordSheet();
@@ -80,7 +77,6 @@ export function FavouritesScreen() {
         onFind={setFindText}
         data={shown}
         renderItem={renderRow}
-        keyExtractor={keyOfPlace}
         ListHeaderComponent={<ArrangementChips arrangement={arrangement} onChange={setArrangement} />}
         ListFooterComponent={all.length >= limit ? <PlanNote message={planNote} /> : null}
       />

@@ -2,13 +2,24 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RESULT_TYPES } from '../../api/words/result-types.js';
+import { filterTitle } from '../results/filter-titles';
 import { ListHeading } from '../saved/list-heading';
-import { StarredLine } from '../saved/marked-line';
+import { MarkedLine, StarredLine } from '../saved/marked-line';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
 import { IconButton } from '../ui/icon-button';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
+
+/** What the entry will reopen with, in a few words. */
+const describeChoices = (t, { reading, sense, filters = {} } = {}) =>
+  [
+    reading !== undefined && t('history:chosen.reading'),
+    sense && t('history:chosen.sense'),
+    ...Object.entries(filters).map(([name, value]) => filterTitle(t, name, value)),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
 /** `starred` is the words kept from the search, as text. With `hasOwnDay`, the row lies under no day's heading. */
 export const HistoryRow = memo(function HistoryRow({
@@ -25,10 +36,12 @@ export const HistoryRow = memo(function HistoryRow({
   const { query, counts, choices, createdAt } = entry;
   const time = hasOwnDay ? calendar.formatDay(createdAt) : calendar.formatTime(createdAt);
   const countedTypes = counts ? RESULT_TYPES : [];
+  const chosen = describeChoices(t, choices);
   const spoken = [
     query,
     time,
     ...countedTypes.map((type) => `${t(`common:groups.${type}`)} ${counts[type]}`),
+    chosen,
     starred && t('starred', { words: starred }),
   ];
 
@@ -58,6 +71,7 @@ export const HistoryRow = memo(function HistoryRow({
               </Text>
             ))}
           </View>
+          {chosen ? <MarkedLine icon="funnel-outline">{chosen}</MarkedLine> : null}
           {starred ? <StarredLine>{starred}</StarredLine> : null}
         </Pressable>
         <IconButton icon="close" size={18} label={t('delete', { query })} onPress={() => onDelete(entry)} />

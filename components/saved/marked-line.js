@@ -19,6 +19,6 @@ export const StarredLine = (text) => (
 );
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs + 2 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs + 2, marginTop: 2 },
   text: { flex: 1 },
 });

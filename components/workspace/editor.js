@@ -84,7 +84,12 @@ export function Editor({ id, opened, onDelete }) {
           {isFocused && <ToastOutlet />}
           <SavingNotice isOverTabs={false} />
           {panel.lookUp && (
-            <LookUpResults key={panel.lookUp.runId} {...panel.lookUp} {...words} isShown={panel.view === 'results'} />
+            <LookUpResults
+              key={panel.lookUp.id}
+              query={panel.lookUp.query}
+              {...words}
+              isShown={panel.view === 'results'}
+            />
           )}
           {panel.view === 'starred' && <StarredWords {...words} />}
           <LookUpBar

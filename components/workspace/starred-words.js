@@ -1,6 +1,6 @@
 import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { spellingOf, starredFor } from '../../api/store/browse.js';
 import { favourites } from '../../api/store/favourites.js';
@@ -21,9 +21,12 @@ export function StarredWords({ pen, draftId, onChoose, onMenu }) {
     return (
       <Fragment key={favourite.id}>
         {index === filed.length && filed.length > 0 && (
-          <Text variant="small" tone="muted" style={styles.divider}>
-            {group}
-          </Text>
+          <>
+            <View style={styles.lineBreak} />
+            <Text aria-hidden variant="small" tone="muted" style={styles.divider}>
+              {group}
+            </Text>
+          </>
         )}
         <CloudWord
           row={favourite}
@@ -46,4 +49,4 @@ export function StarredWords({ pen, draftId, onChoose, onMenu }) {
   );
 }
 
-const styles = StyleSheet.create({ divider: { paddingLeft: SPACE.sm } });
+const styles = StyleSheet.create({ lineBreak: { width: '100%' }, divider: { paddingLeft: SPACE.sm } });

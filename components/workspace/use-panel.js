@@ -1,3 +1,4 @@
+import uniqueId from 'lodash/uniqueId';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectStarredByDraft } from '../../api/store/browse.js';
@@ -21,7 +22,7 @@ export function usePanel(draftId) {
 
     search(query) {
       dispatch(recordSearch({ query }));
-      setLookUp({ query, runId: `draft-${Date.now()}` });
+      setLookUp({ query, id: uniqueId() });
       setView('results');
     },
 

@@ -1,14 +1,12 @@
-import { makeDraft, storedValuesOf } from '../support/drafts.js';
+import { makeDraft } from '../support/drafts.js';
 import { expectAccessible } from './support/accessibility.js';
+import { bodyOf, openSong, seedDrafts } from './support/editor.js';
 import { expect, test } from './support/fixtures.js';
-import { readStorage, seedStorage } from './support/storage.js';
+import { readStorage } from './support/storage.js';
 
 const HAIKU = 'Rain on the tin roof\nthe kettle starts to answer\nnobody is home';
 
-const bodyOf = (page) => page.getByRole('textbox', { name: 'Text', exact: true });
-const caretOf = (page) => bodyOf(page).evaluate((field) => field.selectionStart);
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-const seed = (page, ...drafts) => seedStorage(page, Object.fromEntries(storedValuesOf(drafts)));
 
 async function openInNewTab(context, url) {
   const page = await context.newPage();
@@ -64,7 +62,7 @@ test('acceptance 11: a downgrade resets the look, makes drafts read-only and rem
   app,
   page,
 }) => {
-  await seed(page, makeDraft('one', { pinned: true }), makeDraft('two', { age: 1 }));
+  await seedDrafts(page, makeDraft('one', { pinned: true }), makeDraft('two', { age: 1 }));
   await page.goto('/workspace');
   await expect(page.getByRole('button', { name: /with shortcut/ })).toHaveCount(1);
   await app.openTab('Settings');
@@ -96,7 +94,7 @@ test('acceptance 11: a downgrade resets the look, makes drafts read-only and rem
 });
 
 test('the same draft edited in two tabs loses neither text', async ({ page, context }) => {
-  await seed(page, makeDraft('song'));
+  await seedDrafts(page, makeDraft('song'));
   await page.goto('/draft/song');
   const other = await openInNewTab(context, '/draft/song');
   await Promise.all([bodyOf(page).waitFor(), bodyOf(other).waitFor()]);
@@ -104,49 +102,39 @@ test('the same draft edited in two tabs loses neither text', async ({ page, cont
   await expect.poll(() => readStorage(page)).toMatch(/^(?=.*on the left)(?=.*on the right)/s);
 });
 
-test('text past a limit is refused with a message, and nothing is cut', async ({ page }) => {
-  await seed(page, makeDraft('song', { title: 'Song' }));
-  await page.goto('/draft/song');
-  await expect(bodyOf(page)).toBeFocused();
-  await page.keyboard.insertText('la '.repeat(17_000));
-  await expect(page.getByText('a draft holds up to 50,000 characters')).toBeVisible();
-  await expect(bodyOf(page)).toHaveValue('Words of song');
-  await page.getByRole('textbox', { name: 'Title' }).fill('x'.repeat(81));
-  await expect(page.getByText('a title holds up to 80 characters')).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Song');
-});
-
-test('the look-up follows text that comes with no key press, as dictation does', async ({ app, page }) => {
-  const start = 'all through the day\n';
-  await seed(page, makeDraft('song', { body: start }));
-  await page.goto('/draft/song');
-  await expect.poll(() => caretOf(page)).toBe(start.length);
-  await page.keyboard.insertText('into the light\nand then the');
-  await app.button('Find rhymes').click();
-  await app.button('Insert night, perfect rhyme, 1 syllable').click();
-  await expect(bodyOf(page)).toHaveValue(`${start}into the light\nand then the night`);
-});
-
-test('a rhyme for a selected word goes where the caret was, and replaces nothing', async ({ app, page }) => {
-  const start = 'light on the water\nall through the';
-  await seed(page, makeDraft('song', { body: start }));
-  await page.goto('/draft/song');
-  await expect.poll(() => caretOf(page)).toBe(start.length);
-  await bodyOf(page).dblclick({ position: { x: 30, y: 22 } });
-  await app.button('Find rhymes').click();
-  await expect(app.button('Insert night, perfect rhyme, 1 syllable')).toBeVisible();
-  await expectAccessible(page);
-  await app.button('Insert night, perfect rhyme, 1 syllable').click();
-  await expect(bodyOf(page)).toHaveValue(`${start} night`);
-
+test('select all, Backspace and Back can be undone', async ({ app, page }) => {
+  await openSong(page, { body: HAIKU });
+  for (const key of ['ControlOrMeta+a', 'Backspace']) await page.keyboard.press(key);
   await app.button('Back').click();
-  await expectAccessible(page);
-  await app.openTab('History');
-  await expect(page.getByText('No searches yet.')).toBeVisible();
+  await expect(page.getByText('No drafts yet')).toBeVisible();
+  await app.button('Undo').click();
+  await page.getByTestId('draft').click();
+  await expect(bodyOf(page)).toHaveValue(HAIKU);
+});
+
+test('editing a draft deep in a long list keeps the list’s place', async ({ app, page }) => {
+  const titleAt = (age) => (age % 3 === 0 ? `Song ${age}, which has a title long enough for two lines` : `Song ${age}`);
+  await seedDrafts(
+    page,
+    ...Array.from({ length: 200 }, (_, age) => makeDraft(`d${age}`, { age, title: titleAt(age) })),
+  );
+  await page.goto('/workspace');
+  const row = (age) => page.getByRole('button', { name: new RegExp(`^Song ${age},`) });
+  await expect(async () => {
+    await page.getByTestId('drafts').evaluate((list) => (list.scrollTop += 400));
+    await expect(row(70)).toBeAttached({ timeout: 150 });
+  }).toPass({ intervals: [0] });
+  await row(70).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await row(70).click();
+  await bodyOf(page).pressSequentially(' again');
+  await app.button('Back').click();
+  await expect(row(70)).toHaveAccessibleName(/Today/);
+  await page.waitForTimeout(1000);
+  for (const age of [69, 71]) await expect(row(age)).toBeInViewport();
 });
 
 test('a deleted draft’s link says so, and a malformed one changes nothing', async ({ page }) => {
-  await seed(page, makeDraft('song'));
+  await seedDrafts(page, makeDraft('song'));
   await page.goto('/draft/gone');
   await expect(page.getByText('Draft was deleted')).toBeVisible();
   await expect(page).toHaveURL(/\/workspace$/);

@@ -141,6 +141,14 @@ test.describe('on Pro', () => {
     await expect(app.field).toHaveValue(query);
   });
 
+  test('a 40-letter search stays inside its row', async ({ page, app }) => {
+    await page.goto('/');
+    await app.search('w'.repeat(40));
+    await app.openTab('History');
+    const [row, word] = [await searches(page).boundingBox(), await searches(page).getByText(/^w+$/).boundingBox()];
+    expect(word.x + word.width).toBeLessThanOrEqual(row.x + row.width);
+  });
+
   test('two tabs keep and show each other’s records', async ({ page, app, context }) => {
     const other = await context.newPage();
     const otherApp = driveApp(other);
@@ -179,6 +187,11 @@ test.describe('on Pro', () => {
     await app.openTab('Search');
     await app.search('light');
     await expect(page.getByText(/^Not saved/)).toBeVisible();
+    await app.openTab('History');
+    await app.button(`Delete ${saved.history[0].query}`).click();
+    const [undo, notice] = [await app.button('Undo').boundingBox(), await page.getByText(/^Not saved/).boundingBox()];
+    expect(undo.y + undo.height).toBeLessThan(notice.y);
+    await app.button('Undo').click();
     await page.evaluate(() => (window.isFull = false));
     await expect(page.getByText(/^Not saved/)).toBeHidden({ timeout: 20000 });
     await page.goto('/history');
