@@ -4,7 +4,7 @@
 
 export const SLURS = {
   words: `abo beaner blackamoor boche bohunk boong bulldyke chinaman chinamen chink chinky coolie cooly coon dago dagoes
-    darkey darkie darky dyke fag fagged fagging faggy fagot gippo golliwog golliwogg gollywog gook goyim greaseball gyppo gypsy gipsy
+    darkey darkie darky dyke fag fagged fagging faggy fagot gippo golliwog golliwogg gollywog gook goy goyim greaseball gyppo gypsy gipsy
     halfbreed halfcaste heeb homo honkey honkie honky hymie injun jap jewboy jewed jewing jewess jigaboo jiggaboo kaffir kafir kike kraut
     kyke ladyboy lesbo lezzie libtard lubra mong mongoloid mulatto mulattoes negress negro negroes negroid nig nigguh nignog
     octoroon paki papist piccaninny picaninny pickaninny pikey polack poofter pouf poove quadroon raghead redskin retard

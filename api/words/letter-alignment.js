@@ -51,8 +51,9 @@ export function cheapestLengths(costs, word, phones) {
 export function spellingStartsOf(costs, word, phones) {
   const lengths = cheapestLengths(costs, word, phones);
   return lengths?.flatMap((length, letter) => {
+    const joins = word[letter] === 'r' ? /[aeiouyr]$/ : /(?:^|[^qg])u$|[aeio]$/;
     let start = letter;
-    while (lengths[start - 1] === 0 && /(?:^|[^qg])u$|[aeio]$/.test(word.slice(0, start))) start--;
+    while (lengths[start - 1] === 0 && joins.test(word.slice(0, start))) start--;
     return new Array(length).fill(start);
   });
 }

@@ -88,15 +88,15 @@ function placeOf(word, start, phones, at) {
 /** Each accepted way to say one vowel. A name without a stress digit keeps the American vowel's stress. */
 function waysForVowel(phones, at, place) {
   const vowel = nameOf(phones[at]);
-  return britishVowelFor(vowel, place)
-    .split('|')
-    .map((names) => {
-      const [first, ...rest] = parsePhones(names);
-      const sounds = [stressOf(first) ? first : withStress(first, stressOf(phones[at])), ...rest];
-      const hasYod =
-        /^(?:U[WHA]|AO)/.test(names) && /^(?:U|ER)/.test(vowel) && at > 0 && takesYod(phones[at - 1], place);
-      return hasYod ? [PHONE.Y, ...sounds] : sounds;
-    });
+  const british = britishVowelFor(vowel, place);
+  // An R slips in after these long vowels: drawing, boring.
+  const takesR = place.isBeforeVowel && (british === 'AO' || british === 'AR');
+  return (takesR ? [british, `${british} R`] : british.split('|')).map((names) => {
+    const [first, ...rest] = parsePhones(names);
+    const sounds = [stressOf(first) ? first : withStress(first, stressOf(phones[at])), ...rest];
+    const hasYod = /^(?:U[WHA]|AO)/.test(names) && /^(?:U|ER)/.test(vowel) && at > 0 && takesYod(phones[at - 1], place);
+    return hasYod ? [PHONE.Y, ...sounds] : sounds;
+  });
 }
 
 /** `toBritish(text, americanPhones)` gives one or two British pronunciations, the usual one first. */

@@ -18,7 +18,7 @@ function backVowel(vowel, place) {
   if (hasR) return backVowelBeforeR(vowel, place);
   if (/^(?:ough?t|oa)/.test(spelling)) return 'AO';
   if (/^(?:o|e(?!au)|eau)/.test(spelling) || SHORT_AU.test(marked) || /^acht/.test(spelling)) return 'OH';
-  if (/^al[ts]/.test(spelling) && next === 'L' && !/^al(?:so|sa|to|th)/.test(spelling))
+  if (/^al[ts]/.test(spelling) && next === 'L' && !/^al(?:so|sa|t[aeo]r?|th)/.test(spelling))
     return vowel === 'AO' ? 'OH' : 'AE';
   if (/^aunt/.test(spelling) && before === '') return 'AR';
   if (/^(?:a[uw]|alk|all(?:$|[^aeiou]|e[drn]|est|ing)|ald|alnut|alrus|alw|almo|alr|also|alth|altog)/.test(spelling))
@@ -33,6 +33,7 @@ function backVowel(vowel, place) {
 function frontVowelBeforeR({ marked, spelling, isLinked }) {
   if (!isLinked || /^(?:ai|ay|ea|ei|ae|ere(?:a[bfst]|i[ns]|o[fn]|u|v))/.test(spelling)) return 'EA';
   if (!spelling.startsWith('a')) return 'EH';
+  if (BATH.test(marked)) return 'AR';
   return !spelling.startsWith('arr') && LONG_AR.test(marked) && !SHORT_AR.test(marked) ? 'EA' : 'AE';
 }
 
@@ -76,8 +77,9 @@ export function britishVowelFor(vowel, place) {
       if (hasR) return frontVowelBeforeR(place);
       return BATH.test(marked) && !NOT_BATH.test(marked) ? 'AR' : 'AE';
     case 'EH':
-    case 'EY':
       return hasR ? frontVowelBeforeR(place) : vowel;
+    case 'EY':
+      return hasR && !(place.isLinked && /^(?:ay|e)/.test(spelling)) ? frontVowelBeforeR(place) : vowel;
     case 'IH':
     case 'IY':
       if (hasR) return closeVowelBeforeR(vowel, place);

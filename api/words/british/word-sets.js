@@ -4,7 +4,7 @@ const anyOf = (patterns) => new RegExp(patterns.trim().split(/\s+/).join('|').re
 
 /** The short a that is long in southern England: grass, but not gas. */
 export const BATH = anyOf(`
-  (?:st|gir|gr|ch|h|c)+a(?:ff(?!e[ci]|old|ord|inch|e$|ag)|ffe$|lf) (?:^h|^c|h)+alv(?:es?|ed|ing)$ l+augh dr+aught +aft
+  (?:st|gir|gr|ch|h|c)+a(?:ff(?!e[ci]|old|ord|inch|e$|ag)|ffe$|lf) (?:^h|^c|h)+alv(?:es?|ed|ing)$ l+augh dr+aught +e?aft
   gr+aph(?:s|ed|ing)?$ epit+aph
   (?:^|[^o])p+aths?(?:$|way|find|less) b+ath(?:s|$|ro|tu|ho|ma|wa|ti) afterm+ath ^l+aths?$ r+ather l+ather
   (?:br|gr|gl|cl|p)+ass(?!i(?:c|f|on|v)|en(?:g|$)|ag|[ae]r(?!s?$|s?by)|ie(?!r|st)) (?:^|un|b|t|m|fl|c)+ask(?!anc|ew)
@@ -13,7 +13,7 @@ export const BATH = anyOf(`
   (?:^ch|rch|sch|^d|[^aeiou]d|gl|^l|[^aeiou]l|eel|pr|^st|^tr|entr|adv|enh|^fr)+anc(?:e|ing) fr+ances$ ch+ancel ^+answer un+answer
   (?:br|bl|^st|^r)+anch aval+anch (?:ch|gr|pl|sl|^c|^sh)+ant(?:$|s$|ed|ing|ers?$|ment|ress) +aunt adv+antag
   (?:comm|dem|rem|reprim|counterm)+and(?!arin) sl+ander ch+andler alex+and s+andra fl+anders
-  (?:ex|s)+ampl ban+ana mor+ale sult+ana sopr+ano p[ay]j+ama panor+ama dior+ama ti+ara masc+ara sah+ara ir+a[nq] pakist+an
+  (?:ex|s)+ampl ban+ana mor+ale sult+ana sopr+ano p[ay]j+ama panor+ama dior+ama ti+ara masc+ara sah+ara scen+ario ir+a[nq] pakist+an
   sud+an kor+an nev+ada color+ado kh+aki pr+aline chor+ale ration+ale loc+ale fin+ale ust+ache
 `);
 
@@ -37,7 +37,7 @@ export const SHORT_AR = anyOf(`^g+ary ch+ariot l+ariat m+ari[ao]n p+ariah ^m+ari
 
 /** The "or" before a vowel that is the one of sorry, not of story. */
 export const SHORT_OR = anyOf(`
-  +orr(?!ing) +ori(?:c|g|d|t|f(?!y|i[ec])|st|z|ol|s$) +or(?:ange|eign|est(?!all)|ator|acle|age|ens|onar|oner|oll|osc|ough|oth)
+  +orr(?!ing) +ori(?:c|g|d|t|f(?!y|i[ec])|st|z|ol|s$) +or(?:ange|eign|est(?!all)|ator|acle|age|ens|onar|oner|oll|osc|ough|oth|egon)
   (?:^c|^m|mm|am)+oral f+orehead fl+orence l+aurel l+aur[ei](?:at|nce|e$) ^m+orib ^b+oris$ qu+arr w+arr(?!ing) qu+arant
 `);
 

@@ -10,13 +10,46 @@ import {
   withoutStress,
 } from '../../lexicon/phones.js';
 
-const { AA, AE, AH, AO, AW, AY, D, EH, ER, EY, HH, IH, IY, K, L, M, N, NG, OW, P, R, S, T, TH, UH, UW, W, Z } = PHONE;
+const {
+  AA,
+  AE,
+  AH,
+  AO,
+  AW,
+  AY,
+  B,
+  D,
+  EH,
+  ER,
+  EY,
+  G,
+  HH,
+  IH,
+  IY,
+  K,
+  L,
+  M,
+  N,
+  NG,
+  OW,
+  OY,
+  P,
+  R,
+  S,
+  T,
+  TH,
+  UH,
+  UW,
+  W,
+  Z,
+} = PHONE;
 
 export const SCHWA = AH + UNSTRESSED;
 
 const VOWEL_BEFORE_R = { [IY]: IH, [EY]: EH, [AE]: EH, [UW]: UH, [OW]: AO };
 // A stop that the mouth makes anyway between these two sounds: prince and prints, dreamt and tempt.
 const PASSING_STOPS = { [T]: [N, S], [P]: [M, T], [K]: [NG, TH] };
+const VOICELESS_STOPS = { [B]: P, [D]: T, [G]: K };
 
 const SHORTEST_STEM = 3;
 // An o as in dog, in a word with no other spelling of that sound (daughter, water, ought).
@@ -75,6 +108,8 @@ function heard(phones, word, isWord, accent) {
       result.push(heardVowel(withoutStress(code), isWeakened ? UNSTRESSED : stressOf(code), next, at === lastVowel));
     } else if (code === R && isLongGlide(previous) && !isVowel(next)) {
       result.push(ER + UNSTRESSED); // hire, higher
+    } else if (previous === S && code in VOICELESS_STOPS && isVowel(next)) {
+      result.push(VOICELESS_STOPS[code]); // disgust, discussed
     } else if (code === N && next === K && at > lastVowel) {
       result.push(NG);
     } else if (PASSING_STOPS[code]?.[0] !== previous || PASSING_STOPS[code][1] !== next) {
@@ -82,6 +117,14 @@ function heard(phones, word, isWord, accent) {
     }
   }
   return result;
+}
+
+// A weak vowel between a long glide and a last L comes and goes: denial and smile, royal and oil.
+function withoutGlideVowel(phones) {
+  const at = phones.findLastIndex(isVowel);
+  const glide = withoutStress(phones[at - 1]);
+  const isOptional = phones[at] === SCHWA && phones[at + 1] === L && (isLongGlide(glide) || glide === OY);
+  return isOptional ? phones.filter((_, place) => place !== at) : phones;
 }
 
 const withShortO = (phones) =>
@@ -98,6 +141,7 @@ export function asHeard(word, pronunciations, isWord, accent) {
   pronunciations.forEach((listed, place) => {
     const phones = heard(Array.from(listed), word, isWord, accent);
     add(phones, place);
+    add(withoutGlideVowel(phones), place);
     const mayMerge = accent !== 'gb' && phones.some((code) => withoutStress(code) === AO);
     if (mayMerge && hasShortO(word)) add(withShortO(phones), place);
   });

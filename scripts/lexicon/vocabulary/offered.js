@@ -1,5 +1,5 @@
 import { countSyllables } from '../../../api/lexicon/phones.js';
-import { rarityOf } from './ranking.js';
+import { isStilted, rarityOf } from './ranking.js';
 import { ORDINARY_SIZE, RAREST_SIZE } from './selection.js';
 import { soundOf } from './tidy-pronunciations.js';
 
@@ -30,6 +30,7 @@ export function chooseOffered(entries, { sources, dictionary, fitWords }, spare)
     // A rare word that sounds like a common one is the very thing that a search for homophones is after.
     const isAssured = isProper || sources.addedWords.has(word) || rankedSounds.has(soundOf(pronunciations[0]));
     const isShort = size < RAREST_SIZE && countSyllables(pronunciations[0]) === 1;
+    if (!isAssured && isStilted(entry, sources)) continue;
     if (isAssured || isShort || size <= ORDINARY_SIZE || dictionary.has(word)) {
       waiting.push({ entry, isAssured, rarity: rarityOf(entry, sources) });
     }

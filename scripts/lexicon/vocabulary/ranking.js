@@ -8,6 +8,7 @@ import { ORDINARY_SIZE, RAREST_SIZE } from './selection.js';
 const INFLATION = 7;
 const UNRANKED = 60000;
 const SIZE_OF_UNLISTED = 60;
+const RAREST_COMPARED = 25000;
 // Current slang and brands come after the ordinary words that most people use, and before the rare ones.
 const SLANG_PLACES = [18000, 30000];
 
@@ -35,9 +36,20 @@ export function placeOf(word, sources) {
 export function rarityOf({ word, size = SIZE_OF_UNLISTED, pronunciations }, sources) {
   const stems = suffixSplitsOf(word).filter(({ stem }) => sources.sizes.has(stem));
   const stemPlace = stems.length > 0 ? (placeOf(stems[0].stem, sources) ?? UNRANKED * 2) : UNRANKED / 3;
-  const isStacked =
-    /(?:ings|nesses)$/.test(word) || (/(?:er|est)$/.test(word) && countSyllables(pronunciations[0]) > 2);
+  const isStacked = /ings$/.test(word) || (/(?:er|est)$/.test(word) && countSyllables(pronunciations[0]) > 2);
   return size / 10 + Math.log(stemPlace) / 2 + 0.8 * countSyllables(pronunciations[0]) + (isStacked ? 2 : 0);
+}
+
+/** Whether a word is a form that grammar allows and nobody uses: austerer, serest, kindnesses. */
+export function isStilted({ word, pronunciations }, sources) {
+  const { sizes, wordNetLemmas } = sources;
+  if (wordNetLemmas.has(word)) return false;
+  if (word.endsWith('nesses')) return sizes.has(word.slice(0, -2));
+  const base = /^(.+)e(?:r|st)$/.exec(word)?.[1];
+  if (!base || !sizes.has(`${base}er`) || !sizes.has(`${base}est`)) return false;
+  const { stem } = suffixSplitsOf(word).find((split) => sizes.has(split.stem)) ?? {};
+  const isLong = countSyllables(pronunciations[0]) > (base.endsWith('i') ? 3 : 2);
+  return isLong || !(placeOf(stem, sources) <= RAREST_COMPARED);
 }
 
 /** About the rank that a real word will have, for judging it as part of another before the ranking is made. */

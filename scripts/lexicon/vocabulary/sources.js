@@ -104,7 +104,7 @@ export function readSources() {
     capitals: readCapitals(),
     wordNetLemmas: readWordNetLemmas(),
     subtitlePlaces: new Map(subtitleTokens.map((token, index) => [token, index + 1])),
-    corrections: readPronunciations('corrections'),
+    corrections: new Map([...readPronunciations('added-pronunciations'), ...readPronunciations('corrections')]),
     irregularWords: readWords('irregular-words'),
     ...readAdditions(),
     junkWords: readWords('junk-words'),

@@ -36,6 +36,7 @@ const MENDS = [
   [/(?<!ke)(?:y|ie|i)s?$/, /IY2( Z)?$/, 'IY0$1'],
   [/(?:o|(?:rr|ll|nn|d)ow|rough)s?$/, /OW2( Z)?$/, 'OW0$1'],
   [/(?<!grand[mp])as?$/, /(?<=1.*)A[AH][02]( Z)?$/, 'AH0$1'],
+  [/[^r]as?$/, /ER0( Z)?$/, 'AH0$1'],
   [/./, /(?<=1.*)(IY|UW)2(?= (?:AH|ER|IH|OW)0)/, '$10'],
   // A full vowel in a weak ending: document.
   [/e(?:n|nt|nce|l|ss|t)s?$/, /(?<=1.*0\D*)EH0(?=\D*$)/, 'AH0'],

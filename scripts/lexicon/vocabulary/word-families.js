@@ -63,6 +63,9 @@ const isInflectedTwin = (own, listed) =>
   isAsLong(own, listed) &&
   (isSameReading(own, listed) || (skeletonOf(own) === skeletonOf(listed) && beatOf(own) !== beatOf(listed)));
 
+// A past tense with the wrong ending: ebb-ed, elope-d.
+const isMisended = (own, listed) => isSameReading(own.slice(0, -1), listed.slice(0, -1));
+
 /** The listed readings remade from one stem's, or undefined if the word is not built on it (wicked, wick). */
 function fromStem(listed, { stems, suffix, hasTwoReadings }, isAlike) {
   const isInflection = INFLECTIONS.test(suffix.letters);
@@ -77,7 +80,7 @@ function fromStem(listed, { stems, suffix, hasTwoReadings }, isAlike) {
   const kept = made.filter((own) => (hasTwoReadings && isInflection) || twins.some((twin) => isSameReading(own, twin)));
   // A reading that the stem has only as a noun is a slip in a verb's form: deserting.
   const isNounForm = (phones) => stems.some((stem) => isTwin(suffix.add(stem), phones));
-  const isOwnWay = (phones) => (twinOf(phones) ? !isAsLong(twinOf(phones), phones) : !isNounForm(phones));
+  const isOwnWay = (phones) => (twinOf(phones) ? isShortened(twinOf(phones), phones) : !isNounForm(phones));
   const usual = isOwnWay(listed[0]) ? listed[0] : kept.find((own) => isSameReading(own, twins[0]));
   return distinct([usual, ...kept, ...listed.filter(isOwnWay)]);
 }
@@ -114,6 +117,7 @@ export function followFamilies(dictionary, words, { sizes, corrections, irregula
     return [
       ...splits.map((split) => fromStem(listed, split, isTwin)),
       ...splits.map((split) => split.isInflection && fromStem(listed, split, isInflectedTwin)),
+      ...splits.map((split) => split.suffix.letters === 'ed' && fromStem(listed, split, isMisended)),
     ].find(Boolean);
   }
 

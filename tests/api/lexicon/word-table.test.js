@@ -45,6 +45,28 @@ describe('the table', () => {
 });
 
 describe('what is offered', () => {
+  test.each(['Paris', 'TV', 'I', "I'm", 'iPhone', "McDonald's", 'T-shirt', 'DJs'])(
+    '%s shows its capitals',
+    (display) => {
+      expect(rowOf(display.toLowerCase())).toMatchObject({ word: display.toLowerCase(), display });
+    },
+  );
+
+  test.each(['moon', 'march', 'polish'])('%s has none', (word) => {
+    expect(rowOf(word).display).toBeUndefined();
+  });
+
+  test('a dropped-g form is as common as its full form, and has its definition', () => {
+    const { frequency } = rowOf('dreaming');
+    expect(rowOf("dreamin'")).toMatchObject({ frequency, isCommon: true, hasDefinition: true, syllables: 2 });
+    expect(soundsOf("dreamin'")).toEqual(['D R IY1 M IH0 N']);
+    expect(["kin'", "sprin'", "beijin'"].filter(isOffered)).toEqual([]);
+  });
+
+  test('forms that nobody uses are not', () => {
+    expect(['austerer', 'serest', 'sadnesses', 'wiser', 'loneliest'].filter(isOffered)).toEqual(['wiser', 'loneliest']);
+  });
+
   test.each(
     "i don't ain't gonna o'er monday christmas paris selfie tryna café heartsick nightgown old-fashioned colour".split(
       ' ',
@@ -73,6 +95,8 @@ test.each([
   ['heaven', 'haven'],
   ['colour', 'hue'],
   ['drowse', 'colossally'],
+  ['meadow', 'skrrt'],
+  ['lantern', 'balenciaga'],
 ])('%s ranks above %s', (commoner, rarer) => {
   expect(words.idOf(commoner)).toBeLessThan(words.idOf(rarer));
 });

@@ -1,4 +1,4 @@
-import { isExplicit, isNameOrJunk, isSlur } from '../../../api/text/offensive.js';
+import { isClinical, isExplicit, isNameOrJunk, isSlur } from '../../../api/text/offensive.js';
 import { words } from '../../support/vocabulary.js';
 
 test.each([
@@ -55,4 +55,15 @@ test.each([
   ['bright light', false],
 ])('is %s known only as a name or junk? %s', (text, expected) => {
   expect(isNameOrJunk(text, words)).toBe(expected);
+});
+
+test.each([
+  ['ovaries', true],
+  ['urinating', true],
+  ['his prostate', true],
+  ['heart', false],
+  ['breast', false],
+  ['analysis', false],
+])('is %s clinical? %s', (text, expected) => {
+  expect(isClinical(text)).toBe(expected);
 });

@@ -46,7 +46,9 @@ describe('a new word is a guess', () => {
     ['snorb', 'S N AO1 R B'],
     ['frake', 'F R EY1 K'],
     ["blorpin'", 'B L AO1 R P IH0 N'],
-    ['skrrt', 'S K ER1 T'],
+    ['brrt', 'B ER1 T'],
+    ['zyx', 'Z IH1 K S'],
+    ['hmu', 'EY2 CH EH2 M Y UW1'],
     ['brt', 'B IY2 AA2 R T IY1'],
   ])('%s', (word, arpabet) => {
     expect([said(word), pronounce(word).isGuess]).toEqual([arpabet, true]);
