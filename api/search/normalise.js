@@ -16,21 +16,21 @@ const LEXICON_FLOOR = (SERVICE_FLOOR + MOST_LIFT) * LEAST_SHARE;
  */
 export const CURVES = {
   [DEVICE_SOURCE_ID]: {
-    perfect: { halfway: 100, steep: 1 },
-    near: { halfway: 100, steep: 1 },
-    synonym: { halfway: 100, steep: 1 },
-    soundAlike: { halfway: 100, steep: 1 },
-    homophone: { halfway: 100, steep: 1 },
+    perfect: { halfway: 40, steep: 1 },
+    near: { halfway: 160, steep: 1.5 },
+    synonym: { halfway: 80, steep: 1.5 },
   },
-  datamuse: { perfect: { halfway: 20, lift: 0.01 }, near: { halfway: 20, lift: 0.01 } },
-  rhymebrain: { perfect: { halfway: 20, lift: 0.01 }, near: { halfway: 20, lift: 0.01 } },
-  dictionaryapi: { synonym: { halfway: 20, lift: 0.01 } },
+  datamuse: { perfect: { halfway: 100, lift: 0.005 }, near: { halfway: 3, lift: 0.00125 } },
+  rhymebrain: { perfect: { halfway: 3, lift: 0.04 }, near: { halfway: 3, lift: 0.02 } },
+  dictionaryapi: { synonym: { halfway: 30, lift: 0.00125 } },
 };
-const PLAIN_CURVE = { halfway: 20, steep: 1, lift: 0.01 };
+const PLAIN_CURVES = { lexicon: { halfway: 80, steep: 1 }, service: { halfway: 10, lift: 0.005 } };
 
 /** `(position) => score` for one source's list of one type. The first position is 0. */
 export function curveOf(source, type, curves = CURVES) {
-  const { halfway, steep, lift } = { ...PLAIN_CURVE, ...curves[source]?.[type] };
-  const [floor, span] = source === DEVICE_SOURCE_ID ? [LEXICON_FLOOR, TOP - LEXICON_FLOOR] : [SERVICE_FLOOR, lift];
-  return (position) => floor + span / (1 + (position / halfway) ** steep);
+  const isLexicon = source === DEVICE_SOURCE_ID;
+  const plain = isLexicon ? PLAIN_CURVES.lexicon : PLAIN_CURVES.service;
+  const { halfway, steep = 1, lift = TOP - LEXICON_FLOOR } = curves[source]?.[type] ?? plain;
+  const floor = isLexicon ? LEXICON_FLOOR : SERVICE_FLOOR;
+  return (position) => floor + lift / (1 + (position / halfway) ** steep);
 }

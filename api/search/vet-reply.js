@@ -13,7 +13,7 @@ const vetted = new WeakMap();
 const capitalised = (text) => text.replace(/(?<=^| )\p{L}/gu, (letter) => letter.toUpperCase());
 
 /** The other synonyms of the dictionary's sense that a row came from. */
-function companionsOf(row, rows) {
+function siblingsOf(row, rows) {
   if (row.senseNumber === undefined) return undefined;
   return rows
     .filter((other) => other !== row && other.senseNumber === row.senseNumber)
@@ -46,8 +46,8 @@ function vetLists(engine, query, reply, options) {
   for (const type of RESULT_TYPES) {
     const listedRows = reply[type] ?? [];
     listedRows.forEach((listed, position) => {
-      const companions = companionsOf(listed, listedRows);
-      const verdict = vetRow(engine, query, type, listed, { ...options, companions });
+      const siblings = siblingsOf(listed, listedRows);
+      const verdict = vetRow(engine, query, type, listed, { ...options, siblings });
       if (!verdict) return;
       // A row's position says nothing of a list that the service did not put it in.
       verdict.row.position = verdict.type === type ? position : Infinity;
