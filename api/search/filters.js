@@ -6,6 +6,9 @@ export const NO_SAVED_FILTERS = { withDefinitionOnly: false, commonOnly: false }
 /** The syllable filter's last choice stands for that many or more. */
 export const MOST_SYLLABLES = 5;
 
+/** How many of the last vowels can be asked to match. */
+export const MATCH_CHOICES = [2, 3, 4];
+
 /** How far down the lexicon's lists "about" looks for related words. */
 export const ABOUT_DEPTH = 2000;
 // A fully related word's place in the list is divided by e^ABOUT_PULL. The head start stops the first few places

@@ -44,7 +44,7 @@ export function openSearch(query, firstChoices = {}) {
 
   function groupsFor({ reading, sense, filters: { firstLetter, ...filters } = {} }) {
     const { engine, cap, sortMode, showExplicit } = conditions;
-    const isDefinedOnDevice = filters.withDefinitionOnly && conditions.isDefinedOnDevice;
+    const isDefinedOnDevice = filters.withDefinitionOnly ? conditions.isDefinedOnDevice : null;
     const options = { cap, showExplicit, reading, sense, filters, isDefinedOnDevice };
     return searchLexicon(engine, query, options, isDefined)(sources.replies(), { sortMode, firstLetter });
   }
@@ -92,7 +92,7 @@ export function openSearch(query, firstChoices = {}) {
       ...sources.status(),
       groups: list.shown(),
       hasUpdate: list.hasUpdate(),
-      isChecking: Boolean(batch),
+      isChecking: Boolean(batch || (filters.withDefinitionOnly && !isDefinedOnDevice)),
       isSubjectUnknown: Boolean(filters.about) && !engine.relatedTo(filters.about),
       hidden: byType(hiddenIn),
       counts: plainCounts || countsOf(latest),
@@ -132,7 +132,8 @@ export function openSearch(query, firstChoices = {}) {
 
     /**
      * Takes all that comes from outside the search: `{ engine, caches, cap, sortMode, showExplicit, canFilter,
-     * savedFilters, isDefinedOnDevice, sourcesOff }`. Nothing is sent while `engine` or `sourcesOff` is null.
+     * savedFilters, isDefinedOnDevice, sourcesOff }`. Nothing is sent while `engine` or `sourcesOff` is null, and no
+     * definition is asked for while `isDefinedOnDevice` is.
      */
     configure(next) {
       if (isEqual(next, conditions)) return;

@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** Gives `labelOf(row, isFavourite?)`, what a screen reader says for a result: "mine, near rhyme, 1 syllable, close". */
+/** Gives `labelOf(row, isFavourite?)`, a result's spoken label: "mine, near rhyme, 1 syllable, Close sounds". */
 export function useRowLabel() {
   const { t } = useTranslation();
   return useMemo(() => {

@@ -10,8 +10,7 @@ import { useEngine } from '../data/use-engine';
 import { usePlan } from '../data/use-plan';
 import { selectSourcesOff } from '../data/use-sources-off';
 
-const deviceCheckOf = lruMemoize(createDeviceCheck);
-const definesNothing = () => false;
+const deviceCheckOf = lruMemoize((dictionary) => (dictionary ? createDeviceCheck(dictionary) : () => false));
 
 function useConditions(engine, isFiltered) {
   const plan = usePlan();
@@ -19,7 +18,7 @@ function useConditions(engine, isFiltered) {
   const { withDefinitionOnly, commonOnly } = filters;
   const isNeeded = isFiltered && withDefinitionOnly;
   const { dictionary, isBroken } = useDictionary({ isNeeded });
-  const deviceCheck = () => (dictionary ? deviceCheckOf(dictionary) : isBroken && definesNothing);
+  const isDictionaryRead = isNeeded && (dictionary || isBroken);
   return {
     engine,
     caches: useCaches(),
@@ -28,7 +27,7 @@ function useConditions(engine, isFiltered) {
     showExplicit,
     canFilter: isFiltered && plan.canFilter,
     savedFilters: { withDefinitionOnly, commonOnly },
-    isDefinedOnDevice: isNeeded && deviceCheck(),
+    isDefinedOnDevice: isDictionaryRead ? deviceCheckOf(dictionary) : null,
     sourcesOff: useSelector(selectSourcesOff),
   };
 }

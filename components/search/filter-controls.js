@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MOST_SYLLABLES } from '../../api/search/filters.js';
+import { MATCH_CHOICES, MOST_SYLLABLES } from '../../api/search/filters.js';
 import { cleanQuery, MAX_QUERY_LENGTH } from '../../api/text/clean-query.js';
 import { RHYME_KINDS } from '../../api/words/result-types.js';
 import { filterTitle } from '../results/filter-titles';
@@ -20,7 +20,7 @@ const TYPING_PAUSE_MS = 400;
 const CHOICES = {
   syllables: range(1, MOST_SYLLABLES + 1),
   stress: ['01', '10', '001', '010', '100', '0100', '0010'],
-  match: [2, 3, 4],
+  match: MATCH_CHOICES,
 };
 
 const SHORT_TITLES = {

@@ -28,6 +28,10 @@ export function FilterSheet({ search, onClose }) {
       <Section title={t('filters.about')} level={3}>
         <AboutFilter key={resetCount} filters={filters} isUnknown={search.isSubjectUnknown} />
       </Section>
+      <Section title={t('filters.words')} level={3}>
+        <SwitchFilter name="commonOnly" filters={filters} />
+        <SwitchFilter name="withDefinitionOnly" filters={filters} />
+      </Section>
       {['syllables', 'stress', 'match'].map((name) => (
         <Section key={name} title={t(`filters.${name}`)} level={3}>
           <ChoiceFilter name={name} filters={filters} />
@@ -35,10 +39,6 @@ export function FilterSheet({ search, onClose }) {
       ))}
       <Section title={t('filters.kinds')} level={3}>
         <KindsFilter filters={filters} />
-      </Section>
-      <Section title={t('filters.words')} level={3}>
-        <SwitchFilter name="commonOnly" filters={filters} />
-        <SwitchFilter name="withDefinitionOnly" filters={filters} />
       </Section>
     </Sheet>
   );

@@ -79,18 +79,12 @@ function movesOf({ page, app, standIn }, pick) {
 }
 
 for (const seed of SEEDS) {
-  test(`a random walk through the app meets no error (seed ${seed})`, async ({ page, app, standIn }) => {
+  test(`a random walk through the app meets no error (seed ${seed})`, async ({ page, app, standIn, errors }) => {
     test.setTimeout(60_000 + STEPS * 1500);
     const numbers = sample(integer({ min: 0, max: 1e6 }), { seed, numRuns: STEPS * 5, unbiased: true });
     const pick = (options) => options[numbers.pop() % options.length];
     const moves = movesOf({ page, app, standIn }, pick);
 
-    // React hands an error in drawing to the crash screen, and reports it only to the console.
-    const errors = [];
-    page.on('pageerror', ({ message }) => errors.push(message));
-    page.on('console', (line) => {
-      if (line.type() === 'error' && !line.text().startsWith('Failed to load resource')) errors.push(line.text());
-    });
     page.on('filechooser', () => {});
 
     await page.goto('/');

@@ -36,7 +36,15 @@ test('12 or more show with every chip in use, under a notice', async ({ app, pag
     .getByRole('radio', { name: /^tear: / })
     .first()
     .click();
-  await filter(app, 'Common words only', '1 syllable', 'Exact', 'Close', 'Added or dropped ending', 'Same vowels');
+  await filter(
+    app,
+    'Common words only',
+    '1 syllable',
+    'Exact',
+    'Close sounds',
+    'Added or dropped ending',
+    'Same vowels',
+  );
   await app.radio('A–Z').click();
   await expect(app.radio('All letters')).toBeChecked();
   await expect(page.getByText('No connection — try again')).toBeVisible();

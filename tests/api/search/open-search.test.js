@@ -211,6 +211,16 @@ describe('only words with definitions', () => {
     expect(standIn.requests.filter(({ url }) => url.endsWith('/pain'))).toEqual([]);
   });
 
+  test('waits for the device’s dictionary before any word is sent', async () => {
+    const search = start();
+    await search.settled();
+    standIn.reset();
+    search.change({ ...WITH_DEFINITIONS, isDefinedOnDevice: null });
+    await pause();
+    expect(search.current().isChecking).toBe(true);
+    expect(standIn.requests).toEqual([]);
+  });
+
   test('keeps and marks what stays unknown, until a retry settles it', async () => {
     standIn.behave('freedictionary', 'error');
     standIn.behave('wiktionary', 'error');

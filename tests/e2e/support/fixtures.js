@@ -17,9 +17,16 @@ export const test = base.extend({
 
   baseURL: ({ standIn }, provide) => provide(standIn.origin),
 
-  context: async ({ context, plan }, provide) => {
-    const errors = [];
+  /** What the page has thrown so far. Any of it fails the test. */
+  // eslint-disable-next-line no-empty-pattern -- As above.
+  errors: ({}, provide) => provide([]),
+
+  context: async ({ context, plan, errors }, provide) => {
     context.on('weberror', (error) => errors.push(error.error().message));
+    // React hands an error in drawing to the crash screen, and reports it only to the console.
+    context.on('console', (line) => {
+      if (line.type() === 'error' && /^\w*Error\b/.test(line.text())) errors.push(line.text());
+    });
     await presetPlan(context, plan);
     await provide(context);
     expect(errors, 'uncaught errors in the page').toEqual([]);
