@@ -5,24 +5,25 @@ import { createDeviceStorage } from '../store/persistence/device-storage';
 const PREFIX = 'recovery/';
 
 /**
- * Named texts that outlive a kill. One write runs at a time and only the latest text waits, so fast typing builds no
- * backlog. A failure is passed over: the draft's own save meets it too, and reports it.
+ * Named texts that outlive a kill. A write takes its turn in storage at once, ahead of any later save, and carries the
+ * latest text by then, so fast typing builds no backlog. A failure is passed over: the draft's own save meets it too,
+ * and reports it.
  */
 export function createRecoveryCopies() {
   const storage = createDeviceStorage();
-  const waiting = new Map();
-  let isWriting = false;
+  let waiting;
 
-  async function write(name, text) {
-    waiting.set(PREFIX + name, text);
-    if (isWriting) return;
-    isWriting = true;
-    while (waiting.size > 0) {
-      const writes = [...waiting];
-      waiting.clear();
-      await storage.update([], () => writes).catch(() => {});
-    }
-    isWriting = false;
+  function write(name, text) {
+    if (waiting) return waiting.set(PREFIX + name, text);
+    const batch = new Map([[PREFIX + name, text]]);
+    const close = () => waiting === batch && (waiting = undefined);
+    waiting = batch;
+    storage
+      .update([], () => {
+        close();
+        return [...batch];
+      })
+      .catch(close);
   }
 
   async function readAll() {

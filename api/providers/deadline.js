@@ -6,20 +6,18 @@ export const PROVIDER_TIMEOUT_MS = 6000;
 export async function withDeadline(milliseconds, outerSignal, work) {
   if (outerSignal?.aborted) throw new ProviderFailure('cancelled');
 
-  // React Native has neither AbortSignal.timeout nor AbortSignal.any.
-  const controller = new AbortController();
-  const abort = () => controller.abort();
-  const timer = setTimeout(abort, milliseconds);
-  outerSignal?.addEventListener('abort', abort);
+  // Held by name to the end: Node collects a timeout that only `any` refers to, and it then never fires.
+  const timeout = AbortSignal.timeout(milliseconds);
+  const ended = new AbortController();
+  const signal = AbortSignal.any([timeout, ended.signal, outerSignal].filter(Boolean));
   // Work that is still waiting its turn does not hear the signal, and must not hold up the answer.
-  const aborted = new Promise((resolve, reject) => controller.signal.addEventListener('abort', reject));
+  const aborted = new Promise((resolve, reject) => signal.addEventListener('abort', reject));
   try {
-    return await Promise.race([aborted, work(controller.signal)]);
+    return await Promise.race([aborted, work(signal)]);
   } catch (error) {
-    throw controller.signal.aborted ? new ProviderFailure(outerSignal?.aborted ? 'cancelled' : 'timeout') : error;
+    if (outerSignal?.aborted) throw new ProviderFailure('cancelled');
+    throw timeout.aborted ? new ProviderFailure('timeout') : error;
   } finally {
-    clearTimeout(timer);
-    outerSignal?.removeEventListener('abort', abort);
-    abort();
+    ended.abort();
   }
 }

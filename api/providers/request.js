@@ -1,8 +1,7 @@
-import axios from 'axios';
+import attempt from 'lodash/attempt.js';
+import { download } from './download.js';
 import { ProviderFailure } from './failure.js';
 import { restOf, startRest } from './rests.js';
-
-const MAX_REPLY_BYTES = 4_000_000;
 
 function restAfter(status, lacksKey) {
   if (status === 429) return 'rateLimited';
@@ -18,12 +17,7 @@ export async function request(sourceId, { schema, isNotFoundAnAnswer = false, la
   const resting = restOf(sourceId);
   if (resting) throw new ProviderFailure(resting);
 
-  const { status, headers, data } = await axios({
-    ...config,
-    validateStatus: null,
-    withCredentials: false, // React Native would otherwise keep and send the services' cookies.
-    maxContentLength: MAX_REPLY_BYTES,
-  }).catch(() => {
+  const { status, headers, data } = await download(config).catch(() => {
     throw new ProviderFailure(config.signal?.aborted ? 'cancelled' : 'network');
   });
 
@@ -35,7 +29,7 @@ export async function request(sourceId, { schema, isNotFoundAnAnswer = false, la
   if (status === 404 && isNotFoundAnAnswer) return null;
   if (status < 200 || status > 299) throw new ProviderFailure('status');
 
-  const body = schema.safeParse(data);
+  const body = schema.safeParse(attempt(JSON.parse, data));
   if (!body.success) throw new ProviderFailure('shape');
   return body.data;
 }
@@ -47,21 +41,5 @@ export function oncePerSearch(fetchReply) {
     if (!signal) return fetchReply(query, signal);
     if (searches.get(signal)?.query !== query) searches.set(signal, { query, reply: fetchReply(query, signal) });
     return searches.get(signal).reply;
-  };
-}
-
-/** Runs at most `limit` tasks at once, the rest in their order of arrival. */
-export function createQueue(limit) {
-  const waiting = [];
-  let running = 0;
-  return async (task) => {
-    if (running < limit) running += 1;
-    else await new Promise((resolve) => waiting.push(resolve));
-    try {
-      return await task();
-    } finally {
-      if (waiting.length > 0) waiting.shift()();
-      else running -= 1;
-    }
   };
 }

@@ -2,13 +2,12 @@ import { createAction, createSelector } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual.js';
 import { z } from 'zod';
 
+import { NO_SAVED_FILTERS } from '../search/filters.js';
 import { defineCollection } from './define-collection.js';
 import { proExpired, selectPlan } from './entitlement.js';
 import { DEFAULT_THEME_ID, PLANS } from './plans.js';
 import { findRecord } from './record-set.js';
 import { timeSchema } from './stamp.js';
-
-export const NO_FILTERS = { withDefinitionOnly: false, commonOnly: false, syllables: null, stress: null, about: '' };
 
 export const DEFAULT_SETTINGS = {
   uiLanguage: null,
@@ -19,7 +18,7 @@ export const DEFAULT_SETTINGS = {
   accentId: null,
   textScale: 1,
   sortMode: 'best',
-  filters: NO_FILTERS,
+  filters: NO_SAVED_FILTERS,
   showExplicit: false,
   sourcesOff: [],
   lastBackupAt: null,
@@ -34,13 +33,7 @@ const VALUE_SCHEMAS = {
   accentId: z.string().max(100).nullable(),
   textScale: z.number().min(0.85).max(2),
   sortMode: z.enum(['best', 'alpha']),
-  filters: z.object({
-    withDefinitionOnly: z.boolean(),
-    commonOnly: z.boolean(),
-    syllables: z.int().min(1).max(5).nullable(),
-    stress: z.string().max(100).nullable(),
-    about: z.string().max(200),
-  }),
+  filters: z.object({ withDefinitionOnly: z.boolean(), commonOnly: z.boolean() }),
   showExplicit: z.boolean(),
   sourcesOff: z.array(z.string().max(100)).max(100),
   lastBackupAt: timeSchema.nullable(),
@@ -122,5 +115,5 @@ export const selectEffectiveSettings = createSelector([selectSettings, selectPla
   ...(!plan.themeIds.includes(saved.themeId) && { themeId: DEFAULT_THEME_ID }),
   ...(!plan.canCustomiseLook && { backgroundMode, staticImageId, accentId, textScale }),
   ...(!plan.canSortAlphabetically && { sortMode }),
-  ...(!plan.canFilter && { filters: NO_FILTERS }),
+  ...(!plan.canFilter && { filters: NO_SAVED_FILTERS }),
 }));

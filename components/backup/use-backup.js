@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
-import { pickTextFile, saveJsonFile } from '../../api/device/files';
-import { MAX_BACKUP_MEGABYTES } from '../../api/store/backup/backup-file.js';
-import { exportBackup, importBackup } from '../../api/store/backup/backup.js';
-import { selectHiddenHistoryCount } from '../../api/store/history.js';
+import { pickTextFile, saveJsonFiles } from '../../api/device/files';
+import { confirmBackup, exportBackup, importBackup } from '../../api/store/backup/backup.js';
+import { MAX_BACKUP_MEGABYTES } from '../../api/store/backup/limits.js';
+import { selectReturningHistoryCount } from '../../api/store/history.js';
 
 function describeImport(t, { added, updated, skippedCount }, hiddenCount) {
   const { settings: addedSettings, ...addedWork } = added;
@@ -32,22 +32,40 @@ export function useBackup() {
 
   async function exportFile() {
     setLast({ working: 'exporting' });
-    setLast(await dispatch(exportBackup(saveJsonFile)));
+    const report = await dispatch(
+      exportBackup((files) => {
+        // iOS never answers if the writer picks an app and then backs out of it, so nothing waits on the answer.
+        setLast(null);
+        return saveJsonFiles(files);
+      }),
+    );
+    setLast(report.delivery === 'cancelled' ? null : report);
+  }
+
+  function confirmDownload() {
+    dispatch(confirmBackup(last.exportedAt));
+    setLast({ ...last, delivery: 'saved' });
   }
 
   async function importFile() {
     const file = await pickTextFile().catch(() => setLast({ error: 'unreadable' }));
     if (!file) return;
     setLast({ working: 'importing' });
-    const report = await dispatch(importBackup(file));
-    setLast({ ...report, hiddenCount: selectHiddenHistoryCount(store.getState()) });
+    const report = await dispatch(importBackup(file)).finally(file.release);
+    setLast({ ...report, hiddenCount: selectReturningHistoryCount(store.getState()) });
   }
 
   function describe() {
     if (last.working) return { message: t(last.working), icon: 'hourglass-outline' };
     if (last.error) return { message: t(`errors.${last.error}`, { megabytes: MAX_BACKUP_MEGABYTES }), isError: true };
     if (last.added) return { message: describeImport(t, last, last.hiddenCount), icon: 'checkmark' };
-    return last.isComplete ? { message: t('exported'), icon: 'checkmark' } : { message: t('partial'), isError: true };
+    if (!last.isComplete) return { message: t('partial'), isError: true };
+    const parts = last.fileCount > 1 ? ` ${t('parts', { files: last.fileCount })}` : '';
+    if (last.delivery === 'saved') return { message: t('exported') + parts, icon: 'checkmark' };
+    return {
+      message: t('download.started') + parts,
+      action: { title: t('download.confirm'), onPress: confirmDownload },
+    };
   }
 
   return { exportFile, importFile, isBusy: Boolean(last?.working), outcome: last && describe() };

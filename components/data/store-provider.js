@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Provider, useStore } from 'react-redux';
 
+import { discardLeftCopies } from '../../api/device/files';
 import { createStore } from '../../api/store/create-store.js';
 import { createDeviceStorage } from '../../api/store/persistence/device-storage';
 
@@ -9,14 +10,14 @@ export function StoreProvider({ children }) {
   const [store] = useState(() => createStore(createDeviceStorage()));
 
   useEffect(() => {
-    store.persistence.start();
+    store.persistence.start().then(discardLeftCopies);
     return store.persistence.stop;
   }, [store]);
 
   return <Provider store={store}>{children}</Provider>;
 }
 
-/** `{ replies, definitions }`, each with `get(key)`, `set(key, value)` and `clear()`. */
+/** `{ replies, definitions }`, as api/store/persistence/caches.js describes them. */
 export const useCaches = () => useStore().caches;
 
 /** `{ load, loadRecord, save, whenSaved }`, as api/store/persistence/persistence.js describes them. */

@@ -34,7 +34,12 @@ export function open(disk, { collections, ...connection } = {}) {
     importText: (text) => store.dispatch(importBackup({ size: text.length, readText: async () => text }, collections)),
     async exportText() {
       let exported;
-      await store.dispatch(exportBackup((name, text) => (exported = text)));
+      await store.dispatch(
+        exportBackup(([{ text }]) => {
+          exported = text;
+          return 'saved';
+        }),
+      );
       return exported;
     },
   };

@@ -1,24 +1,24 @@
 // What a writer does with drafts, through the real routes.
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { storedValuesOf } from './drafts.js';
 import { homeScreen } from './home-screen.js';
+import { clearStorage, phoneStorage, storedValues, storeValues } from './phone-storage.js';
 import { eventually, find, launchApp } from './render-app.js';
 
 beforeEach(() => homeScreen.reset());
 
 export async function launchWithDrafts(list, options) {
-  await AsyncStorage.multiSet(storedValuesOf(list));
+  await storeValues(storedValuesOf(list));
   return launchApp({ plan: 'pro', url: '/workspace', ...options });
 }
 
 /** Ends the process with no chance to save, and starts another, perhaps from a `shortcut`. */
 export async function forceQuitAndLaunch({ shortcut, ...options } = {}) {
-  const values = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  const values = await storedValues();
   const { items } = homeScreen;
   await screen.unmountAsync();
-  await AsyncStorage.clear();
-  await AsyncStorage.multiSet(values);
+  await clearStorage();
+  await storeValues(values);
   Object.assign(homeScreen, { items, sent: [] }).startProcess(shortcut);
   return launchApp(options);
 }
@@ -33,7 +33,7 @@ export const expectBody = (text) => eventually(() => expect(screen.getByLabelTex
 
 export const listedDrafts = () => screen.queryAllByTestId('draft').map(({ props }) => props.accessibilityLabel);
 
-export const storedDraft = async (id) => JSON.parse(await AsyncStorage.getItem(`drafts/${id}`))?.[2];
+export const storedDraft = async (id) => JSON.parse((await phoneStorage.read([`drafts/${id}`]))[0])?.[2];
 
 export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 

@@ -1,30 +1,38 @@
 import { COLLECTIONS } from '../collections.js';
 import { settingsChanged } from '../settings.js';
-import { MAX_BACKUP_BYTES, readBackup, writeBackup } from './backup-file.js';
+import { readBackup, writeBackup } from './backup-file.js';
+import { MAX_BACKUP_BYTES } from './limits.js';
 
-// How browsers, SQLite on Android and Foundation on iOS each say that there is no room.
-const isOutOfSpace = (error) => error?.name === 'QuotaExceededError' || /disk is full|Code=640\b/.test(error?.message);
+// How browsers and SQLite each say that there is no room.
+const isOutOfSpace = (error) => error?.name === 'QuotaExceededError' || /disk is full/.test(error?.message);
 
 const localDate = (date) => new Date(date.getTime() - date.getTimezoneOffset() * 60000).toISOString().slice(0, 10);
 
+/** Notes that the writer has the backup that was made at `exportedAt`. */
+export const confirmBackup = (exportedAt) => settingsChanged({ lastBackupAt: exportedAt });
+
 /**
- * Hands a backup to `saveFile(name, text)`. Resolves to `{ isComplete }`, which is false when part of storage could not
- * be read, or to `{ error }`: 'exportFailed', or 'exportTooLarge' for a file that was saved but could not be imported.
+ * Hands a backup to `saveFiles([{ name, text }])`, which answers 'saved', 'cancelled' or 'unknown'. Resolves to
+ * `{ delivery: that answer, exportedAt, fileCount, isComplete }`, where `isComplete` is false when part of storage could
+ * not be read, or to `{ error: 'exportFailed' }`.
  */
 export const exportBackup =
-  (saveFile) =>
+  (saveFiles) =>
   async (dispatch, getState, { persistence }) => {
     const isComplete = await persistence.load();
     const now = new Date();
-    const text = writeBackup(getState(), now.toISOString());
+    const exportedAt = now.toISOString();
     try {
-      await saveFile(`rhyme-search-backup-${localDate(now)}.json`, text);
+      const files = writeBackup(getState(), exportedAt).map((text, index, { length }) => ({
+        name: `rhyme-search-backup-${localDate(now)}${length > 1 ? `-${index + 1}-of-${length}` : ''}.json`,
+        text,
+      }));
+      const delivery = await saveFiles(files);
+      if (delivery === 'saved' && isComplete) dispatch(confirmBackup(exportedAt));
+      return { delivery, exportedAt, fileCount: files.length, isComplete };
     } catch {
       return { error: 'exportFailed' };
     }
-    if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) return { error: 'exportTooLarge' };
-    if (isComplete) dispatch(settingsChanged({ lastBackupAt: now.toISOString() }));
-    return { isComplete };
   };
 
 /** The records that an import changes in one collection. */

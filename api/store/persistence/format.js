@@ -1,7 +1,13 @@
-// The new fields are all optional. Five zeros were how format 1 stored a search whose counts were not yet known.
+// The new fields are all optional.
 function toFormat2(collectionName, record) {
+  // Five zeros stood for counts that were not yet known.
   if (collectionName === 'history' && Object.values(record.counts ?? {}).every((count) => count === 0)) {
     return { ...record, counts: null };
+  }
+  // Syllables, stress and subject now belong to one search.
+  if (collectionName === 'settings' && record.id === 'filters') {
+    const { withDefinitionOnly, commonOnly } = record.value;
+    return { ...record, value: { withDefinitionOnly, commonOnly } };
   }
   return record;
 }

@@ -1,7 +1,6 @@
 import { entitlementRequested, GRACE_MS, selectPlan } from '../../../api/store/entitlement.js';
 import {
   DEFAULT_SETTINGS,
-  NO_FILTERS,
   selectEffectiveSettings,
   selectSettings,
   settingsChanged,
@@ -15,7 +14,7 @@ const PRO_CHOICES = {
   accentId: 'violet',
   textScale: 1.5,
   sortMode: 'alpha',
-  filters: { withDefinitionOnly: true, commonOnly: true, syllables: 2, stress: '01', about: 'sea' },
+  filters: { withDefinitionOnly: true, commonOnly: true },
 };
 const FREE_CHOICES = { uiLanguage: 'de', englishAccent: 'gb', showExplicit: true, sourcesOff: ['datamuse'] };
 const EVERYTHING = { ...DEFAULT_SETTINGS, ...PRO_CHOICES, ...FREE_CHOICES };
@@ -37,9 +36,9 @@ test('settings outlast a restart', async () => {
 
 test('changing one filter keeps the others', async () => {
   const app = await launch();
-  app.dispatch(settingsChanged({ filters: { syllables: 2 } }));
+  app.dispatch(settingsChanged({ filters: { withDefinitionOnly: true } }));
   app.dispatch(settingsChanged({ filters: { commonOnly: true } }));
-  expect(app.select(selectSettings).filters).toEqual({ ...NO_FILTERS, syllables: 2, commonOnly: true });
+  expect(app.select(selectSettings).filters).toEqual({ withDefinitionOnly: true, commonOnly: true });
 });
 
 test('a confirmed expiry clears the Pro theme and the background, and only masks the rest', async () => {

@@ -2,8 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { saveJsonFile } from '../../../api/device/files';
+import { saveJsonFiles } from '../../../api/device/files';
 import { makeDraft } from '../../support/drafts.js';
+import { sqlite } from '../../support/sqlite.js';
 import { changeAppState, find, findText, launchApp, press, setPlan } from '../../support/render-app.js';
 import { expectRows, fillStorage } from '../../support/saved-screens.js';
 import { standIn } from '../../support/stand-in/jest.js';
@@ -19,7 +20,7 @@ import {
   type,
 } from '../../support/workspace.js';
 
-jest.mock('../../../api/device/files', () => ({ pickTextFile: jest.fn(), saveJsonFile: jest.fn() }));
+jest.mock('../../../api/device/files', () => ({ pickTextFile: jest.fn(), saveJsonFiles: jest.fn(() => 'saved') }));
 
 // Lets a test make the editor fail as it draws.
 jest.mock('../../../api/store/draft/lines.js', () => {
@@ -65,7 +66,7 @@ describe('the Workspace', () => {
     jest.setSystemTime(new Date(2027, 2, 9, 12));
     await press('Back up');
     await findText('Drafts have no cloud backup. Last backup file: March 9, 2027.');
-    expect(JSON.parse(saveJsonFile.mock.lastCall[1]).drafts).toEqual([SONG]);
+    expect(JSON.parse(saveJsonFiles.mock.lastCall[0][0].text).drafts).toEqual([SONG]);
   });
 
   test('deletes a draft only after a confirmation', async () => {
@@ -176,13 +177,9 @@ describe('saving', () => {
 
   test('says “Not saved” while storage fails, and loses nothing', async () => {
     await openSong();
-    await AsyncStorage.multiSet.withImplementation(
-      () => Promise.reject(new Error('database or disk is full')),
-      async () => {
-        await type(' night');
-        await findText(/^Not saved/);
-      },
-    );
+    sqlite.fails = (sql) => sql === 'COMMIT';
+    await type(' night');
+    await findText(/^Not saved/).finally(() => (sqlite.fails = () => false));
     await pass(60000);
     expect([await storedBody(), screen.queryByText(/^Not saved/)]).toEqual([`${SONG.body} night`, null]);
   });

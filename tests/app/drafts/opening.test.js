@@ -6,6 +6,7 @@ import { Linking, TextInput } from 'react-native';
 import { readLexiconFile } from '../../../api/lexicon/read-lexicon-file';
 import { makeDraft } from '../../support/drafts.js';
 import { homeScreen } from '../../support/home-screen.js';
+import { phoneStorage, storedValues } from '../../support/phone-storage.js';
 import { changeAppState, find, findText, launchApp, press, relaunchApp, search } from '../../support/render-app.js';
 import { standIn } from '../../support/stand-in/jest.js';
 import {
@@ -52,15 +53,19 @@ async function expectWorkspaceBehind() {
 
 /** Makes storage wait, or fail, for the keys that match. Returns a function that ends this. */
 function disturbReads(pattern, { fails = false } = {}) {
-  const multiGet = AsyncStorage.multiGet.getMockImplementation();
+  const [{ read }, { getItem }] = [phoneStorage, AsyncStorage];
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  AsyncStorage.multiGet.mockImplementation(async (keys, ...rest) => {
-    if (keys.some((key) => pattern.test(key))) await (fails ? Promise.reject(new Error('No answer')) : released);
-    return multiGet(keys, ...rest);
-  });
+  const disturbed = (get) => async (keys) => {
+    if ([keys].flat().some((key) => pattern.test(key)))
+      await (fails ? Promise.reject(new Error('No answer')) : released);
+    return get(keys);
+  };
+  phoneStorage.read = disturbed(read);
+  AsyncStorage.getItem = disturbed(getItem);
   return () => {
-    AsyncStorage.multiGet.mockImplementation(multiGet);
+    phoneStorage.read = read;
+    AsyncStorage.getItem = getItem;
     release();
   };
 }
@@ -221,7 +226,7 @@ test.each(['draft/%3Cb%3E', 'draft/%E0%A4%A', `draft/${'a'.repeat(500)}`, 'draft
     await expectPath('/draft/snow');
     expect(screen.getByLabelText('Title').props.value).toBe('Sleet');
     expect(screen.queryByText('Draft was deleted')).toBeNull();
-    expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('drafts/'))).toHaveLength(2);
+    expect(await storedValues('drafts/')).toHaveLength(2);
     await expectWorkspaceBehind();
   },
 );

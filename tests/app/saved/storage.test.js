@@ -1,45 +1,110 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { act, screen } from 'expo-router/testing-library';
-import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
+import { clearStorage, phoneStorage } from '../../support/phone-storage.js';
+import { eventually, findText, launchApp, press, relaunchApp, search } from '../../support/render-app.js';
 import { expectRows, fillStorage } from '../../support/saved-screens.js';
-import { launchApp, press, relaunchApp, search } from '../../support/render-app.js';
+import { sqlite } from '../../support/sqlite.js';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
-const multiGet = AsyncStorage.multiGet.getMockImplementation();
-const multiSet = AsyncStorage.multiSet.getMockImplementation();
-const isHistory = (key) => key.startsWith('history/');
+const IS_IOS = Platform.OS === 'ios';
+const folder = new Directory(Paths.document, 'chosen');
+const share = jest.spyOn(Share, 'share');
+const pickFolder = jest.spyOn(Directory, 'pickDirectoryAsync');
+const { read } = phoneStorage;
 
-async function importFile(uri) {
+const namesIn = (directory) => directory.list().flatMap((each) => (each instanceof File ? each.name : namesIn(each)));
+
+/** Makes the share sheet or the folder picker save to `folder`. */
+function chooseFolder() {
+  pickFolder.mockResolvedValue(folder);
+  share.mockImplementation(async ({ url }) => {
+    folder.createFile(new File(url).name, null).write(await new File(url).text());
+    return { action: Share.sharedAction };
+  });
+}
+
+function writeFile(directory, name, text) {
+  directory.create({ idempotent: true });
+  const file = directory.createFile(name, null);
+  file.write(text);
+  return file;
+}
+
+/** The picker hands over a copy in the app's cache. */
+async function importText(text) {
+  const { uri } = writeFile(new Directory(Paths.cache, 'DocumentPicker'), 'picked', text);
   getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri }] });
   await press('Import backup');
 }
 
-async function exportFile() {
+async function openSettings() {
   await fillStorage({ searches: ['rain', 'light'], starred: [{ word: 'night', type: 'perfect', fromQuery: 'light' }] });
   await launchApp({ plan: 'free', url: '/settings' });
-  await screen.findByText('No backup yet');
-  await press('Export backup');
-  await screen.findByText(/^Last backup: /);
-  await AsyncStorage.clear();
-  await relaunchApp({ url: '/settings' });
-  return shareAsync.mock.lastCall[0];
+  await findText('No backup yet');
 }
 
-afterEach(() => {
-  AsyncStorage.multiGet.mockImplementation(multiGet);
-  AsyncStorage.multiSet.mockImplementation(multiSet);
+beforeEach(() => {
+  [share, pickFolder].forEach((mock) => mock.mockReset());
+  if (folder.exists) folder.delete();
+  folder.create();
 });
 
-test('a backup goes out through the share sheet and comes back through the picker', async () => {
-  await importFile(await exportFile());
-  await screen.findByText('1 favourite added\n2 searches added');
+afterEach(() => {
+  sqlite.fails = () => false;
+  phoneStorage.read = read;
+});
+
+test('a backup goes out, comes back through the picker, and leaves no copy in the cache', async () => {
+  await openSettings();
+  chooseFolder();
+  await press('Export backup');
+  await findText(/^Last backup: /);
+  expect([share, pickFolder].map(({ mock }) => mock.calls.length)).toEqual(IS_IOS ? [1, 0] : [0, 1]);
+  expect(namesIn(folder)).toEqual([expect.stringMatching(/^rhyme-search-backup-[\d-]+\.json$/)]);
+  expect(namesIn(Paths.cache)).toEqual([]);
+
+  await clearStorage();
+  await relaunchApp({ url: '/settings' });
+  await importText(await folder.list()[0].text());
+  await findText('1 favourite added\n2 searches added');
+  expect(namesIn(Paths.cache)).toEqual([]);
   await press('History');
   await expectRows('history-entry', ['rain', 'light']);
+});
+
+test('a dismissed share sheet or folder picker claims nothing', async () => {
+  await openSettings();
+  share.mockResolvedValue({ action: Share.dismissedAction });
+  pickFolder.mockRejectedValue(Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' }));
+  await press('Export backup');
+  await eventually(() => expect(IS_IOS ? share : pickFolder).toHaveBeenCalled());
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect([screen.queryByRole('alert'), namesIn(Paths.cache)]).toEqual([null, []]);
+  screen.getByText('No backup yet');
+});
+
+test('a file that cannot be written is reported, and no part of it stays', async () => {
+  await openSettings();
+  chooseFolder();
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('No space left on device');
+  });
+  await press('Export backup');
+  await findText(/^The backup could not be made/);
+  expect([namesIn(folder), namesIn(Paths.cache)]).toEqual([[], []]);
+  screen.getByText('No backup yet');
+});
+
+test('copies that were left in the cache go at launch, and nothing else does', async () => {
+  writeFile(Paths.cache, 'rhyme-search-backup-2027-01-06.json', '{}');
+  writeFile(new Directory(Paths.cache, 'DocumentPicker'), 'picked', '{}');
+  const other = writeFile(Paths.cache, 'font.ttf', '');
+  await launchApp({ plan: 'free' });
+  await eventually(() => expect(namesIn(Paths.cache)).toEqual(['font.ttf']));
+  other.delete();
 });
 
 test('a cancelled picker says nothing, and a foreign file is refused with the cause', async () => {
@@ -48,32 +113,17 @@ test('a cancelled picker says nothing, and a foreign file is refused with the ca
   await press('Import backup');
   expect(screen.queryByRole('alert')).toBeNull();
 
-  const file = new File(Paths.cache, 'shopping.txt');
-  file.create();
-  file.write('milk');
-  await importFile(file.uri);
-  await screen.findByText('This file is not a Rhyme Search backup. Nothing was changed.');
-});
-
-test('an import that fills the disk halfway, as iOS allows, is taken back', async () => {
-  const uri = await exportFile();
-  AsyncStorage.multiSet.mockImplementation(async (pairs) => {
-    await multiSet(pairs.filter(([key]) => !isHistory(key)));
-    if (pairs.some(([key]) => isHistory(key))) throw new Error('Failed to write value. NSCocoaErrorDomain Code=640');
-  });
-  await importFile(uri);
-  await screen.findByText(/not enough space/);
-  await relaunchApp({ url: '/favourites' });
-  await screen.findByText('No favourites yet.');
+  await importText('milk');
+  await findText(/^This file is not a backup/);
 });
 
 test('a failed write shows "Not saved" until a retry lands', async () => {
   await launchApp({ plan: 'free' });
-  AsyncStorage.multiSet.mockRejectedValue(new Error('database or disk is full'));
+  sqlite.fails = (sql) => sql === 'COMMIT';
   await search('light');
-  await screen.findByText(/^Not saved/);
+  await findText(/^Not saved/);
 
-  AsyncStorage.multiSet.mockImplementation(multiSet);
+  sqlite.fails = () => false;
   await act(() => jest.advanceTimersByTimeAsync(15000));
   expect(screen.queryByText(/^Not saved/)).toBeNull();
   await relaunchApp({ url: '/history' });
@@ -82,20 +132,13 @@ test('a failed write shows "Not saved" until a retry lands', async () => {
 
 test('a failed read is not shown as an empty History', async () => {
   await fillStorage({ searches: ['rain'] });
-  AsyncStorage.multiGet.mockImplementation((keys) =>
-    keys.some(isHistory) ? Promise.reject(new Error()) : multiGet(keys),
-  );
+  phoneStorage.read = (keys) =>
+    keys.some((key) => key.startsWith('history/')) ? Promise.reject(new Error()) : read(keys);
   await launchApp({ plan: 'free', url: '/history' });
-  await screen.findByText(/could not be read/);
+  await findText(/could not be read/);
   expect(screen.queryByText('No searches yet.')).toBeNull();
 
-  AsyncStorage.multiGet.mockImplementation(multiGet);
+  phoneStorage.read = read;
   await press('Retry');
   await expectRows('history-entry', ['rain']);
-});
-
-test('only on iOS is a small page made long enough to stay out of the shared manifest', async () => {
-  await fillStorage({ searches: ['rain'] });
-  const [key] = (await AsyncStorage.getAllKeys()).filter(isHistory);
-  expect((await AsyncStorage.getItem(key)).length > 1024).toBe(Platform.OS === 'ios');
 });
