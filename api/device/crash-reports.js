@@ -1,9 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TurboModuleRegistry } from 'react-native';
 
+import { createDeviceStorage } from '../store/persistence/device-storage';
 import { scrubError, traceOf } from './scrub-error.js';
 
 const AGREED_KEY = 'crashReport';
+
+const noteAgreement = (text) => createDeviceStorage().update([], () => [[AGREED_KEY, text]]);
 
 // React Native Firebase's native module, or null in a build without it. Its JavaScript wrapper is never loaded: that
 // installs handlers which record whole messages, and its sendUnsentReports does nothing while collection is off.
@@ -27,8 +29,8 @@ export async function checkForCrash() {
   if (!crashlytics) return false;
   // In case the app was killed in the middle of reportError.
   await crashlytics.setCrashlyticsCollectionEnabled(false);
-  const hasAgreed = await AsyncStorage.getItem(AGREED_KEY);
-  await AsyncStorage.removeItem(AGREED_KEY);
+  const [hasAgreed] = await createDeviceStorage().read([AGREED_KEY]);
+  if (hasAgreed) await noteAgreement(null);
 
   if (!(await crashlytics.checkForUnsentReports())) return false;
   if (!hasAgreed || (await crashlytics.didCrashOnPreviousExecution())) return true;
@@ -57,5 +59,5 @@ export async function reportError(error) {
   } finally {
     await crashlytics.setCrashlyticsCollectionEnabled(false);
   }
-  await AsyncStorage.setItem(AGREED_KEY, 'agreed');
+  await noteAgreement('agreed');
 }

@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readFileSync } from 'node:fs';
+import { clearStorage } from '../support/phone-storage.js';
 
 import { canReportCrashes, checkForCrash, reportError, scrubUncaughtErrors } from '../../api/device/crash-reports.js';
 import { CRASHLYTICS_MODULE, linkCrashlytics } from '../support/crashlytics.js';
@@ -12,7 +12,7 @@ function leakyError() {
   return error;
 }
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(clearStorage);
 afterEach(() => jest.restoreAllMocks());
 
 test('the stand-in has only calls that the installed native module declares', () => {

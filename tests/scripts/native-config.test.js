@@ -19,11 +19,10 @@ const prebuild = (env) =>
   project.run('expo', ['prebuild', '--no-install', '--template', resolve('node_modules/expo/template.tgz')], env);
 
 describe('the introspected config', () => {
-  let infoPlist, manifest, gradleProperties;
+  let infoPlist, manifest;
   beforeAll(async () => {
     const { ios, android } = (await introspect(envOf('production')))._internal.modResults;
     ({ infoPlist } = ios);
-    ({ gradleProperties } = android);
     ({ manifest } = android.manifest);
   });
 
@@ -55,10 +54,9 @@ describe('the introspected config', () => {
     });
   });
 
-  test('declares four languages and raises the storage ceiling', () => {
+  test('declares four languages', () => {
     expect(infoPlist.CFBundleLocalizations).toEqual(['en', 'de', 'fr', 'nl']);
     expect(manifest.application[0].$['android:localeConfig']).toBe('@xml/locales_config');
-    expect(gradleProperties).toContainEqual({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '512' });
   });
 });
 

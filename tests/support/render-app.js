@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
+import { clearStorage } from './phone-storage.js';
 
 const POLL_MS = 20;
 const MOST_POLLS = 1000;
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(() => Promise.all([AsyncStorage.clear(), clearStorage()]));
 
 /** Retries `get` while real time passes. Testing Library's own waits would run the app's deadlines ahead of the network. */
 export async function eventually(get) {

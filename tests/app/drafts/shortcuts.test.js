@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { existsSync } from 'node:fs';
@@ -8,6 +7,7 @@ import { FORMS } from '../../../api/store/draft/draft.js';
 import config from '../../../app.json';
 import { makeDraft } from '../../support/drafts.js';
 import { homeScreen } from '../../support/home-screen.js';
+import { storedValues } from '../../support/phone-storage.js';
 import { changeAppState, find, findText, press, setPlan } from '../../support/render-app.js';
 import {
   expectShortcuts,
@@ -18,7 +18,7 @@ import {
   type,
 } from '../../support/workspace.js';
 
-jest.mock('../../../api/device/files', () => ({ pickTextFile: jest.fn(), saveJsonFile: jest.fn() }));
+jest.mock('../../../api/device/files', () => ({ pickTextFile: jest.fn(), saveJsonFiles: jest.fn() }));
 
 const pinned = (...titles) => titles.map((title, age) => makeDraft(title, { title, age, pinned: true }));
 const back = () => press('Back');
@@ -124,7 +124,7 @@ test('acceptance 11: a downgrade resets the look, makes drafts read-only and rem
   await expectShortcuts([]);
   expect(await find('Notebook')).toBeChecked();
   expect(await find('Theme images')).toBeChecked();
-  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toMatch(/winter|static/);
+  expect(JSON.stringify(await storedValues())).not.toMatch(/winter|static/);
   await act(async () => router.navigate('/workspace'));
   await findText('Read-only without Pro');
   expect(listedDrafts()).toEqual([expect.stringMatching(/^Rain.*no shortcut$/), expect.stringMatching(/^Snow/)]);
