@@ -1,9 +1,11 @@
 import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/theme-context';
-import { TAB_BAR_HEIGHT, TYPE } from '../theme/tokens';
+import { SPACE, TAB_BAR_HEIGHT, TYPE } from '../theme/tokens';
 import { Icon } from '../ui/icon';
+import { Pressable } from '../ui/pressable';
 import { SavingNotice } from '../saved/saving-notice';
 
 const TABS = [
@@ -21,6 +23,10 @@ const renderTabBar = (props) => (
   </>
 );
 
+const renderTab = ({ href, hoverEffect, pressOpacity, android_ripple, ...props }) => (
+  <Pressable {...props} style={styles.tab} />
+);
+
 export function TabLayout() {
   const { t } = useTranslation();
   const { colours } = useTheme();
@@ -30,6 +36,8 @@ export function TabLayout() {
       tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
+        tabBarButton: renderTab,
+        tabBarItemStyle: styles.share,
         tabBarInactiveTintColor: colours.muted,
         tabBarLabelPosition: 'below-icon',
         // Five labels cannot grow and still fit, so they keep their size, as the systems' own do.
@@ -54,3 +62,9 @@ export function TabLayout() {
     </Tabs>
   );
 }
+
+const styles = StyleSheet.create({
+  // Tabs are equal until a label needs more, as "Einstellungen" and "Geschiedenis" do.
+  share: { flex: 0, flexGrow: 1, flexBasis: 'auto' },
+  tab: { flexGrow: 1, alignItems: 'center', minWidth: 58, paddingHorizontal: SPACE.xs / 2 },
+});

@@ -9,7 +9,18 @@ import { Text } from './text';
 import { UnlockContext } from './unlock-context';
 
 /** A small control inside a full-size target. A locked chip shows a lock and opens Upgrade. */
-export function Chip({ title, label = title, icon, leading, isSelected, isLocked, onPress, ...props }) {
+export function Chip({
+  title,
+  label = title,
+  icon,
+  trailingIcon,
+  lang,
+  leading,
+  isSelected,
+  isLocked,
+  onPress,
+  ...props
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   const unlock = useContext(UnlockContext);
@@ -24,9 +35,10 @@ export function Chip({ title, label = title, icon, leading, isSelected, isLocked
       <View style={[styles.chip, isSelected && styles.selected]}>
         {leading}
         {icon && <Icon name={icon} size={15} tone={tone} />}
-        <Text variant="small" tone={tone} style={styles.title}>
+        <Text variant="small" tone={tone} lang={lang} style={styles.title}>
           {title}
         </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={14} tone={tone} />}
         {isLocked && <Icon name="lock-closed" size={12} tone="muted" />}
       </View>
     </Pressable>

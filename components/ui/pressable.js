@@ -1,9 +1,10 @@
 import { Pressable as NativePressable, StyleSheet } from 'react-native';
 import { TARGET } from '../theme/tokens';
+import { actOnce } from './act-once';
 
-/** The base of every control: labelled, thumb-sized, and visibly pressed. */
-export function Pressable({ label, role = 'button', isDisabled, onPress, style, ...props }) {
-  // Browsers press only buttons with the space bar, but people expect it of radios too.
+/** The base of every control: labelled, thumb-sized, visibly pressed, and acting once on a double tap unless it `isRepeatable`. */
+export function Pressable({ label, role = 'button', isDisabled, isRepeatable, onPress, style, ...props }) {
+  // Browsers press only buttons with the space bar, but people expect it of radios and checkboxes too.
   function pressWithSpace(event) {
     if (event.key !== ' ' || isDisabled) return;
     event.preventDefault();
@@ -15,10 +16,8 @@ export function Pressable({ label, role = 'button', isDisabled, onPress, style, 
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      onPress={onPress}
-      // In a browser, the press's result is then drawn before the control's own release. Phones ignore it.
-      delayPressOut={1}
-      onKeyDown={role === 'radio' ? pressWithSpace : undefined}
+      onPress={isRepeatable ? onPress : actOnce(onPress)}
+      onKeyDown={role === 'radio' || role === 'checkbox' ? pressWithSpace : undefined}
       {...props}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, isDisabled && styles.disabled]}
     />

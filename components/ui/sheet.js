@@ -1,92 +1,91 @@
 import { usePathname } from 'expo-router';
-import { startTransition, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { focusSheetTitle } from '../../api/device/sheet-focus';
 import { createStyles } from '../theme/theme-context';
 import { PAGE_WIDTH, SPACE } from '../theme/tokens';
+import { actOnce } from './act-once';
 import { IconButton } from './icon-button';
 import { Text } from './text';
-import { afterPaint } from './use-after-paint';
 import { useIsMotionReduced } from './use-is-motion-reduced';
+import { useStableCallback } from './use-stable-callback';
+
+// Upgrade, and the privacy page that it links to.
+const DETOURS = ['/upgrade', '/about'];
 
 /**
- * A sheet that is open while it is mounted; one that opens often is quicker if kept mounted and given `isOpen`.
- * It asks to be closed when dismissed, and when the app goes to another screen, as a home shortcut does.
- * One that `isTall` takes half the screen or more, and starts to rise before the part below its title is drawn.
+ * A sheet that is open while it is mounted. It steps aside for a trip to Upgrade, and is back when the writer is.
+ * It asks to be closed when dismissed, and when the app goes to any other screen, as a home shortcut does.
+ * One that `isTall` takes half the screen or more.
  * iOS shows one at a time, so change a sheet's content instead of opening a second.
  */
-export function Sheet({ isOpen = true, isTall, onClose, ...content }) {
+export function Sheet({ onClose, ...props }) {
+  const isMotionReduced = useIsMotionReduced();
+  const pathname = usePathname();
+  const [openedOn] = useState(pathname);
+  const isAway = pathname !== openedOn;
+
+  useEffect(() => {
+    if (isAway && !DETOURS.includes(pathname)) onClose();
+  }, [isAway, pathname, onClose]);
+
+  // The library's swipe keeps the `animated` that it was first given, so a change needs a new sheet.
+  return isAway ? null : (
+    <RisenSheet key={isMotionReduced} isAnimated={!isMotionReduced} onClose={onClose} {...props} />
+  );
+}
+
+function RisenSheet({ title, footer, isTall, isAnimated, onClose, children }) {
   const styles = useStyles();
   const sheet = useRef(null);
-  const isMotionReduced = useIsMotionReduced();
+  const dismiss = () => sheet.current.hide();
+  // The swipe keeps its first `onClose` too.
+  const close = useStableCallback(onClose);
 
   useLayoutEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss();
-      sheet.current.show();
-    } else if (sheet.current.isOpen()) sheet.current.hide();
-  }, [isOpen]);
+    Keyboard.dismiss();
+    sheet.current.show();
+  }, []);
 
   return (
     <ActionSheet
       ref={sheet}
       gestureEnabled
-      animated={isOpen && !isMotionReduced}
+      animated={isAnimated}
       initialTranslateFactor={0.9}
       disableElevation
       drawUnderStatusBar={false}
-      onClose={onClose}
+      onClose={close}
       defaultOverlayOpacity={0.45}
-      backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
+      backdropProps={{ 'aria-hidden': true, tabIndex: -1, testID: 'sheet-backdrop', onPress: actOnce(dismiss) }}
       containerStyle={[styles.sheet, isTall && styles.tall]}
       indicatorStyle={styles.handle}
     >
-      {isOpen && (
-        <SheetContent
-          {...content}
-          isTitleFirst={isTall && !isMotionReduced}
-          onClose={onClose}
-          onDismiss={() => sheet.current.hide()}
-        />
-      )}
+      <SheetHeader title={title} onDismiss={dismiss} />
+      <ScrollView key={title} tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+        <View style={styles.content}>{children}</View>
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </ActionSheet>
   );
 }
 
-function SheetContent({ title, footer, isTitleFirst, onClose, onDismiss, children }) {
+function SheetHeader({ title, onDismiss }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const heading = useRef(null);
-  const pathname = usePathname();
-  const [openedOn] = useState(pathname);
-  const [isWhole, setIsWhole] = useState(!isTitleFirst);
-
-  // The sheet is measured in its first frame, and comes into view in its second.
-  useEffect(() => afterPaint(() => afterPaint(() => startTransition(() => setIsWhole(true)))), []);
 
   useEffect(() => focusSheetTitle(heading.current, title), [title]);
 
-  useEffect(() => {
-    if (pathname !== openedOn) onClose();
-  }, [pathname, openedOn, onClose]);
-
   return (
-    <>
-      <View style={styles.header}>
-        <Text ref={heading} variant="title" level={2} style={styles.title}>
-          {title}
-        </Text>
-        <IconButton icon="close" size={22} label={t('common:close')} onPress={onDismiss} />
-      </View>
-      {isWhole && (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.scroller}>
-          <View style={styles.content}>{children}</View>
-        </ScrollView>
-      )}
-      {isWhole && footer && <View style={styles.footer}>{footer}</View>}
-    </>
+    <View style={styles.header}>
+      <Text ref={heading} variant="title" level={2} style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="close" size={22} label={t('common:close')} onPress={onDismiss} />
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../theme/theme-context';
 import { SPACE, TARGET } from '../theme/tokens';
+import { actOnce } from './act-once';
 import { Text } from './text';
 
 export function SwitchRow({ label, hint, isOn, onChange }) {
@@ -9,7 +10,7 @@ export function SwitchRow({ label, hint, isOn, onChange }) {
   return (
     <View style={styles.row}>
       {/* The words are a larger target for the switch, which alone takes focus. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!isOn)} style={styles.words}>
+      <Pressable accessible={false} tabIndex={-1} onPress={actOnce(() => onChange(!isOn))} style={styles.words}>
         <Text>{label}</Text>
         {hint ? (
           <Text variant="small" tone="muted">

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { createStyles, useTheme } from '../theme/theme-context';
 import { RADIUS, SPACE, TARGET } from '../theme/tokens';
 import { Icon } from './icon';
@@ -8,32 +8,59 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 
+// Android's own `selectTextOnFocus` selects at the next layout, which may be when a first letter brings the clear button.
+const isSelectingByHand = Platform.OS === 'android';
+
 /** A one-line field with its error beneath it. With `onClear`, a filled field shows a clear button. */
-export function TextField({ label, icon, error, onClear, onFocus, onBlur, variant = 'word', style, ...props }) {
+export function TextField({
+  ref,
+  label,
+  icon,
+  error,
+  onClear,
+  onFocus,
+  onBlur,
+  selectTextOnFocus,
+  variant = 'word',
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const { colours, type } = useTheme();
   const { t } = useTranslation();
   const [hasFocus, setHasFocus] = useState(false);
+  const input = useRef(null);
+  useImperativeHandle(ref, () => input.current);
   useAnnouncement(error);
 
-  const trackFocus = (isFocused, listener) => (event) => {
-    setHasFocus(isFocused);
-    listener?.(event);
-  };
+  function takeFocus(event) {
+    setHasFocus(true);
+    if (selectTextOnFocus && isSelectingByHand) input.current.setSelection(0, props.value.length);
+    onFocus?.(event);
+  }
+
+  function loseFocus(event) {
+    setHasFocus(false);
+    onBlur?.(event);
+  }
 
   return (
     <View style={style}>
       <View style={[styles.box, hasFocus && styles.focused, error && styles.invalid]}>
         {icon && <Icon name={icon} tone="muted" />}
         <TextInput
+          ref={input}
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholder={label}
           placeholderTextColor={colours.muted}
           selectionColor={colours.accent}
           keyboardAppearance={colours.scheme}
-          onFocus={trackFocus(true, onFocus)}
-          onBlur={trackFocus(false, onBlur)}
+          selectTextOnFocus={selectTextOnFocus && !isSelectingByHand}
+          // Otherwise Android's keyboard covers the whole of a landscape screen with a field of its own.
+          disableFullscreenUI
+          onFocus={takeFocus}
+          onBlur={loseFocus}
           {...props}
           style={[styles.input, { fontFamily: type[variant].fontFamily, fontSize: type[variant].fontSize }]}
         />

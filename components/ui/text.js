@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { createStyles } from '../theme/theme-context';
-import { UNLAYERED } from './unlayered';
 
 /** `variant` names a type style and `tone` a colour. `level` makes it a heading. */
 export const Text = memo(function Text({ variant = 'body', tone = 'text', level, style, ...props }) {
@@ -14,5 +13,5 @@ const TONES = ['text', 'muted', 'accent', 'onAccent', 'danger'];
 
 const useStyles = createStyles(({ colours, type }) => ({
   ...type,
-  ...Object.fromEntries(TONES.map((tone) => [tone, { ...UNLAYERED, color: colours[tone] }])),
+  ...Object.fromEntries(TONES.map((tone) => [tone, { color: colours[tone] }])),
 }));

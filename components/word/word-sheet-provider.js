@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { spellingOf } from '../../api/store/browse.js';
 import { Sheet } from '../ui/sheet';
 import { FavouritesFull, FavouritesFullButtons } from './favourites-full';
 import { WordButtons } from './word-buttons';
@@ -21,18 +22,17 @@ export function WordSheetProvider({ children }) {
   return (
     <WordSheetContext value={showSheet}>
       {children}
-      <WordSheet {...shown} onClose={close} />
+      {shown && <WordSheet {...shown} onClose={close} />}
     </WordSheetContext>
   );
 }
 
 function WordSheet({ view, target, onClose }) {
   const { t } = useTranslation();
-  if (!view) return <Sheet isOpen={false} onClose={onClose} />;
   const { Body, Footer, titleKey, isTall } = VIEWS[view];
   return (
     <Sheet
-      title={titleKey ? t(titleKey) : target.word}
+      title={titleKey ? t(titleKey) : spellingOf(target)}
       isTall={isTall}
       footer={Footer && <Footer target={target} onClose={onClose} />}
       onClose={onClose}

@@ -1,2 +1,0 @@
-/** Only a browser needs this style. */
-export const UNLAYERED = {};
