@@ -32,6 +32,7 @@ const meaning = step('meaning', () => buildMeaning(vocabulary));
 const [us, gb] = step('accents', () => inEachAccent(vocabulary)).map((spoken) =>
   step(`${spoken.accent} rhymes`, () => ({ ...buildAccentSections(spoken), ...buildRhymeSections(spoken) })),
 );
+// Only one accent's file is ever loaded, so what the two have in common goes with the words.
 const shared = pickBy(us, (array, name) => isEqual(array, gb[name]));
 
 mkdirSync(LEXICON_FOLDER, { recursive: true });
@@ -42,7 +43,6 @@ write(
     ...buildWordSections(vocabulary, meaning.definedWords),
     ...meaning.thesaurusSections,
     ...shared,
-    ...us,
   }),
 );
 write('us.bin', packSections(omit(us, Object.keys(shared))));

@@ -1,3 +1,5 @@
+import { firstIndexWhere } from '../order/first-index-where.js';
+
 /** A list restarts from nothing every this many items, so that any item is a short walk from a stored start. */
 export const BLOCK_SIZE = 16;
 
@@ -25,14 +27,9 @@ export function openQueryOnlyWords({ queryTexts, queryTextStarts, querySounds, q
   const textAt = (index) => itemAt(queryTexts, queryTextStarts, index);
 
   function indexOf(text) {
-    let low = 0;
-    for (let high = queryTextStarts.length - 1; low < high;) {
-      const middle = (low + high + 1) >> 1;
-      if (text < textAt(middle * BLOCK_SIZE)) high = middle - 1;
-      else low = middle;
-    }
-    const place = readBlock(queryTexts, queryTextStarts[low], BLOCK_SIZE - 1).indexOf(text);
-    return place < 0 ? -1 : low * BLOCK_SIZE + place;
+    const block = firstIndexWhere(1, queryTextStarts.length, (next) => text < textAt(next * BLOCK_SIZE)) - 1;
+    const place = readBlock(queryTexts, queryTextStarts[block], BLOCK_SIZE - 1).indexOf(text);
+    return place < 0 ? -1 : block * BLOCK_SIZE + place;
   }
 
   const pronunciationsAt = (index) =>

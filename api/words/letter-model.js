@@ -1,4 +1,5 @@
 import { isPrimary, isVowel, PHONE } from '../lexicon/phones.js';
+import { firstIndexWhere } from '../order/first-index-where.js';
 import { cluesOf, isVowelLetter, scoreReadings } from './vowel-model.js';
 
 /** The model reads these letters. Index 0 stands for the edge of the word. */
@@ -14,12 +15,13 @@ const BEAM_SIZE = 12;
 const BEAM_WIDTH = 12 * COST_STEPS;
 
 const SONORANTS = [PHONE.L, PHONE.M, PHONE.N, PHONE.R];
+const GLIDES = [PHONE.W, PHONE.Y];
 
 // Where the model drops a vowel it can leave an l, m, n or r with none to lean on: Z L in 'bamboozle', K R in 'lucre'.
 const withNoneStranded = (phones) =>
   phones.flatMap((code, at) => {
-    const before = phones[at - 1];
-    const isStranded = SONORANTS.includes(code) && !isVowel(before) && !isVowel(phones[at + 1]);
+    const [before, after] = [phones[at - 1], phones[at + 1]];
+    const isStranded = SONORANTS.includes(code) && !isVowel(before) && !isVowel(after) && !GLIDES.includes(after);
     if (!isStranded || (code !== PHONE.R && (before === PHONE.R || before === PHONE.L))) return [code];
     return code === PHONE.R ? [PHONE.ER] : [PHONE.AH, code];
   });
@@ -35,15 +37,8 @@ export function createLetterModel(sections) {
   const { letterTokenStarts, tokenPhones, edgeStarts, edgeTokens, edgeCosts, edgeStates } = sections;
   const { shorterStates, shorterCosts, startState, vowelWeights } = sections;
 
-  function firstEdgeFrom(state, token) {
-    let low = edgeStarts[state];
-    for (let high = edgeStarts[state + 1]; low < high;) {
-      const middle = (low + high) >> 1;
-      if (edgeTokens[middle] < token) low = middle + 1;
-      else high = middle;
-    }
-    return low;
-  }
+  const firstEdgeFrom = (state, token) =>
+    firstIndexWhere(edgeStarts[state], edgeStarts[state + 1], (edge) => edgeTokens[edge] >= token);
 
   // What each of a letter's tokens costs on top of the n-grams' price.
   function surchargesOf(word, at, count) {

@@ -13,7 +13,7 @@ export const sayLetters = (letters) =>
 
 const ONSET = /^(?:[bcfgkpsv]l|[bcdfgkptv]r|s[chkmnpqtvw]r?|[ctpwzgkr]h[rl]?|spl|sch\w?|[dtgk]w|[gk]n|wr|ps|ts|[^x])?$/;
 const CODA =
-  /^(?:(.)\1|[lr][^hjqw]|[lnrt]ch|[lmnrf]th|[cstpg]h|m[bfnp]|mph|n[cdgktx]|s[ckmpt]|[cfpx]t|ght|ck|[wy].?|[^jq])?[sz]?$/;
+  /^(?:(.)\1t?|[lr][^hjqw]|[lnrt]ch|[lmnrf]th|[cstpg]h|m[bfnp]|mph|n[cdgktx]|s[ckmpt]|[cfpx]t|ght|ck|[wy].?|[^jq])?[sz]?$/;
 
 /** Whether English could say these letters as a word: they have a vowel, and open and close as its words do. */
 export function isSayable(letters) {

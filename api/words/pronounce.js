@@ -6,7 +6,7 @@ import { demoted, isVowel, parsePhones, PHONE, PRIMARY, withStress } from '../le
 import { createWordSplitter } from './word-parts.js';
 
 const UNSAYABLE = { pronunciations: [], isGuess: true };
-const LONGEST_INITIALISM = 4;
+const LONGEST_INITIALISM = 5;
 const FRENCH_ENDING = /^(.+)ée?(s?)$/;
 
 const changing = (found, change) => ({ ...found, pronunciations: found.pronunciations.map(change) });

@@ -11,11 +11,12 @@ export function useLexiconFile(name, open, { files = [name], isNeeded = true } =
     queryKey: ['lexicon', name, files],
     enabled: isNeeded,
     async queryFn({ client }) {
-      client.removeQueries({ queryKey: ['lexicon', name], predicate: (query) => query.getObserversCount() === 0 });
       try {
         return open(...(await Promise.all(files.map((file) => readLexiconFile(file)))));
       } catch {
         return null;
+      } finally {
+        client.removeQueries({ queryKey: ['lexicon', name], type: 'inactive', fetchStatus: 'idle' });
       }
     },
   });

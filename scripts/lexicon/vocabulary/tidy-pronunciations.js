@@ -38,6 +38,9 @@ const MENDS = [
   [/(?<!grand[mp])as?$/, /(?<=1.*)A[AH][02]( Z)?$/, 'AH0$1'],
   [/[^r]as?$/, /ER0( Z)?$/, 'AH0$1'],
   [/./, /(?<=1.*)(IY|UW)2(?= (?:AH|ER|IH|OW)0)/, '$10'],
+  [/./, /(?<=1.*)ER2(?= (?:AH|IH|IY)0)/, 'ER0'],
+  // And on a weak first syllable: ignore.
+  [/./, /^IH2(?=\D*[12])/, 'IH0'],
   // A full vowel in a weak ending: document.
   [/e(?:n|nt|nce|l|ss|t)s?$/, /(?<=1.*0\D*)EH0(?=\D*$)/, 'AH0'],
   [/men$/, /M EH0 N$/, 'M AH0 N'],

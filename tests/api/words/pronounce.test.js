@@ -47,7 +47,7 @@ describe('a new word is a guess', () => {
     ['frake', 'F R EY1 K'],
     ["blorpin'", 'B L AO1 R P IH0 N'],
     ['brrt', 'B ER1 T'],
-    ['zyx', 'Z IH1 K S'],
+    ['grix', 'G R IH1 K S'],
     ['hmu', 'EY2 CH EH2 M Y UW1'],
     ['brt', 'B IY2 AA2 R T IY1'],
   ])('%s', (word, arpabet) => {
