@@ -76,7 +76,7 @@ export function ToastOutlet({ style }) {
   if (outlet !== id || (!toast && offers.length === 0)) return null;
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps="always" style={[styles.outlet, style]}>
-      <Toasts />
+      <Toasts style={styles.inset} />
     </ScrollView>
   );
 }
@@ -151,6 +151,7 @@ const useStyles = createStyles(({ colours }) => ({
   },
   // Where room is short, it gives way before its neighbours do.
   outlet: { flexGrow: 0, flexShrink: 100 },
+  inset: { borderTopWidth: 0, backgroundColor: colours.tint },
   floating: { width: '100%', maxWidth: PAGE_WIDTH, borderWidth: 1, borderColor: colours.outline, borderRadius: RADIUS },
   undo: {
     flexDirection: 'row',

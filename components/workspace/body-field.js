@@ -73,6 +73,7 @@ export function BodyField({ ref, opened, pen, onEdit }) {
       ref={input}
       multiline
       autoFocus
+      disableFullscreenUI
       autoComplete="off"
       aria-label={t('body')}
       placeholder={t('bodyHint')}

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createPen } from '../../api/drafts/pen.js';
 import { spellingOf } from '../../api/store/browse.js';
 import { LIMITS } from '../../api/store/draft/draft.js';
@@ -31,6 +32,8 @@ export function Editor({ id, opened, onDelete }) {
   const showToast = useToast();
   const showSheet = useWordSheet();
   const isFocused = useIsFocused();
+  // The keyboard's library measures from the page's top. Its `automaticOffset` can leave the bar under the keyboard.
+  const pageTop = useSafeAreaInsets().top;
   const body = useRef(null);
   const panel = usePanel(id);
   const [height, setHeight] = useState(Infinity);
@@ -72,7 +75,7 @@ export function Editor({ id, opened, onDelete }) {
       onBack={goBack}
       actions={<DraftActions opened={opened} onDelete={onDelete} />}
     >
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={pageTop} style={styles.fill}>
         <View testID="editor" style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
           <DraftDetails
             opened={opened}

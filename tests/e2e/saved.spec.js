@@ -86,6 +86,7 @@ test('acceptance 6: "Search this word" runs a new search and adds it to History'
 test('a backup is downloaded, and restores on Free with nothing lost', async ({ page, app, browser, baseURL }) => {
   await openFilled(page, '/settings', { searches: 2000, starred: 500 });
   const [download] = await Promise.all([page.waitForEvent('download'), app.button('Export backup').click()]);
+  await app.button('I have the file').click();
   await expect(page.getByText(/^Last backup: /)).toBeVisible();
   const text = await readFile(await download.path(), 'utf8');
 

@@ -103,3 +103,17 @@ test('after a downgrade, "Delete all" asks first and names the hidden entries', 
   await relaunchApp({ plan: 'pro', url: '/history' });
   await screen.findByText('No searches yet.');
 });
+
+test('an entry reopens with the filters it was left with, and its counts leave them out', async () => {
+  await launchApp({ plan: 'pro' });
+  await search('light');
+  const plainCount = (await find(/^Perfect rhymes, \d+/)).props.accessibilityLabel.match(/\d+/)[0];
+  await press(/^Filters/);
+  await press('3 syllables');
+  await press('Close');
+  await search('rain');
+  await openHistory();
+  await press(new RegExp(`^light, .*Perfect rhymes ${plainCount}, .*3 syllables$`));
+  await find(/^overnight, perfect rhyme/);
+  expect(screen.queryByLabelText(resultLabel('night'))).toBeNull();
+});
