@@ -2,9 +2,15 @@
 // nearly always tells which it was.
 import { BATH, LONG_AR, LONG_OR, NOT_BATH, SHORT_A, SHORT_AR, SHORT_AU, SHORT_OR } from './word-sets.js';
 
-// Each rule is given a vowel's place: `{ marked, before, spelling, next, isStressed, isBeforeVowel, hasR, isLinked }`. `marked` is the
-// word with a + between `before` and `spelling`, and an R `isLinked` if a vowel follows it. A rule gives the names of
-// the sounds to say, with a | between two accepted ways.
+// Each rule is given a vowel's place, from derive.js. There `marked` is the word with a + between what comes `before`
+// the vowel and its `spelling`, and an R `isLinked` if a vowel follows it. A rule gives the names of the sounds to say,
+// with a | between two accepted ways.
+
+const SPELT_AS_LOT = /^(?:o(?!ugh?t|a)|e|acht)/;
+const SPELT_AS_SALT = /^al(?!so|sa|t[aeoh])[ts]/;
+const SPELT_AS_THOUGHT = /^(?:o|a[uw]|al(?:[dkrw]|l(?:$|[^aeiou]|e[drn]|est|ing)|nut|mo|so|th|tog))/;
+// A borrowed word's a is short before two consonants: pasta, latte.
+const CLOSED_A = /^a(?!l[mf]|h|th|nce|ft|ch$|tch|nt$)[^aeiouy]{2}/;
 
 function backVowelBeforeR(vowel, { marked, spelling, isLinked }) {
   if (isLinked && SHORT_OR.test(marked) && !LONG_OR.test(marked)) return 'OH';
@@ -14,19 +20,17 @@ function backVowelBeforeR(vowel, { marked, spelling, isLinked }) {
 
 // lot, thought and palm
 function backVowel(vowel, place) {
-  const { marked, before, spelling, next, hasR } = place;
+  const { marked, before, spelling, next, isStressed, hasR } = place;
   if (hasR) return backVowelBeforeR(vowel, place);
-  if (/^(?:ough?t|oa)/.test(spelling)) return 'AO';
-  if (/^(?:o|e(?!au)|eau)/.test(spelling) || SHORT_AU.test(marked) || /^acht/.test(spelling)) return 'OH';
-  if (/^al[ts]/.test(spelling) && next === 'L' && !/^al(?:so|sa|t[aeo]r?|th)/.test(spelling))
-    return vowel === 'AO' ? 'OH' : 'AE';
-  if (/^aunt/.test(spelling) && before === '') return 'AR';
-  if (/^(?:a[uw]|alk|all(?:$|[^aeiou]|e[drn]|est|ing)|ald|alnut|alrus|alw|almo|alr|also|alth|altog)/.test(spelling))
-    return /(?:w|qu)$/.test(before) && /^all[eo](?![dr])/.test(spelling) ? 'OH' : 'AO';
-  if (/(?:wh?|qu)$/.test(before) && !/^(?:a$|ah|alm|ami)/.test(spelling)) return /^ater/.test(spelling) ? 'AO' : 'OH';
+  if (SPELT_AS_LOT.test(spelling) || SHORT_AU.test(marked)) return 'OH';
+  if (SPELT_AS_SALT.test(spelling) && next === 'L') return vowel === 'AO' ? 'OH' : 'AE';
+  if (marked.startsWith('+aunt')) return 'AR';
+  if (SPELT_AS_THOUGHT.test(spelling)) return 'AO';
+  const isRoundedByW = /(?:wh?|qu)$/.test(before) && !/^(?:a$|ah|alm|ami)/.test(spelling);
+  if (isRoundedByW) return spelling.startsWith('ater') ? 'AO' : 'OH';
   if (vowel === 'AO') return 'AO';
-  const isClosed = /^a(?!l[mf]|h|th|nce|ft|ch$|tch|nt$)[^aeiouy]{2}/.test(spelling);
-  return !BATH.test(marked) && (isClosed || SHORT_A.test(marked) || (!place.isStressed && next)) ? 'AE' : 'AR';
+  const isShort = CLOSED_A.test(spelling) || SHORT_A.test(marked) || (!isStressed && next);
+  return isShort && !BATH.test(marked) ? 'AE' : 'AR';
 }
 
 // marry, merry and Mary

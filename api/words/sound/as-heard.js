@@ -131,12 +131,12 @@ const withShortO = (phones) =>
   phones.map((code, at) => (withoutStress(code) === AO && phones[at + 1] !== R ? AA + stressOf(code) : code));
 
 /**
- * The ways a word is heard, the usual one first: `{ phones, isUsual, variant }`. `isWord(text)` helps to spot compounds.
+ * The ways a word is heard, the usual one first: `{ phones, variant }`. `isWord(text)` helps to spot compounds.
  */
 export function asHeard(word, pronunciations, isWord, accent) {
   const ways = [];
   const add = (phones, variant) => {
-    if (!ways.some((way) => isSameSound(way.phones, phones))) ways.push({ phones, isUsual: variant === 0, variant });
+    if (!ways.some((way) => isSameSound(way.phones, phones))) ways.push({ phones, variant });
   };
   pronunciations.forEach((listed, place) => {
     const phones = heard(Array.from(listed), word, isWord, accent);
@@ -151,4 +151,4 @@ export function asHeard(word, pronunciations, isWord, accent) {
 const sameness = (code) => (stressOf(code) === PRIMARY ? code : withoutStress(code));
 
 /** Whether two heard pronunciations have the same sounds, with the main stress in the same place. */
-export const isSameSound = (a, b) => a.length === b.length && a.every((code, at) => sameness(code) === sameness(b[at]));
+const isSameSound = (a, b) => a.length === b.length && a.every((code, at) => sameness(code) === sameness(b[at]));
