@@ -5,7 +5,7 @@ import { chromium } from '@playwright/test';
 
 import { launchOptions } from '../tests/e2e/support/browser.js';
 
-const GLYPHS = { poem: 'book', haiku: 'leaf', lyrics: 'musical-notes', free: 'pencil' };
+const GLYPHS = { poem: 'book', haiku: 'leaf', lyrics: 'musical-notes', free: 'pencil', new: 'add' };
 const ICON_SET = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
 
 // An adaptive icon is 108 points wide, drawn here at 4×. Launchers show its middle two thirds at most.
@@ -19,9 +19,9 @@ const style = `<style>
 
 const browser = await chromium.launch(launchOptions);
 const page = await browser.newPage({ viewport: { width: PIXELS, height: PIXELS } });
-for (const [form, glyph] of Object.entries(GLYPHS)) {
+for (const [name, glyph] of Object.entries(GLYPHS)) {
   await page.setContent(`${style}<body>&#${codes[glyph]};</body>`);
   await page.evaluate('document.fonts.ready');
-  await page.screenshot({ path: `assets/shortcuts/${form}.png`, omitBackground: true });
+  await page.screenshot({ path: `assets/shortcuts/${name}.png`, omitBackground: true });
 }
 await browser.close();

@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 
 const NATIVE_INPUTS = [
   'api/billing',
+  'api/device',
   'app.config.js',
   'app.json',
   'assets/icons',
