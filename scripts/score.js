@@ -1,19 +1,36 @@
-// How often does the on-device search show the word that a real writer chose? The pairs are not part of the project.
+// Does the on-device search show the words that real writers chose, and keep junk out? The pairs are not part of the project.
+import mapValues from 'lodash/mapValues.js';
 import memoize from 'lodash/memoize.js';
 import { parseArgs } from 'node:util';
-import { cleanQuery } from '../api/text/clean-query.js';
 import { startSearch } from '../api/search/results.js';
+import { cleanQuery } from '../api/text/clean-query.js';
 import { createEngine } from '../api/words/engine.js';
+import { isOffBeat } from './gold/off-beat.js';
 import { CAPS, formatPercents, percentsShown, readPairs, RHYME_TYPES } from './gold/pairs.js';
+import { readRhymeSets, withItsG } from './gold/rhyme-sets.js';
 import { readEngineFilesSync } from './lexicon-files.js';
+import { isFiller } from './lexicon/rhymes/word-classes.js';
 
-const SETS = {
-  poems: { types: RHYME_TYPES, targets: [72, 85] },
-  pop: { types: RHYME_TYPES, targets: [60, 80] },
-  rap: { types: RHYME_TYPES, targets: [58, 78] },
-  phrases: { types: RHYME_TYPES, targets: [8, 15] },
-  synonyms: { types: ['synonym'], targets: [39, 68] },
-  homophones: { types: ['homophone'], targets: [85, 85] },
+// Percents within the Free and Pro caps: the `least` of the wanted pairs, and the `most` of the unwanted.
+const PAIR_SETS = {
+  poems: { types: RHYME_TYPES, least: [70, 87] },
+  pop: { types: RHYME_TYPES, least: [61, 79] },
+  rap: { types: RHYME_TYPES, least: [60, 80] },
+  multis: { types: RHYME_TYPES, least: [60, 78] },
+  phrases: { types: RHYME_TYPES, least: [17, 29] },
+  perfect: { types: ['perfect'], least: [0, 99] },
+  british: { accent: 'gb', types: ['perfect'], least: [0, 85] },
+  'not-british': { accent: 'gb', types: ['perfect'], most: [15, 15] },
+  synonyms: { types: ['synonym'], least: [48, 68] },
+  'not-synonyms': { types: ['synonym'], most: [3, 6] },
+  'sound-alikes': { types: ['soundAlike'], least: [75, 95] },
+  homophones: { types: ['homophone'], least: [90, 90] },
+};
+
+// Percents of the near rows within the Free cap, for the queries of poems, pop and rap.
+const JUNK_ROWS = {
+  'off-beat': { isJunk: isOffBeat, most: [8] },
+  filler: { isJunk: (_query, word) => isFiller(word), most: [0.5] },
 };
 
 const { values: options } = parseArgs({ options: { gold: { type: 'string' }, check: { type: 'boolean' } } });
@@ -22,24 +39,39 @@ if (!options.gold) {
   process.exit(2);
 }
 
-const engine = createEngine(...readEngineFilesSync());
+const engineFor = memoize((accent) => createEngine(...readEngineFilesSync(accent)));
+const rhymeSets = readRhymeSets(options.gold, engineFor('us'));
 
-function listsOf(typed, types) {
+function listsOf(typed, types, accent = 'us') {
   const { query } = cleanQuery(typed);
-  const groups = query && startSearch(engine, query, { cap: Math.max(...CAPS) })();
-  return groups ? types.map((type) => groups[type].rows) : [];
+  const groups = query && startSearch(engineFor(accent), query, { cap: Math.max(...CAPS) })();
+  return groups ? types.map((type) => groups[type].rows.map(({ word }) => ({ word: withItsG(word) }))) : [];
 }
 
-const table = {};
-for (const [set, { types, targets }] of Object.entries(SETS)) {
-  const pairs = readPairs(options.gold, set);
-  const percents = percentsShown(
-    pairs,
-    memoize((query) => listsOf(query, types)),
-  );
-  const isMet = percents.every((percent, at) => percent >= targets[at]);
-  table[set] = { pairs: pairs.length, shown: formatPercents(percents), target: targets.join(' / '), met: isMet };
-  if (options.check && !isMet) process.exitCode = 1;
+const lineOf = (count, percents, { least, most }) => ({
+  count,
+  percent: formatPercents(percents),
+  target: `${least ? '≥' : '≤'} ${(least ?? most).join(' / ')}`,
+  met: percents.every((percent, at) => (least ? percent >= least[at] : percent <= most[at])),
+});
+
+function measurePairs(set, name) {
+  const pairs = rhymeSets[name] ?? readPairs(options.gold, name);
+  const listsFor = memoize((query) => listsOf(query, set.types, set.accent));
+  return lineOf(pairs.length, percentsShown(pairs, listsFor), set);
 }
-console.log(`Percent of writers' words shown within ${CAPS.join(' / ')} rows`);
+
+const { poems, pop, rap } = rhymeSets;
+const nearRows = [...new Set([...poems, ...pop, ...rap].map(([query]) => query))].flatMap((query) =>
+  listsOf(query, ['near'])[0]
+    .slice(0, CAPS[0])
+    .map(({ word }) => [query, word]),
+);
+
+const measureJunk = (set) =>
+  lineOf(nearRows.length, [(100 * nearRows.filter((row) => set.isJunk(...row)).length) / nearRows.length], set);
+
+const table = { ...mapValues(PAIR_SETS, measurePairs), ...mapValues(JUNK_ROWS, measureJunk) };
+console.log(`Percent shown within ${CAPS.join(' / ')} rows. Weights are fitted on these pairs: see \`npm run fit\`.`);
 console.table(table);
+if (options.check && Object.values(table).some(({ met }) => !met)) process.exitCode = 1;

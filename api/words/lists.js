@@ -25,30 +25,32 @@ function interleave(wordMatches, phraseMatches) {
  * - `sense` keeps the synonyms of one sense.
  */
 export function createLister({ words, spellings, listener, sounds, phrases, thesaurus, rowOf }) {
-  /** An offered word's id, or any other text. Words are told apart by id, which is far quicker. */
-  function keyOf(text) {
-    const id = words.offeredIdOf(text);
-    return id < 0 ? text : id;
-  }
+  // Words are told apart by id, which is far quicker than by text.
+  const isSeen = new Uint8Array(words.offeredCount);
 
   /** A match's row in the search's variety of spelling. A phrase comes with its row, which is seldom in another. */
   function rowFor({ id, variant, text, row }, variety) {
     if (id !== undefined) return words.rowOf(spellings.listedIdOf(id, variety), variant);
     if (row?.rows.every((word) => spellings.listedIdOf(word.id, variety) === word.id)) return row;
-    const key = keyOf(spellings.listedSpellingOf(text, variety));
-    return typeof key === 'number' ? words.rowOf(key) : rowOf(key);
+    const listed = spellings.listedSpellingOf(text, variety);
+    const listedId = words.offeredIdOf(listed);
+    return listedId < 0 ? rowOf(listed) : words.rowOf(listedId);
   }
 
   /** Gives each match its row, and leaves out the query, second spellings and the rows that are not accepted. */
   function withRows(matches, search, accepts, limit) {
-    const seen = new Set((search.ownKeys ??= [...search.ownForms].map(keyOf)));
+    if (matches.length === 0) return matches;
+    const seenTexts = new Set(search.ownForms);
+    isSeen.fill(0);
+    for (const id of (search.ownIds ??= [...search.ownForms].map(words.offeredIdOf).filter((id) => id >= 0)))
+      isSeen[id] = 1;
     const kept = [];
     for (let at = 0; at < matches.length && kept.length < limit; at++) {
       const match = matches[at];
       const row = rowFor(match, search.variety);
-      const key = row.id ?? row.word;
-      if (seen.has(key)) continue;
-      seen.add(key);
+      if (row.id === undefined ? seenTexts.has(row.word) : isSeen[row.id]) continue;
+      if (row.id === undefined) seenTexts.add(row.word);
+      else isSeen[row.id] = 1;
       row.kind = match.kind;
       match.row = row;
       if (accepts(row)) kept.push(match);
@@ -79,7 +81,7 @@ export function createLister({ words, spellings, listener, sounds, phrases, thes
       (isStrict || match) &&
       ((id, variant) => accepts(words.rowOf(id, variant)) && (!match || sharesLastVowels(query, id, variant, match)));
     // A few matches are always dropped. If too many are, the search is widened.
-    for (let size = Math.ceil(limit * 1.1) + 30; ; size *= 10) {
+    for (let size = Math.ceil(limit * 1.1) + 30; ; size *= 3) {
       const { matches, hasMore } = sounds.find(query, type, { size, admits, kinds });
       const seated = sounds.seat(withRows(matches, search, accepts, Infinity), { kinds, isFiltered: isStrict });
       if (seated.length >= limit || !hasMore) return seated;

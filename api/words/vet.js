@@ -1,7 +1,7 @@
 // Judges the rows of online services by the engine's own standards.
 import { isNameOrJunk, isSlur } from '../text/offensive.js';
+import { isOffBeat } from './sound/kinds.js';
 import { LIMITS } from './sound/limits.js';
-import { firstPlaceFor } from './sound/seating.js';
 
 // The usability of a word that only a service knows: a rare word's, less so much for each e times that it is used more.
 const UNKNOWN_COSTS = { word: 700, perUse: -100, ordinaryPhrase: 350 };
@@ -47,7 +47,7 @@ export function createVetter({ words, spellings, listener, sounds, thesaurus, ro
     if (verdict.type === 'near' && cost > LIMITS.ceiling) return undefined;
     const { matches } = ownList(search, verdict.type);
     const place = matches.filter((match) => !(match.cost > cost)).length + 1;
-    return { ...verdict, place: place > matches.length ? undefined : Math.max(place, firstPlaceFor(verdict.kind)) };
+    return { ...verdict, place: place > matches.length ? undefined : place };
   }
 
   /** The thesaurus also puts the word into the query's inflection: "departs" for leaves. */
@@ -59,17 +59,25 @@ export function createVetter({ words, spellings, listener, sounds, thesaurus, ro
     return own || verdict !== null ? { ...(own ?? verdict), type: 'synonym', text } : undefined;
   }
 
+  /** Whether a phrase that the phrase table lacks is worth a row: not "tall her", "due to" or "mr forage". */
+  function isSayable(text, verdict) {
+    const ids = text.split(' ').map(words.offeredIdOf);
+    return !ids.includes(-1) && !sounds.isFiller(ids[ids.length - 1]) && !isOffBeat(verdict?.kind);
+  }
+
   function judgeBySound(search, type, text, { frequency }) {
     const { query } = search;
     const ownTypes = type === 'soundAlike' ? ['homophone', type] : ['homophone', 'perfect', 'near'];
     const own = ownTypes.map((ownType) => findInOwnList(search, ownType, text)).find(Boolean);
-    if (own) return own;
+    // A service's vote would lift a row past the seat that it was held to.
+    if (own) return own.kind && sounds.mayWait(ownList(search, own.type).matches[own.place - 1]) ? undefined : own;
 
     const other = listener.listenTo(text);
     const verdict = sounds.judge(query, other);
     if (verdict?.type === 'homophone') return verdict;
     if (type === 'soundAlike') return isKnown(text) && !query.isGuess ? undefined : { type };
 
+    if (other.isPhrase && !isSayable(text, verdict)) return undefined;
     const usability = usabilityOf(rowOf(text), frequency);
     const kind = other.isPhrase ? 'phrase' : verdict?.kind;
     if (verdict?.type === 'perfect')
@@ -78,7 +86,7 @@ export function createVetter({ words, spellings, listener, sounds, thesaurus, ro
     if (query.isGuess || (other.isGuess && mayShareVowel(query, other)))
       return { type, kind: { perfect: 'exact', near: kind ?? 'close' }[type] };
     // The engine has weighed every word that it knows, and this one came after the end of the list.
-    const near = verdict && !isKnown(text) && placeRhyme(search, verdict, usability);
+    const near = verdict && !isKnown(text) && !isOffBeat(verdict.kind) && placeRhyme(search, verdict, usability);
     return near ? { ...near, kind } : undefined;
   }
 

@@ -3,17 +3,38 @@ import { openWordTable } from '../../api/lexicon/word-table.js';
 import { createPronouncer } from '../../api/words/pronounce.js';
 import { isOffBeat } from '../../api/words/sound/kinds.js';
 import { LIMITS } from '../../api/words/sound/limits.js';
+import { findNearRhymes } from '../../api/words/sound/near-rhymes.js';
+import { costInOtherAccent, createPricer } from '../../api/words/sound/pair-costs.js';
+import { findPerfectRhymes } from '../../api/words/sound/perfect-rhymes.js';
 import { createListener, queryFor } from '../../api/words/sound/query.js';
 import { createRanking } from '../../api/words/sound/ranking.js';
-import { WORD_TRAITS, openRhymeIndex } from '../../api/words/sound/rhyme-index.js';
-import { createRhymer } from '../../api/words/sound/rhymes.js';
+import { openRhymeIndex } from '../../api/words/sound/rhyme-index.js';
+import { createTailMeters } from '../../api/words/sound/tail-distance.js';
 
 // The fit sees well past the end of a list, or it could not learn what belongs there.
-const WIDE_LIMITS = { furthest: LIMITS.furthest.map((distance) => distance + 300), obscure: 1100, ceiling: 1700 };
+const WIDE_LIMITS = {
+  furthest: LIMITS.furthest.map((distance) => distance + 300),
+  furthestConsonant: 900,
+  obscure: 1100,
+  ceiling: 1700,
+};
 const POOL_SIZE = 1200;
 // Every likely option is kept, and a sample of the rest, in step with their odds.
 const SAMPLE_SIZE = 70;
 const NUDGE = 20;
+
+/** `(match) => cost` for a query's matches, by the weights as they now are and with no handicap. */
+function repricerFor(index, meterFor, query) {
+  const { syllableVowels, syllableClusters } = index;
+  const tools = new Map(query.tails.map((own) => [own, { ...createPricer(index, query, own), ...meterFor(own) }]));
+  return ({ id, kind, own, near, listing }) => {
+    if (!own) return costInOtherAccent(index, id);
+    const { pricesFor, shapeOf, distanceTo } = tools.get(own);
+    const shape = near?.shape && shapeOf(near.shape.vowel, near.shape.length);
+    const distance = shape ? distanceTo(shape, syllableVowels, syllableClusters, near.start, Infinity) : 0;
+    return distance + pricesFor(kind).costOf(listing);
+  };
+}
 
 function sampleOf(options) {
   const odds = options.map(({ cost }) => Math.exp(-cost / 150));
@@ -28,17 +49,20 @@ function sampleOf(options) {
   });
 }
 
-/** The words that the engine would rank by cost alone: not those of the query's stem, nor filler as a near rhyme. */
+/** The words that the engine would rank by cost alone: not those of the query's stem, nor filler. */
 function poolsFor(answers, index, words, listener) {
-  const rhymer = createRhymer(index);
+  const meterFor = createTailMeters(index);
   const rank = createRanking(index, words);
   return [...answers].map(([text, chosen]) => {
     const query = { ...queryFor(listener.listenTo(text)), homophones: [] };
     const ownStem = query.beatId < 0 ? -1 : index.stemOf(query.beatId);
-    const found = [rhymer.findPerfect, rhymer.findNear].flatMap((find) => find(query, { size: POOL_SIZE }).matches());
-    const costOf = rhymer.repricerFor(query);
+    const wanted = { size: POOL_SIZE };
+    const found = [findPerfectRhymes(index, query, wanted), findNearRhymes(index, meterFor, query, wanted)].flatMap(
+      (list) => list.matches(),
+    );
+    const costOf = repricerFor(index, meterFor, query);
     const options = rank(found, query)
-      .filter(({ id, kind }) => kind === 'exact' || !(index.wordTraits[id] & WORD_TRAITS.filler))
+      .filter(({ id }) => !index.isFiller(id))
       .filter(({ id }) => index.stemOf(id) !== ownStem)
       .map((match) => ({
         match,
@@ -80,9 +104,9 @@ export function gatherChoices(answers, weights, sections, rhymeWords) {
   weights.forEach(({ table, tableName, name, value }, weight) => {
     const slopeOfTrait = TRAIT_SLOPES[tableName];
     table[name] = value + NUDGE;
-    const { repricerFor } = createRhymer(index);
+    const meterFor = createTailMeters(index);
     for (const { query, options } of pools) {
-      const costOf = slopeOfTrait ? undefined : repricerFor(query);
+      const costOf = slopeOfTrait ? undefined : repricerFor(index, meterFor, query);
       for (const option of options) {
         const { match, cost } = option;
         const slope = costOf

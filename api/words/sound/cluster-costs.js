@@ -33,7 +33,7 @@ function shapeCost(own, other, costs) {
  * `costsFor(consonants)` gives `{ known, workOut }` for one place in a word: by cluster, the cost of hearing it in
  * place of those consonants, and the function that fills in one that is still UNKNOWN.
  */
-export function createClusterCosts(index, costs) {
+export function createClusterCosts(index, costs, share = 1) {
   const { clusterParents, clusterSounds, clusterCount } = index;
   const { swapsFor, gaps } = createDistance(costs);
   const soundsByCluster = new Array(clusterCount);
@@ -51,10 +51,8 @@ export function createClusterCosts(index, costs) {
       }
       const changes = costOfRow(alignment, cluster);
       const softened = changes > KNEE ? KNEE + (changes - KNEE) * SHARE_PAST_KNEE : changes;
-      known[cluster] =
-        changes === 0
-          ? 0
-          : softened + shapeCost(consonants, (soundsByCluster[cluster] ??= soundsOf(index, cluster)), costs);
+      const sounds = (soundsByCluster[cluster] ??= soundsOf(index, cluster));
+      known[cluster] = changes === 0 ? 0 : share * (softened + shapeCost(consonants, sounds, costs));
       return known[cluster];
     }
     return { known, workOut };

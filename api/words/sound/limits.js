@@ -5,8 +5,9 @@
 export const LIMITS = {
   /** The greatest distance between tails of one, two, and three or more syllables. */
   furthest: [560, 620, 720],
+  furthestConsonant: 620,
   /** Past this distance, rhymes share only their vowels. */
-  close: 260,
+  close: [300, 300, 150],
   /** Past this cost a word is too obscure for anything but a perfect rhyme. */
   obscure: 800,
   /** Past this cost a near rhyme is both remote and rare. */
@@ -18,13 +19,18 @@ export const HANDICAPS = {
   otherReading: 60,
   rarerPronunciation: 200,
   laterStress: 500,
-  inflectedPerfect: 100,
+  inflectedPerfect: 70,
+  droppedSyllable: 100,
+  // For a query that keeps its own g.
+  droppedG: 200,
+  // A word that differs by one close sound (bug, buck) is the first that a writer thinks of.
+  minimalPair: -100,
   sameStem: 150,
 };
 
 /** What each further row from one stem, or of one kind, costs, so that none crowds out the rest. */
 export const CROWDING_COSTS = {
-  stem: 25,
+  stem: 15,
   consonant: 3,
   weakEnding: 3,
   otherAccent: 10,

@@ -1,5 +1,6 @@
 // What a query and a word cost as a pair, beyond the distance between their tails.
 import { SCHWA_SOUND } from './distance.js';
+import { HANDICAPS } from './limits.js';
 import { USABILITY_STEP } from './rhyme-index.js';
 import { BEAT, NO_LEAD, spellingOfEnding, spellingOfTail } from './tails.js';
 import { PAIR_COSTS } from './weights.js';
@@ -20,6 +21,9 @@ function leadCostsFor({ lead }, isPhrase) {
   costs[lead] = isPhrase ? phraseLead : lead === SCHWA_SOUND ? sameWeakLead : sameLead;
   return costs;
 }
+
+/** The cost of a word that rhymes perfectly with the query in the other accent. */
+export const costInOtherAccent = ({ wordCosts }, id) => PAIR_COSTS.otherAccent + wordCosts[id] * USABILITY_STEP;
 
 /**
  * Prices listings against one of the query's tails, their usability included. `pricesFor(kind)` gives `costOf(listing)`,
@@ -69,6 +73,7 @@ export function createPricer(index, query, own) {
     weakEnding: pricesWith({ usability: wordVerseCosts, sameSpelling: speltEnding }),
     otherAccent: pricesWith(sung),
   };
+  byKind.close = pricesWith({ ...sung, beatCosts: looseBeatCosts, sameOnset: alliteration + HANDICAPS.minimalPair });
   const loose = pricesWith({ ...sung, beatCosts: looseBeatCosts });
   return { ownCost, pricesFor: (kind) => byKind[kind] ?? loose };
 }

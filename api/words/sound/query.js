@@ -1,24 +1,29 @@
 // Works out once how a word or phrase sounds, for every kind of search.
-import { PHONE, demoted, isPrimary, isVowel, phoneIndexOf } from '../../lexicon/phones.js';
-import { asHeard } from './as-heard.js';
+import { PHONE, demoted, isPrimary, isVowel, withoutStress } from '../../lexicon/phones.js';
+import { SCHWA, asHeard } from './as-heard.js';
 import { HANDICAPS } from './limits.js';
 import { beatWordOf, phraseTailsOf } from './phrases.js';
 import { tailsOf } from './tails.js';
 
 const VOICING_PAIRS = { [PHONE.Z]: 'z', [PHONE.DH]: 'dh' };
 
+const { AA, AO, R, UA, UH } = PHONE;
+
+/** Vowels that one speaker may say either way count as one: poor and pour, and in America cot and caught. */
+function broadVowelOf(vowel, next, accent) {
+  if (vowel === UA || (vowel === UH && next === R)) return broadVowelOf(AO, next, accent);
+  return vowel === AO && accent !== 'gb' ? AA : vowel;
+}
+
 /**
- * Equal for pronunciations that a writer would call the same: it ignores weak syllables and the cot–caught merger,
- * and keeps the stressed vowel (tear), its place (record) and a voiced ending (use).
+ * Equal for pronunciations that a writer would call the same. It keeps the stressed vowel (tear), its place (record)
+ * and a voiced ending (use), and ignores weak syllables, even one that only trails the stress (trial, cruel).
  */
 function readingKeyOf(phones, accent) {
-  const vowels = phones.filter(isVowel);
-  const main = vowels.findIndex(isPrimary);
-  const vowel = phoneIndexOf(vowels[main]);
-  const isLast = main === vowels.length - 1;
+  const main = phones.findIndex(isPrimary);
+  const isLast = !phones.slice(main + (phones[main + 1] === SCHWA ? 2 : 1)).some(isVowel);
   const ending = isLast ? (VOICING_PAIRS[phones[phones.length - 1]] ?? '') : 'more';
-  const isMerged = accent !== 'gb' && vowel === phoneIndexOf(PHONE.AO);
-  return `${isMerged ? phoneIndexOf(PHONE.AA) : vowel} ${ending}`;
+  return `${broadVowelOf(withoutStress(phones[main]), phones[main + 1], accent)} ${ending}`;
 }
 
 export function createListener(words, pronounce) {
@@ -88,7 +93,7 @@ const DROPPED_G = /in'$/;
 
 /**
  * What is searched for: the text as heard in one reading, or in all of them if `reading` names none. `tails` lists its
- * distinct tails, each with the `handicap` of its pronunciation. Only the first pronunciation of each reading `isMain`:
+ * distinct tails, each with the `handicap` of its pronunciation. Only the first variant of each reading `isMain`:
  * the others differ too little to have near rhymes or sound-alikes of their own.
  */
 export function queryFor(sound, reading) {
@@ -97,12 +102,12 @@ export function queryFor(sound, reading) {
   const mainWays = ways.filter((way) => way === ways.find((other) => other.reading === way.reading));
   const tails = [];
   for (const way of ways) {
-    const isMain = mainWays.includes(way);
+    const isMain = mainWays.some(({ variant }) => variant === way.variant);
     const rarity = isMain ? HANDICAPS.otherReading : HANDICAPS.rarerPronunciation;
     const handicap = way.variant === ways[0].variant ? 0 : rarity;
     const add = (tail, isLong) => {
       if (!tails.some((own) => own.tail.key === tail.key && own.tail.beat <= tail.beat))
-        tails.push({ tail, isLong, handicap, isMain, number: undefined });
+        tails.push({ tail, isLong, handicap, isMain, number: undefined, perfect: undefined, judging: undefined });
     };
     for (const tail of way.long) add(tail, true);
     for (const tail of way.short) add(tail, false);

@@ -10,6 +10,9 @@ const FUSED_PREFIX = /^(?:a|be|de|to)$/;
 
 export function createRanking(index, words) {
   const { stemOf, fullFormOf, listingOnsets, wordCosts } = index;
+  // By word id, and kept from search to search, since clearing them is quicker than making them.
+  const isListed = new Uint8Array(wordCosts.length);
+  const stemCounts = new Uint8Array(wordCosts.length);
 
   /** What a word from the query's own stem costs, or undefined if it only repeats the query: "times" for time. */
   function ownStemCost({ id, kind, own, listing }, { beatWord }) {
@@ -24,8 +27,8 @@ export function createRanking(index, words) {
   /** Each word's cheapest match, best first. Each further word from one stem costs more (mind, minds, minded). */
   return function rank(matches, query) {
     const ownStem = query.beatId < 0 ? -1 : stemOf(query.beatId);
-    const isListed = new Uint8Array(wordCosts.length);
-    const stemCounts = new Uint8Array(wordCosts.length);
+    isListed.fill(0);
+    stemCounts.fill(0);
     const kindCounts = { consonant: 0, weakEnding: 0, otherAccent: 0 };
     for (const { id } of query.homophones) isListed[id] = 1;
 

@@ -24,7 +24,7 @@ export const WORD_TRAITS = { filler: 1, opening: 2, clinical: 4 };
  */
 export function openRhymeIndex(sections) {
   const { clusterParents, clusterSounds, shelfTails, shelfSyllables, syllableVowels, syllableClusters } = sections;
-  const { wordStems, wordFullForms, otherAccentRing } = sections;
+  const { wordStems, wordTraits, wordFullForms, otherAccentRing } = sections;
   const clusterCount = clusterParents.length;
 
   /** The number of a run of consonants, or -1 if no tail has it. */
@@ -72,12 +72,15 @@ export function openRhymeIndex(sections) {
 
   return {
     ...sections,
+    /** A byte for each word, for one search at a time to clear and use. */
+    scratch: new Uint8Array(wordStems.length),
     clusterCount,
     clusterOf,
     startOf,
     tailsStartingWith,
     findTail,
     otherAccentRhymesOf,
+    isFiller: (id) => (wordTraits[id] & WORD_TRAITS.filler) !== 0,
     /** The id of the word that a word is built on: mind for minded, night for midnight. */
     stemOf: (id) => (wordStems[id] || id + 1) - 1,
     /** The id of running for runnin', and any other word's own. */

@@ -9,29 +9,27 @@ const FIRST_SCREEN = 18;
 export const SEATS = {
   offBeat: { after: 3, most: 2 },
   // These keep the stressed vowel only as some accents say it.
-  accent: { after: 3, most: 2 },
+  accent: { after: 3, most: 3 },
   faint: { after: FIRST_SCREEN, most: 0 },
   filler: { after: FIRST_SCREEN, most: 0 },
   clinical: { after: 3, most: 2 },
 };
 
-/** The place, from 1, of the first row that a kind of rhyme can count on. */
-export const firstPlaceFor = (kind) => (isOffBeat(kind) ? FIRST_SCREEN + 1 : 1);
-
 /**
  * `seat(matches, choices)` reorders ranked matches by SEATS. Those still waiting when the others run out are left off,
  * since they would only pad a short list, unless a filter has picked them out. A kind that was asked for never waits.
+ * `mayWait(match)` says whether SEATS bears on one.
  */
-export function createSeating({ wordTraits }) {
+export function createSeating({ wordTraits, isFiller }) {
   function sortOf({ id, kind, beat }, kinds) {
-    if (wordTraits[id] & WORD_TRAITS.filler && kind !== 'exact') return 'filler';
+    if (isFiller(id) && kind !== 'exact') return 'filler';
     if (wordTraits[id] & WORD_TRAITS.clinical) return 'clinical';
     if (kinds) return undefined;
     if (isOffBeat(kind)) return beat === BEAT.faint ? 'faint' : 'offBeat';
     return beat === BEAT.accent ? 'accent' : undefined;
   }
 
-  return function seat(matches, { kinds, isFiltered }) {
+  function seat(matches, { kinds, isFiltered }) {
     const seated = [];
     const waiting = [];
     const taken = { offBeat: 0, accent: 0, faint: 0, filler: 0, clinical: 0 };
@@ -52,5 +50,7 @@ export function createSeating({ wordTraits }) {
       if (sort) taken[sort]++;
     }
     return seated.concat(waiting, matches.slice(next));
-  };
+  }
+
+  return { seat, mayWait: (match) => sortOf(match) !== undefined };
 }

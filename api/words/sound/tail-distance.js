@@ -13,7 +13,15 @@ import {
   weakVowelCost,
 } from './distance.js';
 import { LIMITS } from './limits.js';
-import { CODA_COSTS, INNER_COSTS, LEANING_COSTS, SYLLABLE_COSTS, VOWEL_COSTS, WEAK_CODA_COSTS } from './weights.js';
+import {
+  CODA_COSTS,
+  INNER_COSTS,
+  LEANING_COSTS,
+  LONG_TAIL_SHARES,
+  SYLLABLE_COSTS,
+  VOWEL_COSTS,
+  WEAK_CODA_COSTS,
+} from './weights.js';
 
 const [D, ER, R] = [PHONE.D, PHONE.ER + PRIMARY, PHONE.R].map(soundOf);
 const IS_WEAK = costsBySound(canBeWeak);
@@ -43,22 +51,26 @@ function lengthCost({ syllables, endsOnBeat }, length) {
 
 /** `meterFor(own)` measures other tails against one of the query's. They are given as the index lays them out. */
 export function createTailMeters(index) {
-  const [codaCosts, innerCosts, weakCodaCosts, leaningCosts] = [
-    CODA_COSTS,
-    INNER_COSTS,
-    WEAK_CODA_COSTS,
-    LEANING_COSTS,
-  ].map((costs) => createClusterCosts(index, costs));
+  const codaCosts = createClusterCosts(index, CODA_COSTS);
+  const weakCodaCosts = createClusterCosts(index, WEAK_CODA_COSTS);
+  const leaningCosts = createClusterCosts(index, LEANING_COSTS);
+  const innerCosts = createClusterCosts(index, INNER_COSTS);
+  const longInnerCosts = createClusterCosts(index, INNER_COSTS, LONG_TAIL_SHARES.inner / 100);
   const vowelRows = {};
   const vowelCostsFor = (role, vowel) =>
     (vowelRows[role + vowel] ??= costsBySound((other) =>
       isVowelSound(other) ? VOWEL_RULES[role](vowel, other) : OUT_OF_REACH,
     ));
 
+  function consonantCostsAt({ syllables }, at, isPhrase) {
+    if (at < syllables.length - 1) return syllables.length > 2 ? longInnerCosts : innerCosts;
+    if (at === 0 || syllables[at].isStressed) return codaCosts;
+    return isPhrase ? leaningCosts : weakCodaCosts;
+  }
+
   function syllableAt(tail, at, isPhrase) {
-    const { vowel, consonants, isStressed } = tail.syllables[at];
-    const lastCosts = at === 0 || isStressed ? codaCosts : isPhrase ? leaningCosts : weakCodaCosts;
-    const { known, workOut } = (at === tail.syllables.length - 1 ? lastCosts : innerCosts)(consonants);
+    const { vowel, consonants } = tail.syllables[at];
+    const { known, workOut } = consonantCostsAt(tail, at, isPhrase)(consonants);
     const vowelCosts = vowelCostsFor(vowelRoleAt(tail, at), vowel);
     return { vowel, cluster: index.clusterOf(consonants), vowelCosts, known, workOut };
   }
@@ -72,6 +84,7 @@ export function createTailMeters(index) {
     const [first] = own;
     const last = own.length - 1;
     const { consonants } = tail.syllables[0];
+    const size = Math.min(last, LIMITS.furthest.length - 1);
     let withR;
     // Accents that merge two vowels (cot, caught) keep them apart before R (heart, short).
     const isBeforeR = consonants[0] === R;
@@ -132,10 +145,10 @@ export function createTailMeters(index) {
         same++;
       const differsOnlyAtEnd = same === last && vowels[start + last] === own[last].vowel;
       if (differsOnlyAtEnd && isOneSoundMore(clusters[start + last], own[last].cluster)) return 'ending';
-      return distance <= LIMITS.close ? 'close' : 'sameVowels';
+      return distance <= LIMITS.close[size] ? 'close' : 'sameVowels';
     }
 
-    const furthest = LIMITS.furthest[Math.min(last, LIMITS.furthest.length - 1)];
+    const furthest = LIMITS.furthest[size];
     return {
       vowel: first.vowel,
       length: own.length,

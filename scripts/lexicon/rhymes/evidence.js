@@ -39,6 +39,7 @@ export const gatherEvidence = once((wordNet) => {
     breadth,
     headwords,
     endings,
+    cliches,
     stocks: { pop: readStock('pop'), rap: readStock('rap'), verse: readStock('verse') },
   };
 });

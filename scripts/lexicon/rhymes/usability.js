@@ -9,8 +9,16 @@ import { weightOfSense } from '../meaning/lemmas.js';
 import { TRAIT_COSTS, VERSE_TRAIT_COSTS } from './usability-weights.js';
 import { LINKING_WORDS, NOISES, OPENING_WORDS } from './word-classes.js';
 
-/** The writers' pairs hold only dictionary words, so they cannot say what these should cost. */
-const MARK_COSTS = { isProper: 120, isSlang: 120, isClinical: 250, isNoise: 200, dropsG: 60 };
+/** The fit sees only ordinary dictionary words, so it cannot say what these should cost. */
+const MARK_COSTS = {
+  isProper: 120,
+  isSlang: 120,
+  isClinical: 250,
+  isNoise: 200,
+  isOpening: 150,
+  isLinking: 100,
+  dropsG: 60,
+};
 
 // Costs are shifted so that the commonest words average this, and a limit means the same after any fit.
 const FAMILIAR_COST = 250;
@@ -23,6 +31,8 @@ const FEELING_FIELDS = [12, 37];
 const GRAMMAR_WORDS = 300;
 // Below, away, despair: the iambs that verse is built from.
 const WEAK_PREFIX = /^(?:a|be|de|dis|re|un)/;
+// The ranking marks down words that are also names (buck, grace), but songs use them freely.
+const RAREST_SONG_WORD = 4000;
 const UNHEARD = { perMillion: 0, endShare: 0.08 };
 
 const shareIn = (fields, senses) =>
@@ -38,10 +48,11 @@ export function traitsOf({ word, id, stem, pronunciations }, { lemmaOf, wordNet,
   const lemmaEndings = lemma === word ? 0 : (evidence.endings.get(lemma) ?? 0);
   const { perMillion, endShare } = wordUse.get(word) ?? UNHEARD;
   const { pop, rap, verse } = evidence.stocks;
+  const rank = pop.has(word) || rap.has(word) ? Math.min(id, RAREST_SONG_WORD) : id;
   return {
     // The commonest words are about equally familiar, so rarity only starts to tell past them.
-    rarity: Math.log1p(id / FAMILIAR_WORDS),
-    rank: Math.log1p(id / 100),
+    rarity: Math.log1p(rank / FAMILIAR_WORDS),
+    rank: Math.log1p(rank / 100),
     spokenRarity: -Math.log(Math.min(perMillion, 300) + 0.3),
     midSentence: -Math.log(endShare + 0.01),
     breadth: Math.log1p(breadth / 10),
@@ -65,15 +76,19 @@ export function traitsOf({ word, id, stem, pronunciations }, { lemmaOf, wordNet,
     inflectsSongWord: lemma !== word && !pop.has(word) && !rap.has(word) && (pop.has(lemma) || rap.has(lemma)),
     inflectsVerseWord: lemma !== word && !verse.has(word) && verse.has(lemma),
     missingSources: id > GRAMMAR_WORDS ? (senses.length === 0) + !evidence.headwords.has(lemma) + (breadth === 0) : 0,
-    isOpening: OPENING_WORDS.has(word),
-    isLinking: LINKING_WORDS.has(word),
     anyWord: 1,
   };
 }
 
 const priceOf = (amounts, costs) => sumBy(Object.keys(costs), (name) => costs[name] * (amounts[name] ?? 0));
 
-const marksOf = (word) => ({ ...word, isNoise: NOISES.has(word.word), dropsG: word.fullForm !== undefined });
+const marksOf = (word) => ({
+  ...word,
+  isNoise: NOISES.has(word.word),
+  isOpening: OPENING_WORDS.has(word.word),
+  isLinking: LINKING_WORDS.has(word.word),
+  dropsG: word.fullForm !== undefined,
+});
 
 /** Words with `traits`, each with its `cost` in song and its `verseCost`. */
 export function priceWords(words) {

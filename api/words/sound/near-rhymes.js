@@ -1,0 +1,107 @@
+// The words that are listed under tails close to the query's, or that rhyme with it in some other way.
+import { OUT_OF_REACH } from './distance.js';
+import { isOffBeat, kindsOnBeats } from './kinds.js';
+import { HANDICAPS, LIMITS } from './limits.js';
+import { matchInOtherAccent, matchOfListing } from './matches.js';
+import { findNearTails } from './near-tails.js';
+import { costInOtherAccent, createPricer } from './pair-costs.js';
+import { perfectListingsOf, tailNumberOf } from './perfect-rhymes.js';
+import { USABILITY_STEP, WORD_TRAITS } from './rhyme-index.js';
+import { createShortlist } from './shortlist.js';
+import { BEAT } from './tails.js';
+
+/** What is known of a word so far. One that rhymes on the beat is never listed for a weaker reason. */
+const STANDING = { unseen: 0, onBeat: 1, settled: 2 };
+
+/** Each word's STANDING by id, with the perfect rhymes settled, whether or not they drop their g. */
+function standingsFor(index, query) {
+  const { listingIds, wordFullForms } = index;
+  const standings = index.scratch.fill(STANDING.unseen);
+  for (const own of query.tails) {
+    const listings = (own.perfect ??= perfectListingsOf(index, own));
+    for (let at = 0; at < listings.length; at++) {
+      const id = listingIds[listings[at]];
+      standings[id] = STANDING.settled;
+      if (wordFullForms[id]) standings[index.fullFormOf(id)] = STANDING.settled;
+    }
+  }
+  return standings;
+}
+
+function addOtherAccent({ index, query, standings, shortlist, isWanted }) {
+  for (const id of query.isUsualWord ? index.otherAccentRhymesOf(query.beatId) : []) {
+    if (standings[id] === STANDING.settled) continue;
+    standings[id] = STANDING.settled;
+    const cost = costInOtherAccent(index, id);
+    if (cost <= shortlist.ceiling && isWanted(id, 0, 'otherAccent')) shortlist.add(matchInOtherAccent(id, cost));
+  }
+}
+
+/** `take(near)` adds the words of a tail that is near the query's tail `own`. */
+function createTaker({ index, standings, shortlist, isWanted }, own, pricesFor) {
+  const { tailListings, listingIds, listingBeats, listingVariants, wordCosts, wordStems } = index;
+
+  function addRun(run, near) {
+    const kinds = kindsOnBeats(own.tail.beat, near.kind);
+    const isShortened = near.shape?.length < own.tail.syllables.length;
+    const tailCost = near.distance + (isShortened ? HANDICAPS.droppedSyllable : 0);
+    // "Brains" adds little for rain, once "brain" is among its perfect rhymes.
+    const inflectedCost = near.kind === 'ending' ? HANDICAPS.inflectedPerfect : 0;
+    const room = Math.min(LIMITS.obscure, shortlist.ceiling - pricesFor(near.kind).least - tailCost) / USABILITY_STEP;
+    for (let listing = tailListings[run], end = tailListings[run + 1]; listing < end; listing++) {
+      const id = listingIds[listing];
+      if (wordCosts[id] > room) return;
+      const kind = kinds[listingBeats[listing]];
+      const standing = standings[id];
+      if (kind === undefined || (standing !== STANDING.unseen && (standing === STANDING.settled || isOffBeat(kind))))
+        continue;
+      let cost = tailCost + pricesFor(kind).costOf(listing);
+      if (inflectedCost && wordStems[id] && standings[wordStems[id] - 1] === STANDING.settled) cost += inflectedCost;
+      if (cost > shortlist.ceiling || !isWanted(id, listingVariants[listing], kind)) continue;
+      if (!isOffBeat(kind)) standings[id] = STANDING.onBeat;
+      shortlist.add(matchOfListing(index, listing, own, near, kind, cost));
+    }
+  }
+
+  return function take(near) {
+    addRun(2 * near.tail, near);
+    if (near.distance === 0) addRun(2 * near.tail + 1, near);
+  };
+}
+
+function addNearTo(own, search) {
+  const { index, query, meterFor, shortlist, kinds } = search;
+  const { pricesFor } = createPricer(index, query, own);
+  const take = createTaker(search, own, pricesFor);
+  if (own.tail.beat >= BEAT.light) {
+    const tail = tailNumberOf(index, own);
+    if (tail >= 0) take({ tail, shape: undefined, start: 0, distance: 0, kind: 'exact' });
+    return;
+  }
+  const meter = meterFor(own);
+  // Whoever asks for consonant rhymes wants them on every vowel.
+  const offBeatReach = own.tail.beat !== BEAT.primary ? -1 : kinds ? OUT_OF_REACH - 1 : LIMITS.furthestConsonant;
+  findNearTails(index, meter, {
+    take,
+    furthestFor: ({ isOnBeat }) => (isOnBeat ? meter.furthest : offBeatReach),
+    roomFor: ({ isOnBeat }) => shortlist.ceiling - pricesFor(isOnBeat ? 'close' : 'consonant').least,
+  });
+}
+
+/**
+ * A shortlist of about `size` matches that pass `admits(id, variant)`. A word may be in it more than once. With `kinds`,
+ * only those are found, and the list runs on past its usual end.
+ */
+export function findNearRhymes(index, meterFor, query, { size, admits, kinds }) {
+  const { wordTraits, wordFullForms } = index;
+  const isWanted = (id, variant, kind) =>
+    (wordTraits[id] & WORD_TRAITS.opening) === 0 &&
+    (wordFullForms[id] === 0 || query.dropsG) &&
+    (!kinds || kinds.includes(kind)) &&
+    (!admits || admits(id, variant));
+  const shortlist = createShortlist(size, kinds ? OUT_OF_REACH : LIMITS.ceiling);
+  const search = { index, query, meterFor, kinds, isWanted, shortlist, standings: standingsFor(index, query) };
+  addOtherAccent(search);
+  for (const own of query.tails) if (own.isMain) addNearTo(own, search);
+  return shortlist;
+}
