@@ -46,8 +46,12 @@ export function useSearch(opened, { isFiltered = true } = {}) {
   useLayoutEffect(() => opened.configure(conditions));
 
   useEffect(() => {
-    opened.start();
-    return opened.stop;
+    // In a task of its own, so that making nine requests does not hold up the lexicon's rows.
+    const timer = setTimeout(opened.start);
+    return () => {
+      clearTimeout(timer);
+      opened.stop();
+    };
   }, [opened]);
 
   const { query, counts, choices } = shown;
