@@ -25,7 +25,7 @@ import { usePanel } from './use-panel';
 
 // The height that holds the title, the forms, four lines and the bar, and what each view adds, at normal text size.
 const ROOMY_HEIGHT = 290;
-const VIEW_HEIGHTS = { results: 190, starred: 100 };
+const VIEW_HEIGHTS = { results: 205, starred: 130 };
 
 export function Editor({ id, opened, onDelete }) {
   const { t } = useTranslation('workspace');
@@ -64,6 +64,7 @@ export function Editor({ id, opened, onDelete }) {
     pen,
     draftId: id,
     onChoose: (row, type) => pen.put(spellingOf(row), type) && body.current.resume(),
+    onUndo: () => pen.undo() && body.current.resume(),
     onMenu: (target) => showSheet('menu', { ...target, draftId: id, onSearch: panel.search }),
   };
 
@@ -95,14 +96,7 @@ export function Editor({ id, opened, onDelete }) {
             />
           )}
           {panel.view === 'starred' && <StarredWords {...words} />}
-          <LookUpBar
-            opened={opened}
-            pen={pen}
-            panel={panel}
-            onLookUp={lookUpWord}
-            onUndo={() => pen.undo() && body.current.resume()}
-            onClose={closePanel}
-          />
+          <LookUpBar opened={opened} panel={panel} onLookUp={lookUpWord} onClose={closePanel} />
         </View>
       </KeyboardAvoidingView>
     </Screen>

@@ -1,4 +1,3 @@
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -11,12 +10,11 @@ import { Text } from '../ui/text';
 import { useDraftValue } from './use-open-draft';
 
 /** The bar over the keyboard: the panel's controls, the word last looked up, and a haiku's line count. */
-export function LookUpBar({ opened, pen, panel, onLookUp, onUndo, onClose }) {
+export function LookUpBar({ opened, panel, onLookUp, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation('workspace');
   const hasKeyboard = useKeyboardState(({ isVisible }) => isVisible);
   const lineCount = useDraftValue(opened, ({ form, body }) => (form === 'haiku' ? filledLines(body).length : null));
-  const canUndo = useSyncExternalStore(pen.subscribe, pen.canUndo);
   const word = panel.view === 'results' && panel.lookUp.query;
   const isStarredShown = panel.view === 'starred';
 
@@ -35,7 +33,6 @@ export function LookUpBar({ opened, pen, panel, onLookUp, onUndo, onClose }) {
           </Text>
         )}
       </View>
-      {canUndo && <IconButton icon="arrow-undo-outline" tone="accent" label={t('lookUp.undo')} onPress={onUndo} />}
       <IconButton
         icon={isStarredShown ? 'star' : 'star-outline'}
         tone="accent"

@@ -7,7 +7,7 @@ import { selectFavourite } from '../../api/store/favourites.js';
 import { RESULT_TYPES } from '../../api/words/result-types.js';
 import { PronunciationChips } from '../results/pronunciation-chips';
 import { QueryNote } from '../results/query-note';
-import { IN_ENGLISH, targetOf } from '../results/rows';
+import { targetOf } from '../results/rows';
 import { SearchNotices } from '../results/search-notices';
 import { SenseChips } from '../results/sense-chips';
 import { TypeChips } from '../results/type-chips';
@@ -19,7 +19,7 @@ import { PlaceLine } from './place-line';
 import { CloudWord, WordCloud } from './word-cloud';
 
 /** The real search for one word, without the Search tab's filters, which could not be seen or changed from here. */
-export function LookUpResults({ query, isShown, pen, onChoose, onMenu }) {
+export function LookUpResults({ query, isShown, pen, onChoose, onUndo, onMenu }) {
   const { t } = useTranslation('workspace');
   const labelOf = useRowLabel();
   const [opened] = useState(() => openSearch(query));
@@ -44,7 +44,7 @@ export function LookUpResults({ query, isShown, pen, onChoose, onMenu }) {
     <>
       <SearchNotices search={search} />
       <Panel testID="look-up">
-        <PlaceLine pen={pen} type={type} />
+        <PlaceLine pen={pen} type={type} onUndo={onUndo} />
         <TypeChips groups={groups} currentType={type} onChoose={setChosenType} />
         <WordCloud
           key={type}
@@ -68,5 +68,5 @@ function ResultWord({ row, labelOf, ...pressable }) {
   const { t } = useTranslation('workspace');
   const isStarred = useSelector((state) => Boolean(selectFavourite(state, row)));
   const label = labelOf({ ...row, display: t('lookUp.insert', { word: spellingOf(row) }) }, isStarred);
-  return <CloudWord row={row} isStarred={isStarred} label={label} {...IN_ENGLISH} {...pressable} />;
+  return <CloudWord row={row} isStarred={isStarred} label={label} {...pressable} />;
 }

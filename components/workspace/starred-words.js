@@ -11,7 +11,7 @@ import { PlaceLine } from './place-line';
 import { CloudWord, WordCloud } from './word-cloud';
 
 /** The panel's view of the writer's favourites: this draft's words first. */
-export function StarredWords({ pen, draftId, onChoose, onMenu }) {
+export function StarredWords({ pen, draftId, onChoose, onUndo, onMenu }) {
   const { t } = useTranslation('workspace');
   const all = useSelector(favourites.selectAll);
   const [filed, others] = useMemo(() => starredFor(all, draftId), [all, draftId]);
@@ -43,7 +43,7 @@ export function StarredWords({ pen, draftId, onChoose, onMenu }) {
 
   return (
     <Panel testID="starred">
-      {all.length > 0 && <PlaceLine pen={pen} />}
+      {all.length > 0 && <PlaceLine pen={pen} onUndo={onUndo} />}
       <WordCloud isShort items={[...filed, ...others]} renderWord={renderWord} emptyText={t('starred.empty')} />
     </Panel>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spellingOf } from '../../api/store/browse.js';
+import { IN_ENGLISH } from '../results/rows';
 import { SPACE, TARGET } from '../theme/tokens';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
@@ -43,10 +44,8 @@ export function WordCloud({ items, renderWord, emptyText, isShort, onTouch, chil
 
 export function CloudWord({ row, isStarred, ...pressable }) {
   return (
-    <Pressable {...pressable} style={styles.word}>
-      <Text variant="word" lang="en">
-        {spellingOf(row)}
-      </Text>
+    <Pressable {...IN_ENGLISH} {...pressable} style={styles.word}>
+      <Text variant="word">{spellingOf(row)}</Text>
       {isStarred && <Icon name="star" size={9} tone="accent" style={styles.star} />}
     </Pressable>
   );

@@ -71,6 +71,26 @@ test('acceptance 4: a fourth star on Free shows the upgrade prompt and saves not
   await expectAccessible(page);
 });
 
+test('a purchase from the full-favourites prompt saves the word, and returns to its Word Detail', async ({
+  page,
+  app,
+}) => {
+  await openFilled(page, '/', { searches: 0, starred: 3 });
+  await app.search('light');
+  await openWord(page, app, 'night');
+  await app.button('Add to favourites').click();
+  await app.button('Upgrade to Pro').click();
+  await app.button('Start free trial').click();
+  await expect(app.sheet.getByRole('heading', { name: 'night', exact: true })).toBeVisible();
+  await page.getByRole('textbox', { name: 'Note' }).fill('for the chorus');
+  await expectSaved(page, 'for the chorus');
+  await expectAccessible(page);
+
+  await app.button('Remove from favourites').click();
+  await app.sheet.getByRole('button', { name: 'Undo' }).click();
+  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('for the chorus');
+});
+
 test('acceptance 6: "Search this word" runs a new search and adds it to History', async ({ page, app }) => {
   await page.goto('/');
   await app.search('light');
