@@ -1,4 +1,4 @@
-import { cleanQuery } from '../text/clean-query.js';
+import { cleanQuery, lastWordOf } from '../text/clean-query.js';
 import { withoutAccents } from '../text/letters.js';
 import { byType, RESULT_TYPES } from '../words/result-types.js';
 
@@ -6,6 +6,7 @@ import { byType, RESULT_TYPES } from '../words/result-types.js';
 const ENGLISH_WORDS = /^(?=.*[a-z].*[a-z])'?[a-z][a-z']*(?:[ -]'?[a-z][a-z']*)*$/;
 /** Uses per million words. A name that is rarer than this is somebody's surname, not a place or a brand. */
 const LEAST_NAME_FREQUENCY = 0.3;
+const PHRASE_SPACING = 25;
 
 // Vetting guesses how unknown words are said, which is too slow to repeat whenever a filter changes.
 const vetted = new WeakMap();
@@ -41,6 +42,22 @@ function vetRow(engine, query, type, listed, options) {
   };
 }
 
+/**
+ * Services list phrases by the dozen: alley cat, big cat, tabby cat. One for each last word is kept, and each goes
+ * further down than the one before, so that they do not crowd out the words.
+ */
+function withFewerPhrases(rows) {
+  const lastWords = new Set();
+  return rows.flatMap((row) => {
+    if (row.kind !== 'phrase') return [row];
+    const lastWord = lastWordOf(row.word);
+    if (lastWords.has(lastWord)) return [];
+    const lexiconPosition = row.lexiconPosition + PHRASE_SPACING * lastWords.size;
+    lastWords.add(lastWord);
+    return [row.lexiconPosition === undefined ? row : { ...row, lexiconPosition }];
+  });
+}
+
 function vetLists(engine, query, reply, options) {
   const [stayed, moved] = [[], []];
   for (const type of RESULT_TYPES) {
@@ -57,7 +74,7 @@ function vetLists(engine, query, reply, options) {
 
   const lists = byType(() => new Map());
   for (const { type, row } of [...stayed, ...moved]) if (!lists[type].has(row.word)) lists[type].set(row.word, row);
-  return byType((type) => [...lists[type].values()]);
+  return byType((type) => withFewerPhrases([...lists[type].values()]));
 }
 
 /**

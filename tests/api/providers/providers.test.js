@@ -109,7 +109,14 @@ test('the word, encoded, is all that is sent', async () => {
   ]);
   for (const { method, body, headers } of standIn.requests) {
     expect({ method, body }).toEqual({ method: 'GET', body: '' });
-    expect(Object.keys(headers).sort()).toEqual(['accept', 'accept-encoding', 'connection', 'host', 'user-agent']);
+    expect(Object.keys(headers).sort()).toEqual([
+      'accept',
+      'accept-encoding',
+      'cache-control',
+      'connection',
+      'host',
+      'user-agent',
+    ]);
   }
 });
 

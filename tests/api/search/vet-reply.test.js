@@ -36,6 +36,16 @@ test('a phrase that rhymes reaches the first 18, and a false one is nowhere', ()
   expect(everyWord(groups)).toEqual(['thought bubble']);
 });
 
+test("a service's phrases are kept to one for each last word, and to a few on the first screen", () => {
+  const phrases = ['part', 'art', 'chart', 'cart', 'start', 'tart', 'dart'].flatMap((last) => [
+    `odd ${last}`,
+    `old ${last}`,
+  ]);
+  const { perfect } = search('heart', 'perfect', phrases);
+  expect(wordsIn(perfect).sort()).toEqual(phrases.filter((phrase) => phrase.startsWith('odd')).sort());
+  expect(listedIn({ rows: perfect.rows.slice(0, 18) }).length).toBeLessThanOrEqual(2);
+});
+
 test('a name in common use is shown with its capital, and a rare one is not shown', () => {
   const names = [
     { word: 'zorblane', isName: true, frequency: 4 },
