@@ -25,9 +25,14 @@ export function DraftActions({ opened, onDelete }) {
   const closeSheet = useCallback(() => setTitleToDelete(null), []);
   const nameOf = (draft) => titleOf(draft) || t('untitled');
 
+  const arePinsTooMany = () =>
+    selectPinnedDrafts(store.getState()).length > selectShortcutDrafts(store.getState()).length;
+  const hasTakenShortcut = () =>
+    arePinsTooMany() && selectShortcutDrafts(store.getState()).some(({ id }) => id === opened.current().id);
+
   function describePin() {
-    const chosen = selectShortcutDrafts(store.getState());
-    if (selectPinnedDrafts(store.getState()).length > chosen.length) {
+    if (arePinsTooMany()) {
+      const chosen = selectShortcutDrafts(store.getState());
       const titles = chosen.map((draft) => t('quoted', { text: shorten(nameOf(draft), MAX_SHORTCUT_TITLE) }));
       return t('pin.tooMany', { max: chosen.length, titles: titles.join(', ') });
     }
@@ -37,7 +42,9 @@ export function DraftActions({ opened, onDelete }) {
   function togglePin() {
     opened.setPinned(!isPinned);
     tapLightly();
-    showToast(isPinned ? null : { icon: 'pin', message: describePin() });
+    if (isPinned) showToast(null);
+    // A pin that takes another draft's shortcut has already said whose.
+    else if (!hasTakenShortcut()) showToast({ icon: 'pin', message: describePin() });
   }
 
   const copyWhole = () => copy(wholeTextOf(opened.current()), { isOwnWriting: true });

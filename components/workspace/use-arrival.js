@@ -16,8 +16,10 @@ export function useArrival() {
   useEffect(() => {
     const state = navigation.getState();
     const [tabs] = state.routes;
-    if (state.routes.length === 2 && isOnWorkspace(tabs)) return;
-    const routes = [{ ...tabs, params: { screen: 'workspace' } }, state.routes.find((route) => route.key === key)];
+    const top = state.routes[state.index];
+    // Two taps during a launch open two drafts at once, and the later one stays.
+    if (top.key !== key || (state.routes.length === 2 && isOnWorkspace(tabs))) return;
+    const routes = [{ ...tabs, params: { screen: 'workspace' } }, top];
     navigation.reset({ ...state, routes, index: 1 });
   }, [navigation, key]);
 

@@ -1,9 +1,12 @@
-// The native half of expo-quick-actions, behaving as its Swift and Kotlin do, under the library's real JavaScript.
+// The system, and the native halves of expo-quick-actions and api/device/shortcut-taps, as their Swift and Kotlin behave.
 import { Platform } from 'react-native';
 
 const isAndroid = Platform.OS === 'android';
 let listeners;
 let library;
+let taps;
+/** The intent that Android keeps with the app's task, and hands to every activity that it makes for it. */
+let taskShortcut;
 
 // iOS does not hand the icon back, and Android reports absent fields as null.
 const asTapped = ({ id, title, subtitle = null, icon = null, params = null }) =>
@@ -17,6 +20,30 @@ async function setItems(items) {
   homeScreen.sent.push(items);
 }
 
+/** Android's `onCreate` or `onNewIntent`, or iOS's `performActionFor`. */
+function deliver(item, facts) {
+  if (item) taps.push({ id: item.id, ...(isAndroid && { isRestored: false, isFromRecents: false, ...facts }) });
+}
+
+/** The library's `initial` is fixed for the process: on Android from the first activity's intent, and under scenes never. */
+function loadModules() {
+  listeners = new Set();
+  taps = [];
+  Object.assign(globalThis.expo.modules, {
+    ShortcutTaps: { takeTaps: () => taps.splice(0) },
+    ExpoQuickActions: {
+      initial: isAndroid && taskShortcut ? asTapped(taskShortcut) : null,
+      maxCount: isAndroid ? 5 : 4,
+      setItems,
+      addListener(event, listener) {
+        if (event === 'onQuickAction') listeners.add(listener);
+        return { remove: () => listeners.delete(listener) };
+      },
+    },
+  });
+  jest.isolateModules(() => (library = jest.requireActual('expo-quick-actions')));
+}
+
 export const homeScreen = {
   /** What a long press on the app's icon shows, top first. It outlives the app. */
   items: [],
@@ -27,23 +54,36 @@ export const homeScreen = {
 
   titles: () => homeScreen.items.map(({ title }) => title),
 
-  /** Begins a new process. The shortcut that began it is a constant from then on, and comes with no event. */
+  /** A new process and task, from the icon or from a shortcut. */
   startProcess(item) {
-    listeners = new Set();
-    globalThis.expo.modules.ExpoQuickActions = {
-      initial: item ? asTapped(item) : null,
-      maxCount: isAndroid ? 5 : 4,
-      setItems,
-      addListener(event, listener) {
-        if (event === 'onQuickAction') listeners.add(listener);
-        return { remove: () => listeners.delete(listener) };
-      },
-    };
-    jest.isolateModules(() => (library = jest.requireActual('expo-quick-actions')));
+    taskShortcut = item;
+    loadModules();
+    deliver(item);
   },
 
-  /** A tap while the app runs. Nothing holds the event for a listener that comes later. */
-  tap: (item) => listeners.forEach((listener) => listener(asTapped(item))),
+  /** The same after the system killed the process. Android restores the old activity, and React drops the new intent. */
+  restoreProcess(item) {
+    loadModules();
+    if (isAndroid) deliver(taskShortcut, { isRestored: true });
+    deliver(item);
+  },
+
+  /** From Recents, once the activity has finished. Android starts the task's intent again. */
+  reopenFromRecents() {
+    if (isAndroid) deliver(taskShortcut, { isFromRecents: true });
+  },
+
+  /** A shortcut makes a new activity, or scene, in a process that lives on. The library sends Android no event. */
+  startScreen(item) {
+    taskShortcut = item;
+    deliver(item);
+  },
+
+  /** A tap while the app runs. The library does not hold its event for a listener that comes later. */
+  tap(item) {
+    deliver(item);
+    listeners.forEach((listener) => listener(asTapped(item)));
+  },
 
   reset() {
     Object.assign(homeScreen, { items: [], sent: [], isRefusing: false });

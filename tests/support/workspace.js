@@ -12,20 +12,24 @@ export async function launchWithDrafts(list, options) {
   return launchApp({ plan: 'pro', url: '/workspace', ...options });
 }
 
-/** Ends the process with no chance to save, and starts another, perhaps from a `shortcut`. */
-export async function forceQuitAndLaunch({ shortcut, ...options } = {}) {
+/** Ends the process with no chance to save, and starts another, perhaps from a `shortcut`, in one of homeScreen's ways. */
+export async function forceQuitAndLaunch({ shortcut, way = 'startProcess', ...options } = {}) {
   const values = await storedValues();
   const { items } = homeScreen;
   await screen.unmountAsync();
   await clearStorage();
   await storeValues(values);
-  Object.assign(homeScreen, { items, sent: [] }).startProcess(shortcut);
+  Object.assign(homeScreen, { items, sent: [] })[way](shortcut);
   return launchApp(options);
 }
 
 export const tapShortcut = (item) => act(async () => homeScreen.tap(item));
 
-export const expectShortcuts = (titles) => eventually(() => expect(homeScreen.titles()).toEqual(titles));
+/** The drafts' shortcuts, without the spare slot's. */
+export const expectShortcuts = (titles) =>
+  eventually(() =>
+    expect(homeScreen.titles().filter((title) => !/^(New draft|Neuer Entwurf)$/.test(title))).toEqual(titles),
+  );
 
 export const expectPath = (path) => eventually(() => expect(screen).toHavePathname(path));
 

@@ -7,14 +7,14 @@ import { closeApps, launch } from '../../support/saved-work.js';
 import { createMemoryDisk } from '../../support/memory-storage.js';
 import { assertProperty } from '../../support/property.js';
 
-const WORDS = { untitled: 'Untitled', nameOfForm: (form) => form.toUpperCase() };
+const WORDS = { untitled: 'Untitled', newDraft: 'New draft', nameOfForm: (form) => form.toUpperCase() };
 
 const diskWith = (...list) => createMemoryDisk(Object.fromEntries(storedValuesOf(list)));
 const shortcutsOf = (app) => app.select(deriveShortcuts, WORDS);
 
 afterEach(closeApps);
 
-test('after any changes, the shortcuts are the four latest pinned drafts on Pro, and none on Free', async () => {
+test('after any changes, the shortcuts are the four latest pinned drafts on Pro, then a new one, and none on Free', async () => {
   const id = fc.constantFrom(...'abcdefgh');
   const title = fc.string({ unit: 'binary', maxLength: 80, size: 'max' });
   const step = fc.oneof(
@@ -37,7 +37,7 @@ test('after any changes, the shortcuts are the four latest pinned drafts on Pro,
           pinnedIds = [...(fields.pinned ? [fields.id] : []), ...pinnedIds.filter((each) => each !== fields.id)];
         }
         const shortcuts = shortcutsOf(app);
-        expect(shortcuts.map((shortcut) => shortcut.id)).toEqual(isPro ? pinnedIds.slice(0, 4) : []);
+        expect(shortcuts.map((shortcut) => shortcut.id)).toEqual(isPro ? [...pinnedIds, ':new'].slice(0, 4) : []);
         for (const shortcut of shortcuts) expect(shortcut.title).toMatch(/^\S(.*\S)?$/);
       }
     }),
@@ -57,6 +57,7 @@ test('a shortcut has the title, else the first line, else a word for untitled', 
     ['Rain', 'POEM'],
     ['The long and winding…', 'LYRICS'],
     ['Untitled', 'LYRICS'],
+    ['New draft', undefined],
   ]);
 });
 
@@ -64,7 +65,11 @@ test('long titles that would shorten alike keep their endings', async () => {
   const take = (number) =>
     makeDraft(`take${number}`, { pinned: true, title: `The long and winding road home, take ${number}` });
   const app = await launch(diskWith(take(1), take(2)));
-  expect(shortcutsOf(app).map(({ title }) => title)).toEqual(['The long and…take 1', 'The long and…take 2']);
+  expect(shortcutsOf(app).map(({ title }) => title)).toEqual([
+    'The long and…take 1',
+    'The long and…take 2',
+    'New draft',
+  ]);
 });
 
 test('nothing is decided before the plan is known, or from drafts that are partly read', async () => {
@@ -78,5 +83,5 @@ test('nothing is decided before the plan is known, or from drafts that are partl
   expect(shortcutsOf(app)).toBeNull();
   disk.failsRead = () => false;
   await app.persistence.load();
-  expect(shortcutsOf(app)).toHaveLength(2);
+  expect(shortcutsOf(app)).toHaveLength(3);
 });

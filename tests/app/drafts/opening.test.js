@@ -202,6 +202,64 @@ test('a launch shortcut is acted on once, though the system goes on reporting it
   await expectPath('/');
 });
 
+describe('whatever became of the app since a shortcut last opened Rain', () => {
+  let snow;
+  beforeEach(async () => {
+    const [shortcut, other] = await launchWithShortcuts();
+    snow = other;
+    await forceQuitAndLaunch({ shortcut });
+    await expectReadyToType(RAIN);
+  });
+
+  async function finishScreen(comeBack) {
+    await screen.unmountAsync();
+    comeBack();
+    await launchApp();
+  }
+
+  test('a tap on Snow opens Snow after the system has killed the process', async () => {
+    await forceQuitAndLaunch({ way: 'restoreProcess', shortcut: snow });
+    await expectReadyToType(SNOW);
+    await expectWorkspaceBehind();
+  });
+
+  test('and when only the screen was finished', async () => {
+    await finishScreen(() => homeScreen.startScreen(snow));
+    await expectReadyToType(SNOW);
+    await expectWorkspaceBehind();
+  });
+
+  test.each([
+    ['the icon, after the process was killed', () => forceQuitAndLaunch({ way: 'restoreProcess' })],
+    ['Recents', () => finishScreen(homeScreen.reopenFromRecents)],
+  ])('the old tap is not replayed from %s', async (_, comeBack) => {
+    await comeBack();
+    await find('Word or phrase');
+    await changeAppState('active');
+    await expectPath('/');
+  });
+});
+
+test('a tap during the splash opens its draft, even over the one that launched the app', async () => {
+  const [rain, snow] = await launchWithShortcuts();
+  await screen.unmountAsync();
+  homeScreen.startProcess(rain);
+  const launching = launchApp();
+  expect(screen.queryAllByRole('heading')).toEqual([]);
+  homeScreen.tap(snow);
+  await launching;
+  await expectReadyToType(SNOW);
+  await expectWorkspaceBehind();
+});
+
+test("a tap whose event the library drops is taken on the app's return to the foreground", async () => {
+  const [, snow] = await launchWithShortcuts();
+  await changeAppState('background');
+  homeScreen.startScreen(snow);
+  await changeAppState('active');
+  await expectReadyToType(SNOW);
+});
+
 test('the keyboard is asked for again if focus alone did not raise it', async () => {
   const [rain] = await launchWithShortcuts();
   KeyboardController.setFocusTo.mockClear();

@@ -8,13 +8,16 @@ import config from '../../../app.json';
 import { makeDraft } from '../../support/drafts.js';
 import { homeScreen } from '../../support/home-screen.js';
 import { storedValues } from '../../support/phone-storage.js';
-import { changeAppState, find, findText, press, setPlan } from '../../support/render-app.js';
+import { changeAppState, eventually, find, findText, press, setPlan } from '../../support/render-app.js';
 import {
+  expectBody,
+  expectPath,
   expectShortcuts,
   forceQuitAndLaunch,
   launchWithDrafts,
   listedDrafts,
   pass,
+  tapShortcut,
   type,
 } from '../../support/workspace.js';
 
@@ -49,7 +52,7 @@ test('they are sent once at launch, whatever the system had, and then only when 
   await type(' more');
   await pass(3000);
   await setPlan('pro');
-  expect(homeScreen.sent.map((items) => items.map(({ title }) => title))).toEqual([['Rain', 'Snow']]);
+  expect(homeScreen.sent.map((items) => items.map(({ title }) => title))).toEqual([['Rain', 'Snow', 'New draft']]);
 });
 
 test('what the system refused is sent again on return to the foreground', async () => {
@@ -67,6 +70,7 @@ test('a fifth pin is allowed, and the app says which four have shortcuts', async
   await press('Pin draft');
   await findText('Pinned. The 4 most recently edited pins have shortcuts: “A”, “B”, “C”, “D”.');
   await type('!');
+  await findText('“D” is still pinned, but has lost its shortcut.');
   await back();
   await expectShortcuts(['E', 'A', 'B', 'C']);
   expect(listedDrafts().map((label) => label.replace(/,.*Pinned,/, ''))).toEqual([
@@ -76,6 +80,40 @@ test('a fifth pin is allowed, and the app says which four have shortcuts', async
     'C with shortcut',
     'D no shortcut',
   ]);
+});
+
+test('a pin that takes a shortcut says which draft lost it', async () => {
+  await launchWithDrafts([...pinned('A', 'B', 'C', 'D'), makeDraft('e', { title: 'E', age: -1 })]);
+  await expectShortcuts(['A', 'B', 'C', 'D']);
+  await press(/^E, /);
+  await press('Pin draft');
+  await findText('“D” is still pinned, but has lost its shortcut.');
+  expect(homeScreen.titles()).toEqual(['E', 'A', 'B', 'C']);
+});
+
+test('a spare slot offers a new draft, warm or cold, and leads to the Workspace once Pro has ended', async () => {
+  await launchWithDrafts(pinned('Rain'), { url: '/' });
+  await expectShortcuts(['Rain']);
+  const [, shortcut] = homeScreen.items;
+  expect(shortcut.title).toBe('New draft');
+  expect(shortcut.icon).toBe(Platform.OS === 'ios' ? 'symbol:plus' : 'shortcut_new');
+
+  for (const [line, arrive] of [
+    ['Warm start', () => tapShortcut(shortcut)],
+    ['Cold start', () => forceQuitAndLaunch({ shortcut })],
+  ]) {
+    await arrive();
+    await expectBody('');
+    await type(line);
+    await back();
+    await expectPath('/workspace');
+    await pass(1500);
+  }
+  expect(listedDrafts().map((label) => label.split(',')[0])).toEqual(['Rain', 'Cold start', 'Warm start']);
+
+  await forceQuitAndLaunch({ shortcut, plan: 'expired' });
+  await expectPath('/workspace');
+  await eventually(() => expect(homeScreen.items).toEqual([]));
 });
 
 test('they follow an import', async () => {

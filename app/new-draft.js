@@ -1,0 +1,1 @@
+export { NewDraftScreen as default } from '../components/workspace/new-draft-screen';
