@@ -1,7 +1,7 @@
 // Judges the rows of online services by the engine's own standards.
 import { isNameOrJunk, isSlur } from '../text/offensive.js';
 import { isOffBeat } from './sound/kinds.js';
-import { LIMITS } from './sound/limits.js';
+import { ceilingFor } from './sound/near-rhymes.js';
 
 // The usability of a word that only a service knows: a rare word's, less so much for each e times that it is used more.
 const UNKNOWN_COSTS = { word: 700, perUse: -100, ordinaryPhrase: 350 };
@@ -44,7 +44,7 @@ export function createVetter({ words, spellings, listener, sounds, thesaurus, ro
   /** A rhyme that the engine does not list goes before those that cost more, and has no place if none does. */
   function placeRhyme(search, verdict, usability) {
     const cost = verdict.cost + usability;
-    if (verdict.type === 'near' && cost > LIMITS.ceiling) return undefined;
+    if (verdict.type === 'near' && cost > ceilingFor(search.query)) return undefined;
     const { matches } = ownList(search, verdict.type);
     const place = matches.filter((match) => !(match.cost > cost)).length + 1;
     return { ...verdict, place: place > matches.length ? undefined : place };

@@ -13,10 +13,10 @@ import { createTailMeters } from '../../api/words/sound/tail-distance.js';
 
 // The fit sees well past the end of a list, or it could not learn what belongs there.
 const WIDE_LIMITS = {
-  furthest: LIMITS.furthest.map((distance) => distance + 300),
+  furthest: LIMITS.furthest.map((distance) => distance + 350),
   furthestConsonant: 900,
   obscure: 1100,
-  ceiling: 1700,
+  ceiling: [1700],
 };
 const POOL_SIZE = 1200;
 // Every likely option is kept, and a sample of the rest, in step with their odds.

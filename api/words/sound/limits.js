@@ -1,18 +1,21 @@
 // What is set by reading the lists, not fitted: a writer's choices say what to show, but not what to keep out.
 // Costs are in the points of weights.js.
 
-/** Where a list of near rhymes ends. */
+/** Where a list of near rhymes ends. Three values are for tails of one, two, and three or more syllables. */
 export const LIMITS = {
-  /** The greatest distance between tails of one, two, and three or more syllables. */
-  furthest: [560, 620, 720],
+  /** The greatest distance between tails. */
+  furthest: [520, 600, 600],
   furthestConsonant: 620,
   /** Past this distance, rhymes share only their vowels. */
   close: [300, 300, 150],
   /** Past this cost a word is too obscure for anything but a perfect rhyme. */
   obscure: 800,
-  /** Past this cost a near rhyme is both remote and rare. */
-  ceiling: 1100,
+  /** Past these costs a near rhyme is both remote and rare. */
+  ceiling: [900, 1020, 1020],
 };
+
+/** The one of three values that is for a tail. */
+export const limitFor = (values, { syllables }) => values[Math.min(syllables.length, values.length) - 1];
 
 /** What keeps a weaker reason for a rhyme behind a stronger one. */
 export const HANDICAPS = {
@@ -20,7 +23,7 @@ export const HANDICAPS = {
   rarerPronunciation: 200,
   laterStress: 500,
   inflectedPerfect: 70,
-  droppedSyllable: 100,
+  droppedSyllable: 80,
   // For a query that keeps its own g.
   droppedG: 200,
   // A word that differs by one close sound (bug, buck) is the first that a writer thinks of.

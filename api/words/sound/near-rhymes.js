@@ -1,7 +1,7 @@
 // The words that are listed under tails close to the query's, or that rhyme with it in some other way.
 import { OUT_OF_REACH } from './distance.js';
 import { isOffBeat, kindsOnBeats } from './kinds.js';
-import { HANDICAPS, LIMITS } from './limits.js';
+import { HANDICAPS, LIMITS, limitFor } from './limits.js';
 import { matchInOtherAccent, matchOfListing } from './matches.js';
 import { findNearTails } from './near-tails.js';
 import { costInOtherAccent, createPricer } from './pair-costs.js';
@@ -12,6 +12,9 @@ import { BEAT } from './tails.js';
 
 /** What is known of a word so far. One that rhymes on the beat is never listed for a weaker reason. */
 const STANDING = { unseen: 0, onBeat: 1, settled: 2 };
+
+/** The cost at which a query's list of near rhymes ends. */
+export const ceilingFor = ({ tails }) => Math.max(0, ...tails.map(({ tail }) => limitFor(LIMITS.ceiling, tail)));
 
 /** Each word's STANDING by id, with the perfect rhymes settled, whether or not they drop their g. */
 function standingsFor(index, query) {
@@ -43,19 +46,20 @@ function createTaker({ index, standings, shortlist, isWanted }, own, pricesFor) 
 
   function addRun(run, near) {
     const kinds = kindsOnBeats(own.tail.beat, near.kind);
-    const isShortened = near.shape?.length < own.tail.syllables.length;
+    const isShortened = near.shape !== undefined && near.shape.length < own.tail.syllables.length;
     const tailCost = near.distance + (isShortened ? HANDICAPS.droppedSyllable : 0);
     // "Brains" adds little for rain, once "brain" is among its perfect rhymes.
     const inflectedCost = near.kind === 'ending' ? HANDICAPS.inflectedPerfect : 0;
-    const room = Math.min(LIMITS.obscure, shortlist.ceiling - pricesFor(near.kind).least - tailCost) / USABILITY_STEP;
+    const prices = pricesFor(near.kind);
+    const room = Math.min(LIMITS.obscure, shortlist.ceiling - prices.least - tailCost);
     for (let listing = tailListings[run], end = tailListings[run + 1]; listing < end; listing++) {
       const id = listingIds[listing];
-      if (wordCosts[id] > room) return;
+      if (wordCosts[id] * USABILITY_STEP > room) return;
       const kind = kinds[listingBeats[listing]];
       const standing = standings[id];
       if (kind === undefined || (standing !== STANDING.unseen && (standing === STANDING.settled || isOffBeat(kind))))
         continue;
-      let cost = tailCost + pricesFor(kind).costOf(listing);
+      let cost = tailCost + (kind === near.kind ? prices : pricesFor(kind)).costOf(listing);
       if (inflectedCost && wordStems[id] && standings[wordStems[id] - 1] === STANDING.settled) cost += inflectedCost;
       if (cost > shortlist.ceiling || !isWanted(id, listingVariants[listing], kind)) continue;
       if (!isOffBeat(kind)) standings[id] = STANDING.onBeat;
@@ -81,10 +85,11 @@ function addNearTo(own, search) {
   const meter = meterFor(own);
   // Whoever asks for consonant rhymes wants them on every vowel.
   const offBeatReach = own.tail.beat !== BEAT.primary ? -1 : kinds ? OUT_OF_REACH - 1 : LIMITS.furthestConsonant;
+  const [onBeatLeast, offBeatLeast] = [pricesFor('close').least, pricesFor('consonant').least];
   findNearTails(index, meter, {
     take,
     furthestFor: ({ isOnBeat }) => (isOnBeat ? meter.furthest : offBeatReach),
-    roomFor: ({ isOnBeat }) => shortlist.ceiling - pricesFor(isOnBeat ? 'close' : 'consonant').least,
+    roomFor: ({ isOnBeat }) => shortlist.ceiling - (isOnBeat ? onBeatLeast : offBeatLeast),
   });
 }
 
@@ -99,7 +104,7 @@ export function findNearRhymes(index, meterFor, query, { size, admits, kinds }) 
     (wordFullForms[id] === 0 || query.dropsG) &&
     (!kinds || kinds.includes(kind)) &&
     (!admits || admits(id, variant));
-  const shortlist = createShortlist(size, kinds ? OUT_OF_REACH : LIMITS.ceiling);
+  const shortlist = createShortlist(size, kinds ? OUT_OF_REACH : ceilingFor(query));
   const search = { index, query, meterFor, kinds, isWanted, shortlist, standings: standingsFor(index, query) };
   addOtherAccent(search);
   for (const own of query.tails) if (own.isMain) addNearTo(own, search);

@@ -15,7 +15,7 @@ function costOfOwnTail({ tail, isLong, handicap }) {
 /** By a word's lead vowel, what it costs against the query's. */
 function leadCostsFor({ lead }, isPhrase) {
   const { addedLead, droppedLead, phraseLead, sameLead, sameWeakLead } = PAIR_COSTS;
-  const costs = new Int16Array(NO_LEAD + 1);
+  const costs = new Array(NO_LEAD + 1).fill(0);
   if (lead === NO_LEAD) return costs.fill(addedLead, 0, NO_LEAD);
   costs[NO_LEAD] = droppedLead;
   costs[lead] = isPhrase ? phraseLead : lead === SCHWA_SOUND ? sameWeakLead : sameLead;

@@ -13,7 +13,7 @@ const bandOf = (cost) => ((cost - LOWEST_COST) / BAND) | 0;
 export function createShortlist(size, ceiling) {
   const added = [];
   let topBand = bandOf(ceiling);
-  const bandCounts = new Uint16Array(topBand + 1);
+  const bandCounts = new Array(topBand + 1).fill(0);
   let keptCount = 0;
 
   const shortlist = {
@@ -34,13 +34,16 @@ export function createShortlist(size, ceiling) {
   return shortlist;
 }
 
+let keyBuffer = new Int32Array(1024);
+
 /** Matches in order of cost. A typed array sorts without a call for each comparison, which is slow with no JIT. */
 export function sortByCost(matches) {
   const count = matches.length;
-  const keys = new Int32Array(count);
+  if (keyBuffer.length < count) keyBuffer = new Int32Array(2 * count);
+  const keys = keyBuffer.subarray(0, count);
   for (let at = 0; at < count; at++) keys[at] = (matches[at].cost - LOWEST_COST) * count + at;
   keys.sort();
-  const sorted = [];
-  for (let at = 0; at < count; at++) sorted.push(matches[keys[at] % count]);
+  const sorted = new Array(count);
+  for (let at = 0; at < count; at++) sorted[at] = matches[keys[at] % count];
   return sorted;
 }

@@ -12,7 +12,7 @@ import {
   vowelCost,
   weakVowelCost,
 } from './distance.js';
-import { LIMITS } from './limits.js';
+import { LIMITS, limitFor } from './limits.js';
 import {
   CODA_COSTS,
   INNER_COSTS,
@@ -84,7 +84,7 @@ export function createTailMeters(index) {
     const [first] = own;
     const last = own.length - 1;
     const { consonants } = tail.syllables[0];
-    const size = Math.min(last, LIMITS.furthest.length - 1);
+    const close = limitFor(LIMITS.close, tail);
     let withR;
     // Accents that merge two vowels (cot, caught) keep them apart before R (heart, short).
     const isBeforeR = consonants[0] === R;
@@ -145,10 +145,10 @@ export function createTailMeters(index) {
         same++;
       const differsOnlyAtEnd = same === last && vowels[start + last] === own[last].vowel;
       if (differsOnlyAtEnd && isOneSoundMore(clusters[start + last], own[last].cluster)) return 'ending';
-      return distance <= LIMITS.close[size] ? 'close' : 'sameVowels';
+      return distance <= close ? 'close' : 'sameVowels';
     }
 
-    const furthest = LIMITS.furthest[size];
+    const furthest = limitFor(LIMITS.furthest, tail);
     return {
       vowel: first.vowel,
       length: own.length,
