@@ -1,22 +1,28 @@
 import { findFirebaseFiles } from './scripts/config/firebase-files.cjs';
 
+// Firebase needs frameworks, and its Swift packages refuse static ones, so it comes through CocoaPods.
+const FIREBASE_PODS = { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] };
+
 const withCrashReports = (config, files) => ({
   ...config,
   ios: { ...config.ios, googleServicesFile: files.ios },
   android: { ...config.android, googleServicesFile: files.android },
+  // Later plugins run first, and Firebase's must: it finds its place by a line that scene support removes.
   plugins: [
     ...config.plugins,
-    // Firebase needs frameworks, and its Swift packages refuse static ones, so it comes through CocoaPods.
     ['@react-native-firebase/app', { ios: { disableSPM: true } }],
     '@react-native-firebase/crashlytics',
-    ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }],
   ],
 });
 
-/** Adds to app.json the two parts that only some builds have: the stores' billing and crash reports. */
+/** Adds to app.json the parts that differ between builds: the stores' billing and crash reports. */
 export default function configure({ config }) {
-  const billing = ['./scripts/config/with-store-billing.cjs', { isLinked: process.env.EXPO_PUBLIC_STORE === 'native' }];
-  const withBilling = { ...config, plugins: [...config.plugins, billing] };
   const firebaseFiles = findFirebaseFiles();
-  return firebaseFiles ? withCrashReports(withBilling, firebaseFiles) : withBilling;
+  const plugins = [
+    ...config.plugins,
+    ['./scripts/config/with-store-billing.cjs', { isLinked: process.env.EXPO_PUBLIC_STORE === 'native' }],
+    // An app built with Xcode 27 does not launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true, ...(firebaseFiles && FIREBASE_PODS) } }],
+  ];
+  return firebaseFiles ? withCrashReports({ ...config, plugins }, firebaseFiles) : { ...config, plugins };
 }

@@ -36,14 +36,29 @@ describe('the introspected config', () => {
     expect(manifest.application[0].service).toBeUndefined();
   });
 
-  test('asks iOS for a photo only', () => {
+  // Apple's upload check goes by what is linked: the picker holds camera code, and the player holds a recorder.
+  test('tells iOS, in every language, what it does with photos, the camera and the microphone', () => {
+    const { locales } = JSON.parse(read('app.json')).expo;
+    const keys = ['NSCameraUsageDescription', 'NSMicrophoneUsageDescription', 'NSPhotoLibraryUsageDescription'];
+    for (const { ios } of Object.values(locales)) expect(Object.keys(ios).sort()).toEqual(keys);
+
+    const purposes = Object.fromEntries(Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription')));
     // The local network is the development client's, whose build step removes it from a release.
-    expect(
-      Object.keys(infoPlist)
-        .filter((key) => key.endsWith('UsageDescription'))
-        .sort(),
-    ).toEqual(['NSLocalNetworkUsageDescription', 'NSPhotoLibraryUsageDescription']);
+    expect(purposes).toEqual({ ...locales.en.ios, NSLocalNetworkUsageDescription: expect.any(String) });
     expect(infoPlist.UIBackgroundModes).toBeUndefined();
+  });
+
+  test('uses the scene life cycle on iOS', () => {
+    const [scene] = infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    expect(scene.UISceneDelegateClassName).toBe('EXExpoAppSceneDelegate');
+  });
+
+  // Expo adds a scheme only to an activity that is still `singleTask`.
+  test('launches as singleTop on Android, and keeps its links', () => {
+    const [activity] = manifest.application[0].activity;
+    expect(activity.$['android:launchMode']).toBe('singleTop');
+    const schemes = activity['intent-filter'].flatMap(({ data = [] }) => data.map(({ $ }) => $['android:scheme']));
+    expect(schemes).toEqual(['rhymesearch', 'exp+rhyme-search']);
   });
 
   test('turns backup off', () => {
@@ -91,6 +106,27 @@ describe('the billing module', () => {
   });
 });
 
+test.each([
+  ['by default', []],
+  ['beside the billing module', ['api/billing']],
+])('autolinking finds every part of the module that keeps shortcut taps %s', async (_, searchPaths) => {
+  async function findOn(platform) {
+    const { modules } = await json('expo-modules-autolinking', ['resolve', '--platform', platform, ...searchPaths]);
+    return modules.find(({ packageName }) => packageName === 'shortcut-taps');
+  }
+  const [apple, android] = await Promise.all([findOn('apple'), findOn('android')]);
+  expect(apple).toMatchObject({
+    modules: [{ class: 'ShortcutTapsModule' }],
+    appDelegateSubscribers: ['ShortcutTapsSubscriber'],
+  });
+  expect(android.projects).toMatchObject([
+    {
+      modules: [{ classifier: 'expo.modules.shortcuttaps.ShortcutTapsModule' }],
+      packages: ['expo.modules.shortcuttaps.ShortcutTapsPackage'],
+    },
+  ]);
+});
+
 describe('Firebase', () => {
   async function findFirebase(env) {
     const [config, { dependencies }] = await Promise.all([
@@ -110,6 +146,18 @@ describe('Firebase', () => {
     project.write('from-eas.plist', '');
     const env = { GOOGLE_SERVICE_INFO_PLIST: join(project.root, 'from-eas.plist') };
     expect(await findFirebase(env)).toEqual({ hasPlugin: true, isLinked: true });
+  });
+
+  test('is started by an app delegate that leaves React Native to the scene', async () => {
+    project.write('google-services.json', '{}');
+    project.write('from-eas.plist', '<plist version="1.0"><dict></dict></plist>');
+    await prebuild({ GOOGLE_SERVICE_INFO_PLIST: join(project.root, 'from-eas.plist') });
+
+    const appDelegate = read('ios/RhymeSearch/AppDelegate.swift');
+    expect(appDelegate).toContain('FirebaseApp.configure()');
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+    expect(JSON.parse(read('ios/Podfile.properties.json'))['ios.useFrameworks']).toBe('static');
   });
 
   test('collects nothing by itself', () => {
