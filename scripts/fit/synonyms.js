@@ -9,7 +9,7 @@ import { AGREEMENT } from '../lexicon/meaning/agreement.js';
 import { chooseSynonyms } from '../lexicon/meaning/choose-synonyms.js';
 import { buildGraph } from '../lexicon/meaning/graph.js';
 import { createSynonymRanker } from '../lexicon/meaning/rank-synonyms.js';
-import { createCandidateFinder, weightColumnOf } from '../lexicon/meaning/score-candidates.js';
+import { createCandidateFinder, matesOf, weightColumnOf } from '../lexicon/meaning/score-candidates.js';
 import { createTies } from '../lexicon/meaning/sense-ties.js';
 import { AT, EVIDENCE } from '../lexicon/meaning/synonym-evidence.js';
 import { SYNONYM_WEIGHTS_FILE } from '../lexicon/meaning/synonym-weights.js';
@@ -29,12 +29,14 @@ const zerosFor = (names) => names.map(() => 0);
 const rounded = (weight) => round(weight, 2);
 
 function fitSourceWeights(graph) {
-  const forEachFitCandidate = createCandidateFinder(graph, createTies(graph));
+  const { forEachCandidate } = createCandidateFinder(graph, createTies(graph));
   const examples = [[], [], []];
   let outsiders = 0;
   for (const term of graph.terms) {
     if (!term.groups.some(({ isCore, sense }) => isCore && sense === term.senses[0])) continue;
-    forEachFitCandidate(term, (other, row, mate) => {
+    const mates = matesOf(term);
+    forEachCandidate(term, (index, row) => {
+      const mate = mates.get(index);
       // A word that only a group puts forward says nothing about the other sources.
       if (row[AT.untied] && !row[AT.listedByQuery] && !row[AT.listsQuery]) return;
       if (!mate && outsiders++ % OUTSIDER_STEP !== 0) return;

@@ -14,7 +14,6 @@ export const AGREEMENT = [
   'groupPlace',
   'groupAgreement',
   'outsideGroups',
-  'rivalOfKind',
   'broader',
   'nearOpposite',
   'rarity',
@@ -54,7 +53,7 @@ export function createAgreement({ lemmas, terms }, lists) {
       }
     });
     // What is nearer to the opposite is no synonym: scream is closer to shout than to whisper.
-    for (const text of new Set(antonymsOf(term))) {
+    for (const text of new Set(term.lemma.terms.flatMap(antonymsOf))) {
       const opposite = lemmas.get(text)?.terms.find(({ part }) => part === term.part);
       if (opposite) vote(oppositeVotes, opposite.index, 1);
     }
@@ -70,14 +69,13 @@ export function createAgreement({ lemmas, terms }, lists) {
       row[at++] = candidate.sourceScore;
       row[at++] = Math.sqrt(votes.sums[index]);
       row[at++] = back < 0 ? 0 : Math.sqrt(depthWeight(back));
-      row[at++] = isInCore && mate.isCore;
-      row[at++] = isInCore && !mate.isCore;
-      row[at++] = Boolean(mate) && !isInCore;
+      row[at++] = isInCore && mate.isCore ? 1 : 0;
+      row[at++] = isInCore && !mate.isCore ? 1 : 0;
+      row[at++] = mate && !isInCore ? 1 : 0;
       row[at++] = mate ? focus : 0;
       row[at++] = mate ? Math.log1p(mate.place) : 0;
       row[at++] = Math.sqrt(groupVotes.sums[index]);
-      row[at++] = hasGroup && !mate;
-      row[at++] = candidate.isRival && !mate;
+      row[at++] = hasGroup && !mate ? 1 : 0;
       row[at++] = candidate.broader;
       row[at++] = isSameSense || mate ? 0 : Math.sqrt(oppositeVotes.sums[index]);
       row[at++] = rarities[index];

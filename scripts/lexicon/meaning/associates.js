@@ -13,7 +13,7 @@ const MODIFIERS = new Set(
 const RAREST_ASSOCIATE = 20000;
 
 /**
- * `associatesOf(lemma)` gives the words of any class that belong to its topic without being synonyms, closest first
+ * `associatesOf(lemma, count, listed)` gives words of any class that belong to its topic and are not `listed`, closest first
  * (ocean: wave, shore, deep): WordNet's other links, the words of its definitions, the words defined with it, and the
  * words beside it in those definitions.
  */
@@ -32,7 +32,7 @@ export function createAssociates({ lemmas, sensesIn, synsetsMentioning }) {
       tally.add(term.lemma.index, (amount * weight) / term.lemma.weight);
   }
 
-  return function associatesOf(lemma) {
+  return function associatesOf(lemma, count, listed) {
     for (const { synset, weight } of lemma.terms.flatMap((term) => term.senses)) {
       if (synset.isOffensive) continue;
       const share = weight / lemma.weight;
@@ -45,10 +45,11 @@ export function createAssociates({ lemmas, sensesIn, synsetsMentioning }) {
       for (const used of synset.glossLemmas) tally.add(used.index, BESIDE_WEIGHT * amount);
     }
     const scoreOf = (index) => tally.sums[index] * appeals[index];
-    const associates = tally.touched
-      .filter((index) => appeals[index] && index !== lemma.index)
-      .sort((a, b) => scoreOf(b) - scoreOf(a));
+    const others = tally.touched.filter((index) => appeals[index] && index !== lemma.index && !listed.has(all[index]));
+    // Sorting plain numbers finds the cut far quicker than sorting the words would.
+    const least = Float64Array.from(others.map(scoreOf)).sort().at(-count) ?? 0;
+    const associates = others.filter((index) => scoreOf(index) >= least).sort((a, b) => scoreOf(b) - scoreOf(a));
     tally.clear();
-    return associates.map((index) => all[index]);
+    return associates.slice(0, count).map((index) => all[index]);
   };
 }

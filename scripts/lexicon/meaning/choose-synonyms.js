@@ -15,6 +15,8 @@ const LEAST_CLASS_SHARE = 0.05;
 const COSTS = {
   // Per unit of the logarithm of a class's share.
   minorClass: 0.7,
+  // Likewise for a sense's share beside that of the commonest.
+  minorSense: 0.35,
   // Per unit of the logarithm of a row's place in its sense, so that each main sense is heard near the top.
   repeatedSense: 0.35,
   // Writers accept "spoke" for "whispered", but they came for "murmured".
@@ -38,6 +40,7 @@ function costOfSense({ synset, groups }, { senses }) {
 function rowsOf(term, ranked, limit) {
   const inflects = term.forms.some((spellings) => spellings.length);
   const isUsed = term.share >= LEAST_CLASS_SHARE || term.groups.some(({ isCore }) => isCore);
+  const topShare = Math.max(...ranked.map(({ sense }) => sense.share));
   const counts = new Map();
   return ranked.map((candidate, position) => {
     const { score, sense, mate, isSameSense, broader, clarity } = candidate;
@@ -54,12 +57,13 @@ function rowsOf(term, ranked, limit) {
       score:
         score +
         COSTS.minorClass * Math.log(term.share) -
+        COSTS.minorSense * Math.log(topShare / sense.share) -
         COSTS.repeatedSense * Math.log(place) -
         (isBroad ? COSTS.broader * broader : 0) -
         (isCoreMate ? COSTS.groupPlace * Math.log1p(mate.place) : COSTS.outsideCore) -
         senseCost,
       isGood: isGood && isUsed,
-      isFair: isUsed && score - senseCost > FAIR_SCORE && !candidate.isRival,
+      isFair: isUsed && score - senseCost > FAIR_SCORE,
       isForInflections: isGood && inflects && position < Math.min(KEPT_PER_CLASS, limit / 2),
     };
   });

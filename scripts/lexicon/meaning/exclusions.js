@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import { ENTRY_PARTS } from '../../../api/lexicon/entry-format.js';
 import { ADJECTIVE } from '../../../api/lexicon/parts-of-speech.js';
 import { linkedSynsets } from './wordnet.js';
@@ -21,6 +22,7 @@ function oppositesOf(synset) {
  */
 export function createExclusions({ lemmas, readingsOf, sensesIn, synsetsMentioning }) {
   const lemmasIn = (synset) => (sensesIn.get(synset) ?? []).map((sense) => sense.term.lemma);
+  const oppositeLemmasOf = memoize((synset) => oppositesOf(synset).flatMap(lemmasIn));
   const synsetsOf = (lemma) => lemma.terms.flatMap((term) => term.senses.map((sense) => sense.synset));
 
   function familyOf(lemma) {
@@ -44,7 +46,7 @@ export function createExclusions({ lemmas, readingsOf, sensesIn, synsetsMentioni
     const synsets = synsetsOf(lemma);
     // A word can be both (bad is the opposite of good, and slang for it): sharing a sense outweighs an indirect opposite.
     const sameSense = new Set(synsets.flatMap(lemmasIn));
-    const opposites = [...synsets.flatMap(oppositesOf).flatMap(lemmasIn), ...negationsOf(lemma)];
+    const opposites = [...synsets.flatMap(oppositeLemmasOf), ...negationsOf(lemma)];
     const antonyms = lemma.terms.flatMap((term) => antonymsOf(term).map((text) => lemmas.get(text)));
     const insults = [
       ...synsets.flatMap((synset) => [synset, ...linkedSynsets(synset, 'narrower')]),

@@ -4,7 +4,7 @@ import { PARTS_OF_SPEECH } from '../../../api/lexicon/parts-of-speech.js';
 const NORM_PADDING = 100;
 const LEAST_SHARE = 0.1;
 // A word that neighbours nearly everything says little, and costs the most to count.
-const MOST_NEIGHBOURS = 450;
+const MOST_NEIGHBOURS = 320;
 
 /**
  * `overlapWith(term, candidates)` gives `(candidate's index) => 0..1`, valid until the next call: the cosine of their Moby
@@ -13,6 +13,11 @@ const MOST_NEIGHBOURS = 450;
 export function createMobyOverlap({ lemmas, terms }) {
   const all = [...lemmas.values()];
   const neighbourIndexes = all.map((lemma) => lemma.neighbours);
+  // Only words of the query's class are ever asked about.
+  const neighboursByPart = PARTS_OF_SPEECH.map((_, part) => {
+    const isOfPart = Uint8Array.from(all, (lemma) => lemma.terms.some((term) => term.part === part));
+    return neighbourIndexes.map((indexes, at) => (isOfPart[at] ? indexes.filter((index) => isOfPart[index]) : indexes));
+  });
   const weightsByPart = PARTS_OF_SPEECH.map((_, part) =>
     Float32Array.from(all, (lemma) => {
       const share = lemma.terms.find((term) => term.part === part)?.share ?? 0;
@@ -34,7 +39,7 @@ export function createMobyOverlap({ lemmas, terms }) {
     for (const neighbour of neighbourIndexes[term.lemma.index]) {
       const weight = weights[neighbour];
       if (weight === 0) continue;
-      const others = neighbourIndexes[neighbour];
+      const others = neighboursByPart[term.part][neighbour];
       for (let at = 0; at < others.length; at++) shared[others[at]] += weight;
     }
     const norm = norms[term.index];

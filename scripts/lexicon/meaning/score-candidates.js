@@ -1,62 +1,59 @@
 import { ADJECTIVE } from '../../../api/lexicon/parts-of-speech.js';
 import { isSlur } from '../../../api/text/offensive.js';
 import { createExclusions, createFunctionWordTest } from './exclusions.js';
-import { TIE } from './sense-ties.js';
 import { isDemeaning, isIdentity, isSexual } from './sensitive-terms.js';
 import { AT, EVIDENCE, createEvidence, phraseWordsOf } from './synonym-evidence.js';
 
 const COMMON_RANK = 10000;
-const CANDIDATES_KEPT = { common: 130, rare: 36 };
-const LEAST_SCORE = -6.5;
+const KEPT = { common: { limit: 120, leastScore: -5.5 }, rare: { limit: 24, leastScore: -4.5 } };
 // What a place in a group adds at this stage, where it only decides who gets a say. The second stage weighs it.
 const GROUP_BONUS = 3;
 
 /** Nouns, verbs, and adjectives with adverbs each have their own weights. */
 export const weightColumnOf = (part) => Math.min(part, ADJECTIVE);
 
-/** `forEachFitCandidate(term, visit)` is forEachCandidate without the words that must never be offered for the term. */
+/**
+ * `{ forEachCandidate, fitnessFor }`. `fitnessFor(term)` gives `(candidate) => boolean`: whether it
+ * may be offered for the term at all.
+ */
 export function createCandidateFinder(graph, tiesOf) {
   const { terms } = graph;
-  const forEachCandidate = createEvidence(graph, tiesOf);
   const excludedFor = createExclusions(graph);
   const isFunctionWord = createFunctionWordTest(graph.ownEntries);
   const sexual = terms.map(isSexual);
   const identities = terms.map(isIdentity);
-  const canBeShown = terms.map((term) => {
+  const canBeShown = Uint8Array.from(terms, (term) => {
     const wordCount = phraseWordsOf(term.lemma);
     return !isFunctionWord(term) && wordCount !== 1 && !(wordCount > 1 && isSlur(term.lemma.text));
   });
+  const forEachCandidate = createEvidence(graph, tiesOf, canBeShown);
 
-  return function forEachFitCandidate(term, visit) {
-    if (isFunctionWord(term)) return;
+  function fitnessFor(term) {
     const excluded = excludedFor(term.lemma);
-    const mates = matesOf(term);
-    function isFit(index, isSameSense) {
-      const other = terms[index];
+    return function isFit({ term: other, index, mate, isSameSense }) {
       if (identities[term.index] || identities[index]) {
         const isAlike =
           identities[term.index] === identities[index] || other.senses[0]?.synset === term.senses[0]?.synset;
-        if (!(mates.has(other) || (isAlike && isSameSense)) || isDemeaning(other)) return false;
+        if (!(mate || (isAlike && isSameSense)) || isDemeaning(other)) return false;
       }
-      if (sexual[index] && !sexual[term.index] && !isSameSense && !mates.has(other)) return false;
+      if (sexual[index] && !sexual[term.index] && !isSameSense && !mate) return false;
       const repeatsQuery = other.lemma.id === undefined && other.lemma.text.split(/[ -]/).includes(term.lemma.text);
       return !repeatsQuery && !excluded.has(other.lemma);
-    }
-    forEachCandidate(term, (index, row) => {
-      if (canBeShown[index] && isFit(index, row[TIE.sameSense] > 0)) visit(terms[index], row, mates.get(terms[index]));
-    });
-  };
+    };
+  }
+
+  return { forEachCandidate: (term, visit) => isFunctionWord(term) || forEachCandidate(term, visit), fitnessFor };
 }
 
-/** Maps the words that share a group with a term to `{ membership, isCore, place }`, by the closest such group. */
-function matesOf(term) {
+/** Maps the indexes of the terms that share a group with a term to `{ membership, isCore, place }`, by the closest such group. */
+export function matesOf(term) {
   const mates = new Map();
   const closenessOf = ({ membership, isCore }) => 2 * membership.isCore + isCore + (membership.sense?.share ?? 0);
   for (const membership of term.groups) {
     const { core, loose } = membership.group;
-    (membership.isCore ? [...core, ...loose] : core).forEach((other, place) => {
+    (membership.isCore ? [...core, ...loose] : core).forEach(({ index }, place) => {
       const mate = { membership, isCore: place < core.length, place };
-      if (!mates.has(other) || closenessOf(mate) > closenessOf(mates.get(other))) mates.set(other, mate);
+      if (!mates.has(index) || closenessOf(mate) > closenessOf(mates.get(index))) mates.set(index, mate);
     });
   }
   return mates;
@@ -66,28 +63,35 @@ function matesOf(term) {
  * For each term, by its index, its best candidates on direct evidence: `{ term, index, score, sourceScore, mate, … }`.
  * `sourceScore` is the log-odds, from WordNet and Moby alone, that the two words would share a group.
  */
-export function scoreCandidates({ terms }, forEachFitCandidate, weightsByName) {
+export function scoreCandidates({ terms }, { forEachCandidate, fitnessFor }, weightsByName) {
+  const weightsByColumn = [0, 1, 2].map((column) => Float32Array.from(EVIDENCE, (name) => weightsByName[name][column]));
   return terms.map((term) => {
-    const weights = Float32Array.from(EVIDENCE, (name) => weightsByName[name][weightColumnOf(term.part)]);
+    const weights = weightsByColumn[weightColumnOf(term.part)];
+    const mates = matesOf(term);
+    const { leastScore, limit } = term.lemma.familyRank <= COMMON_RANK ? KEPT.common : KEPT.rare;
     const found = [];
-    forEachFitCandidate(term, (other, row, mate) => {
+    forEachCandidate(term, (index, row) => {
       let sourceScore = 0;
       for (let at = 0; at < row.length; at++) sourceScore += weights[at] * row[at];
-      if (sourceScore < LEAST_SCORE && !mate) return;
+      const mate = mates.size > 0 ? mates.get(index) : undefined;
+      const isSameSense = row[AT.sharesSense] > 0;
+      const broader = row[AT.broader] + row[AT.broaderThing];
+      // A word for the whole kind can stand for one of its members, but no member for another.
+      if (!mate && !isSameSense && (sourceScore < leastScore || (row[AT.rivalOfKind] > 0 && broader === 0))) return;
       found.push({
-        term: other,
-        index: other.index,
+        term: terms[index],
+        index,
         sourceScore,
         score: sourceScore + (mate ? GROUP_BONUS * (mate.isCore && mate.membership.isCore ? 1 : 0.5) : 0),
         mate,
-        isSameSense: row[AT.sharesSense] > 0,
+        isSameSense,
         isTied: row[AT.untied] === 0,
-        isRival: row[AT.rivalOfKind] > 0,
-        broader: row[AT.broader] + row[AT.broaderThing],
+        broader,
         sense: undefined,
+        clarity: 0,
       });
     });
-    const limit = CANDIDATES_KEPT[term.lemma.familyRank <= COMMON_RANK ? 'common' : 'rare'];
-    return found.sort((a, b) => b.score - a.score).filter(({ mate }, position) => position < limit || mate);
+    const best = found.sort((a, b) => b.score - a.score).filter(({ mate }, position) => position < limit || mate);
+    return best.length > 0 ? best.filter(fitnessFor(term)) : best;
   });
 }

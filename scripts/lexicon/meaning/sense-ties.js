@@ -88,7 +88,7 @@ export function createTies(graph) {
       const index = termOf(synset.part, lemma.index);
       if (index >= 0) ties.push(index, inDefinition, 1 / Math.sqrt(used.length * (1 + at)));
     });
-    return ties;
+    return new Float32Array(ties);
   }
 
   const known = new Map();

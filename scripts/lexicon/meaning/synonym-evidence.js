@@ -54,7 +54,7 @@ export const focusOn = (sense) => (sense.share / sense.term.senses[0].share) ** 
  * `forEachCandidate(term, visit)` calls `visit(index, row)` for each term that a source ties to this one, with a row
  * of EVIDENCE that is valid during the call. A tie through a sense counts by how common that is for both words.
  */
-export function createEvidence(graph, tiesOf) {
+export function createEvidence(graph, tiesOf, canBeShown) {
   const { terms, sensesIn, synsetsMentioning } = graph;
   const termOf = createTermFinder(graph);
   const mobyOverlapWith = createMobyOverlap(graph);
@@ -65,21 +65,23 @@ export function createEvidence(graph, tiesOf) {
   const phraseWords = columnOf(({ lemma }) => phraseWordsOf(lemma));
   const breadths = columnOf(({ lemma }) => Math.log1p(lemma.neighbours.length / USUAL_NEIGHBOURS));
   const thingShares = columnOf(({ senses }) => sumBy(senses, ({ synset, share }) => (isThing(synset) ? share : 0)));
-  const kinds = columnOf(kindOf);
+  const kinds = Uint8Array.from(terms, kindOf);
   const isWeak = TIES.map((_, tie) => WEAK_TIES.includes(tie));
 
   const SUMMED = AT.sharesSense;
   const sums = new Float32Array(terms.length * SUMMED);
   const [CREDITED, CANDIDATE] = [1, 2];
   const states = new Uint8Array(terms.length);
+  // Sums lie in the order in which their words were met, which keeps them in the processor's cache.
+  const starts = new Int32Array(terms.length);
   const row = new Float32Array(WIDTH);
   let credited = [];
 
   function credit(index, at, amount, isCandidate) {
-    if (index < 0) return;
-    if (states[index] === 0) credited.push(index);
+    if (index < 0 || !canBeShown[index]) return;
+    if (states[index] === 0) starts[index] = (credited.push(index) - 1) * SUMMED;
     states[index] |= isCandidate ? CANDIDATE : CREDITED;
-    sums[index * SUMMED + at] += amount;
+    sums[starts[index] + at] += amount;
   }
 
   function gather({ lemma, part, senses, groups }) {
@@ -98,7 +100,7 @@ export function createEvidence(graph, tiesOf) {
         credit(term.index, AT.definedByQuery, amount * Math.sqrt(share), synset.glossLemmas.length <= 2);
     }
     for (const index of lemma.listed) credit(termOf(part, index), AT.listedByQuery, 1, true);
-    for (const index of lemma.listers) credit(termOf(part, index), AT.listsQuery, 1, true);
+    for (const index of lemma.listers) credit(termOf(part, index), AT.listsQuery, 1, lemma.listed.length === 0);
     for (const { group } of groups)
       for (const { index } of [...group.core, ...group.loose]) credit(index, AT.listsQuery, 0, true);
   }
@@ -114,19 +116,19 @@ export function createEvidence(graph, tiesOf) {
     for (const index of candidates) {
       let tied = 0;
       for (let at = 0; at < SUMMED; at++) {
-        const sum = sums[index * SUMMED + at];
+        const sum = sums[starts[index] + at];
         row[at] = sum && Math.sqrt(sum);
         if (at <= AT.definedByQuery && at !== TIE.siblingThing) tied += sum;
       }
       const isSameSense = row[TIE.sameSense] > 0;
-      row[AT.sharesSense] = isSameSense;
+      row[AT.sharesSense] = isSameSense ? 1 : 0;
       row[AT.listedBothWays] = row[AT.listedByQuery] * row[AT.listsQuery];
       row[AT.mobyOverlap] = mobyOverlapOf(index);
       row[AT.thingOverlap] = row[AT.mobyOverlap] * thingShares[index];
       row[AT.fieldOverlap] = Math.log(fieldOverlapOf(index));
-      row[AT.untied] = tied === 0;
+      row[AT.untied] = tied === 0 ? 1 : 0;
       row[AT.untiedThing] = tied === 0 ? Math.max(thingShares[index], thingShares[term.index]) : 0;
-      row[AT.rivalOfKind] = !isSameSense && ownKinds.includes(kinds[index]);
+      row[AT.rivalOfKind] = !isSameSense && ownKinds.includes(kinds[index]) ? 1 : 0;
       row[AT.rarity] = rarities[index];
       row[AT.raritySquared] = rarities[index] ** 2;
       row[AT.wordClass] = classShares[index];
@@ -134,10 +136,8 @@ export function createEvidence(graph, tiesOf) {
       row[AT.breadth] = breadths[index];
       visit(index, row);
     }
-    for (const index of credited) {
-      states[index] = 0;
-      sums.fill(0, index * SUMMED, (index + 1) * SUMMED);
-    }
+    for (const index of credited) states[index] = 0;
+    sums.fill(0, 0, credited.length * SUMMED);
     credited = [];
   };
 }

@@ -10,10 +10,10 @@ import { isIdentity } from './sensitive-terms.js';
 
 /** List lengths by how common the word is: the file is read at every launch, and common words are what people search. */
 const LIST_LIMITS = [
-  { upToRank: 4000, synonyms: 100, associates: 20 },
-  { upToRank: 10000, synonyms: 44, associates: 8 },
-  { upToRank: 20000, synonyms: 18, associates: 2 },
-  { upToRank: Infinity, synonyms: 6, associates: 0 },
+  { upToRank: 4000, synonyms: 100, associates: 30 },
+  { upToRank: 10000, synonyms: 60, associates: 16 },
+  { upToRank: 20000, synonyms: 24, associates: 6 },
+  { upToRank: Infinity, synonyms: 12, associates: 0 },
 ];
 const PHRASE_LIMITS = { synonyms: 12, associates: 0 };
 // A word that a group names has at least this room, however rare it is.
@@ -42,7 +42,7 @@ export function packThesaurus(graph, rankedFor) {
     const limits = limitsOf(lemma);
     const { rows, senses } = chooseSynonyms(lemma, rankedFor, limits.synonyms);
     const listed = new Set(rows.map(({ term }) => term.lemma));
-    const associates = limits.associates ? associatesOf(lemma).filter((other) => !listed.has(other)) : [];
+    const associates = limits.associates ? associatesOf(lemma, limits.associates, listed) : [];
     const opposites = [...new Set(lemma.terms.flatMap(antonymsOf))].map((text) => lemmas.get(text));
     lists.set(lemma, {
       rows,
@@ -51,7 +51,7 @@ export function packThesaurus(graph, rankedFor) {
         .filter((other) => other?.id !== undefined)
         .slice(0, OPPOSITES_KEPT)
         .map(mainTermOf),
-      associates: associates.slice(0, limits.associates).map(mainTermOf),
+      associates: associates.map(mainTermOf),
     });
   }
 
