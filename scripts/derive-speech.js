@@ -25,6 +25,7 @@ const evidence = {
   // The model spells letters and syllables out (i phone), so the shortest words are seldom what they seem.
   isWord: (word) => sizes.get(word) <= ORDINARY_SIZE && !junkWords.has(word) && /^(?:.{3,}|go|do)$/.test(word),
   canBeName: (word) => names.has(word),
+  isOnlyName: (word) => names.has(word) && !sizes.has(word),
   idioms: new Set([...wordNet.sensesOf.keys(), ...breadth.keys(), ...cliches].filter((text) => text.includes(' '))),
   speechRankOf: (word) => speechRanks.get(word),
   // The subtitles' ranking has no single letters.

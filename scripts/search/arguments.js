@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { ACCENTS } from '../../api/lexicon/accents.js';
 import { cleanQuery, foldText, MAX_QUERY_LENGTH } from '../../api/text/clean-query.js';
-import { MOST_SYLLABLES } from '../../api/search/filters.js';
+import { MATCH_CHOICES, MOST_SYLLABLES } from '../../api/search/filters.js';
 import { PLANS } from '../../api/store/plans.js';
 import { RHYME_KINDS } from '../../api/words/result-types.js';
 
@@ -57,8 +57,6 @@ const FLAGS = {
 };
 
 const SYLLABLE_CHOICES = Array.from({ length: MOST_SYLLABLES }, (_, index) => String(index + 1));
-
-const MATCH_CHOICES = ['2', '3', '4'];
 
 export class UsageError extends Error {}
 
@@ -122,7 +120,7 @@ export function readArguments(args) {
         syllables: ifGiven(values.syllables, (text) => Number(oneOf('syllables', text, SYLLABLE_CHOICES))),
         stress: ifGiven(values.stress, stressPatternOf),
         kinds: ifGiven(values.kind, kindsOf),
-        match: ifGiven(values.match, (text) => Number(oneOf('match', text, MATCH_CHOICES))),
+        match: ifGiven(values.match, (text) => Number(oneOf('match', text, MATCH_CHOICES.map(String)))),
         firstLetter: ifGiven(values['first-letter'], letterOf),
         about: ifGiven(values.about, aboutWordOf) ?? '',
       },

@@ -4,7 +4,7 @@ import { CONSONANT_COSTS, RUN_SHARES, SYLLABLE_COSTS } from './costs.js';
 import { ODDNESS_STEP } from './phrase-table.js';
 import { DIGIT_BITS, DIGIT_MASK, isStressed } from './spans.js';
 
-const { anyChange, extraConsonant, openSyllable, otherOnset, otherVowel, otherStress, wholeRhyme } = SYLLABLE_COSTS;
+const { anyChange, extraConsonant, openSyllable, otherVowel, otherStress, wholeRhyme } = SYLLABLE_COSTS;
 
 const lengthOf = (run) => ((31 - Math.clz32(run) + DIGIT_BITS) / DIGIT_BITS) | 0;
 
@@ -23,13 +23,14 @@ export function createComparer(sections) {
 
   /** By a phrase's syllable, the cost of hearing it in place of one of the query's. It is 0 if they sound the same. */
   function costerFor(span, at, lastBeat) {
-    const { vowel, run, coda } = span[at];
+    const { vowel, run, coda, word } = span[at];
     // Before a beat, only the consonants that close the syllable have to match.
     const isBeforeBeat = at < lastBeat && isStressed(span[at + 1].vowel);
     const [own, theirs] = isBeforeBeat ? [coda, spanCodas] : [run, spanRuns];
     const [length, swaps, share] = [lengthOf(own), swapsFor(own & DIGIT_MASK), shareOf(span, at, lastBeat)];
     // After a weak syllable the next can be sung either way: memoRY, set me FREE.
     const stressCost = at > 0 && isStressed(span[at - 1].vowel) ? otherStress : 0;
+    const onsetCost = span[at + 1]?.word === word ? SYLLABLE_COSTS.otherInnerOnset : SYLLABLE_COSTS.otherOnset;
     const vowelCostOf = (other) =>
       (soundOf(other) === soundOf(vowel) ? 0 : otherVowel * share) +
       (isStressed(other) === isStressed(vowel) ? 0 : stressCost);
@@ -38,7 +39,7 @@ export function createComparer(sections) {
       const vowelCost = spanVowels[syllable] === vowel ? 0 : vowelCostOf(spanVowels[syllable]);
       if (spanRuns[syllable] === run) return vowelCost;
       const other = theirs[syllable];
-      if (other === own) return vowelCost + otherOnset;
+      if (other === own) return vowelCost + onsetCost;
       const first = other === 0 || own === 0 ? openSyllable : swaps[other & DIGIT_MASK];
       const extra = lengthOf(other) - length;
       return vowelCost + (anyChange + first + extraConsonant * (extra < 0 ? -extra : extra)) * share;

@@ -11,6 +11,8 @@ export const SYLLABLE_COSTS = {
   openSyllable: 110,
   // A word that rhymes may be followed by any other: top spot, pop shot.
   otherOnset: 10,
+  // But inside a word the next sound is heard as part of the rhyme: highway, my way before my day.
+  otherInnerOnset: 70,
   otherVowel: 50,
   otherStress: 110,
   // For a phrase in which every syllable rhymes: let it go, let it show.
@@ -23,16 +25,17 @@ export const RUN_SHARES = { lastBeat: 1, earlierBeat: 0.7, weakEnd: 0.6, weakIns
 /** What a span of the query costs or earns. */
 export const SPAN_COSTS = {
   extraSyllable: -110,
-  weakOpener: 80,
-  otherReading: 100,
+  weakOpener: 130,
+  lastWordOnly: 120,
+  otherReading: 200,
   // A last word said in its second weak way: "you" as "ya".
   slurredEnding: 60,
   // A phrase that starts before the span, so that only its end rhymes.
   longerPhrase: 150,
 };
 
-/** What each further phrase costs that starts or ends with the same word. */
-export const CROWDING_COSTS = { firstWord: 60, lastWord: 25, mostUses: 4 };
+/** What each further phrase costs that starts or ends with the same word, or does both. */
+export const CROWDING_COSTS = { firstWord: 45, lastWord: 40, bothWords: 120, mostUses: 4 };
 
 /**
  * How phrases share a list with single words. The first may stand at `firstPlace`, each further one at least `gap`
@@ -41,16 +44,16 @@ export const CROWDING_COSTS = { firstWord: 60, lastWord: 25, mostUses: 4 };
 export const SHARES = {
   // Few single words answer both beats of "top spot".
   endsOnBeat: {
-    perfect: { firstPlace: 0, gap: 1.4, freeCost: 250, pointsPerPlace: 6, ceiling: 600 },
-    near: { firstPlace: 0, gap: 1.2, freeCost: 450, pointsPerPlace: 4, ceiling: 700 },
+    perfect: { firstPlace: 0, gap: 2, freeCost: 250, pointsPerPlace: 6, ceiling: 600 },
+    near: { firstPlace: 0, gap: 1.2, freeCost: 450, pointsPerPlace: 6, ceiling: 700 },
   },
   // Many answer "check it".
   leans: {
     perfect: { firstPlace: 0, gap: 1.4, freeCost: 250, pointsPerPlace: 6, ceiling: 600 },
-    near: { firstPlace: 1, gap: 3.5, freeCost: 300, pointsPerPlace: 4, ceiling: 550 },
+    near: { firstPlace: 1, gap: 5, freeCost: 300, pointsPerPlace: 4, ceiling: 550 },
   },
   word: {
     perfect: { firstPlace: 3, gap: 3, freeCost: 150, pointsPerPlace: 8, ceiling: 500 },
-    near: { firstPlace: 6, gap: 5, freeCost: 300, pointsPerPlace: 4, ceiling: 550 },
+    near: { firstPlace: 8, gap: 7, freeCost: 300, pointsPerPlace: 4, ceiling: 550 },
   },
 };

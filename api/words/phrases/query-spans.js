@@ -1,6 +1,6 @@
 // The spans of a query that phrases are looked up by.
 import { countSyllables, isPrimary } from '../../lexicon/phones.js';
-import { isArticle, isWeakWord } from '../sound/phrases.js';
+import { isArticle, isNeverOnBeat, isWeakWord } from '../sound/phrases.js';
 import { SPAN_COSTS } from './costs.js';
 import { LONGEST_SPAN, isStressed, waysOfSaying } from './spans.js';
 
@@ -15,15 +15,20 @@ function pricedWaysOf(parts, accent, cost) {
   ];
 }
 
-/** From each beat of each word but the last, up to its main one: UNderSTAND gives two spans, and TOMBstone one. */
+function openerCostOf(word, rest) {
+  if (rest.length === 0) return SPAN_COSTS.lastWordOnly;
+  return isWeakWord(word) ? SPAN_COSTS.weakOpener : 0;
+}
+
+/** From each beat of each word, up to its main one: UNderSTAND gives two spans, and TOMBstone one. */
 function ownSpansOf(parts, accent) {
   const spans = [];
-  for (let first = Math.max(0, parts.length - 2); first >= 0; first--) {
+  for (let first = parts.length - 1; first >= 0; first--) {
     const { word } = parts[first];
     const rest = parts.slice(first + 1);
     if (rest.reduce((sum, { phones }) => sum + countSyllables(phones), 0) >= LONGEST_SPAN) break;
-    if (isArticle(word)) continue;
-    const openerCost = first > 0 && isWeakWord(word) ? SPAN_COSTS.weakOpener : 0;
+    if (first > 0 ? isNeverOnBeat(word) : isArticle(word)) continue;
+    const openerCost = first > 0 ? openerCostOf(word, rest) : 0;
     for (const { syllables, cost } of pricedWaysOf(parts.slice(first), accent, openerCost)) {
       const main = syllables.findIndex(({ vowel }) => isPrimary(vowel));
       for (let at = 0; at <= main; at++)

@@ -3,9 +3,9 @@ import { sortByCost } from '../sound/shortlist.js';
 import { CROWDING_COSTS } from './costs.js';
 
 /** The cost of using a word once more. */
-function crowdingOf(counts, stem, costPerUse) {
-  const count = counts.get(stem) ?? 0;
-  counts.set(stem, count + 1);
+function crowdingOf(counts, key, costPerUse) {
+  const count = counts.get(key) ?? 0;
+  counts.set(key, count + 1);
   return Math.min(count, CROWDING_COSTS.mostUses) * costPerUse;
 }
 
@@ -16,7 +16,7 @@ function crowdingOf(counts, stem, costPerUse) {
 export function createVarier(table, { stemOf }) {
   return function vary(matches, { beatId }, seen) {
     const beatStem = beatId < 0 ? -1 : stemOf(beatId);
-    const [firstCounts, lastCounts] = [new Map(), new Map()];
+    const [firstCounts, lastCounts, bothCounts] = [new Map(), new Map(), new Map()];
     const kept = [];
     for (const { phrase, cost, isWhole } of sortByCost(matches)) {
       const ids = table.wordsOf(phrase);
@@ -26,9 +26,11 @@ export function createVarier(table, { stemOf }) {
       // The rhyme word may end a phrase only if the words before it rhyme: top spot, hot spot.
       if (seen.has(name) || (repeatAt >= 0 && !(isWhole && repeatAt === ids.length - 1))) continue;
       seen.add(name);
+      const [first, last] = [stems[0], stems[ids.length - 1]];
       const crowding =
-        crowdingOf(firstCounts, stems[0], CROWDING_COSTS.firstWord) +
-        crowdingOf(lastCounts, stems[ids.length - 1], CROWDING_COSTS.lastWord);
+        crowdingOf(firstCounts, first, CROWDING_COSTS.firstWord) +
+        crowdingOf(lastCounts, last, CROWDING_COSTS.lastWord) +
+        crowdingOf(bothCounts, String.fromCharCode(first, last), CROWDING_COSTS.bothWords);
       kept.push({ ids, cost: cost + crowding });
     }
     return sortByCost(kept);

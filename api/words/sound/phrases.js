@@ -69,8 +69,6 @@ function leaningSoundsOf(word, accent) {
   return accent === 'gb' ? sounds.map(joinedInBritish) : sounds;
 }
 
-export const withoutMainStress = demoted;
-
 /** The place of the word that carries the last beat: "about" in "talk about it". */
 export function beatWordOf(words) {
   let at = words.length - 1;
@@ -80,6 +78,8 @@ export function beatWordOf(words) {
 
 /** Whether a word goes unstressed inside a phrase. */
 export const isWeakWord = (word) => isLeaningWord(word) || UNSTRESSED_OPENERS.test(word);
+
+export const isNeverOnBeat = (word) => NEVER_ON_BEAT.test(word);
 
 export const isArticle = (word) => ARTICLES.test(word);
 
@@ -105,7 +105,7 @@ export function runTogether(words, sounds, accent) {
   const before = sounds.slice(0, last).map((phones, at) => soundInPhrase(words[at], phones, at, accent));
   const endingIn = (phones) => (accent === 'gb' ? linked(words, [...before, phones]) : [...before, phones]);
   if (last === 0 || !isLeaningWord(word)) return { onBeat: [endingIn(sounds[last])], leaning: [] };
-  const mustLean = NEVER_ON_BEAT.test(word) || (OBJECT_PRONOUNS.test(word) && endsStressed(before[last - 1]));
+  const mustLean = isNeverOnBeat(word) || (OBJECT_PRONOUNS.test(word) && endsStressed(before[last - 1]));
   return { onBeat: mustLean ? [] : [endingIn(sounds[last])], leaning: leaningSoundsOf(word, accent).map(endingIn) };
 }
 
@@ -143,5 +143,3 @@ export function phraseTailsOf(words, sounds, accent) {
   const long = leaning.flatMap((way) => tailsOf(withBeatOn(stressed(way), beatWord)));
   return { short, long: long.filter((tail) => tail.syllables.length > 1) };
 }
-
-export { lastVowelsMatch } from './vowel-classes.js';

@@ -9,7 +9,7 @@ export const WORD_END = 255;
 
 // Any one change costs less than ONE_CHANGE, and any two more. A swap costs more the further apart its sounds are.
 const ONE_CHANGE = 180;
-const CHANGE_COSTS = { swap: 100, furthestSwap: 160, vowel: 115, weakVowel: 95, gap: 170 };
+const CHANGE_COSTS = { swap: 100, furthestSwap: 160, vowel: 115, weakVowel: 95, mergedVowel: 20, gap: 170 };
 const CONSONANT_COSTS = { voicing: 15, place: 15, nasalPlace: 10, manner: 20, sonority: 20 };
 // How far a word may stray, by how many sounds the query has. A short word with two changes is just another word.
 const REACH_BY_LENGTH = [0, 180, 180, 180, 180, 215, 250, 280, 300, 340];
@@ -18,9 +18,10 @@ const RANK_COSTS = { change: 2.5, rarity: 100, usability: 0.2, secondChange: 150
 const FAMILIAR_WORDS = 1000;
 
 const [ER, R] = [PHONE.ER, PHONE.R].map(soundOf);
+const COT_CAUGHT = [PHONE.AA, PHONE.AO].map(soundOf);
 
-export function createSoundAlikeFinder(sections) {
-  const { treeSounds, treeNumbers, wordCosts, stemOf } = openRhymeIndex(sections);
+export function createSoundAlikeFinder(sections, { accent }) {
+  const { treeSounds, treeNumbers, wordCosts, wordFullForms, stemOf } = openRhymeIndex(sections);
   const distance = createDistance(CONSONANT_COSTS);
   const swapRows = [];
   // A full vowel more or less is another syllable, and no longer the same shape.
@@ -31,6 +32,7 @@ export function createSoundAlikeFinder(sections) {
   function swapCost(a, b) {
     if (a === b) return 0;
     if (isVowelSound(a) !== isVowelSound(b)) return OUT_OF_REACH;
+    if (accent !== 'gb' && COT_CAUGHT.includes(a) && COT_CAUGHT.includes(b)) return CHANGE_COSTS.mergedVowel;
     if (isVowelSound(a)) return a === SCHWA_SOUND || b === SCHWA_SOUND ? CHANGE_COSTS.weakVowel : CHANGE_COSTS.vowel;
     return Math.min(CHANGE_COSTS.swap + distance.swapsFor(a)[b], CHANGE_COSTS.furthestSwap);
   }
@@ -83,12 +85,13 @@ export function createSoundAlikeFinder(sections) {
   }
 
   /** The ids of the query's sound-alikes, best first. */
-  return function findSoundAlikes({ mainWays, beatId }) {
+  return function findSoundAlikes({ mainWays, beatId, dropsG }) {
     const changes = new Map();
     for (const { phones } of mainWays) walk(phones.map(soundOf), changes);
     const ownStem = beatId < 0 ? -1 : stemOf(beatId);
     const matches = [];
     changes.forEach((change, id) => {
+      if (wordFullForms[id] && !dropsG) return;
       const isOwnStem = stemOf(id) === ownStem;
       // The query with an ending added or dropped is the same word: love, loves.
       if (isOwnStem && change >= CHANGE_COSTS.gap) return;

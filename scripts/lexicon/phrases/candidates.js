@@ -5,6 +5,7 @@ import sumBy from 'lodash/sumBy.js';
 
 import { MOST_WORDS } from '../../../api/words/phrases/phrase-table.js';
 import { SENTENCE_END } from '../speech/word-use.js';
+import { createCutShortTest } from './cut-short.js';
 import { IDIOM_PATTERN, canBeIdiom, patternsFor } from './patterns.js';
 import { measureHabits, withHabits } from './word-habits.js';
 import { tagWords } from './word-tags.js';
@@ -12,8 +13,6 @@ import { tagWords } from './word-tags.js';
 const LEAST_PATTERN_CHANCE = 0.2;
 // Shares of a word's uses beside a name: `mostly` makes it one (smith), and `often` lets it be part of one (bill).
 const NAME_SHARES = { mostly: 0.3, often: 0.045 };
-// A pair that one word nearly always opens or goes on with is part of something longer: (a) lot of, (take) care of.
-const MOST_BOUND_SHARE = 0.4;
 
 /** The chances of runs of any length, each word being judged by the two before it. */
 function createMeasures({ logChance }) {
@@ -23,28 +22,16 @@ function createMeasures({ logChance }) {
   return { logChanceOf, cohesionOf };
 }
 
-/** A test for whether a run has lost its start or its end. `binds(id)` is for the words that it cannot do without. */
-function createCutShortTest(model, { logChanceOf }, binds) {
-  const [lostStart, lostEnd] = [new Set(), new Set()];
-  model.forEachRun((run) => {
-    if (run.length < 3) return;
-    const isBound = (pair) => Math.exp(logChanceOf(run) - logChanceOf(pair)) > MOST_BOUND_SHARE;
-    if (binds(run[0], run.slice(1)) && isBound(run.slice(1))) lostStart.add(run.slice(1).join());
-    if (binds(run[2], []) && isBound(run.slice(0, 2))) lostEnd.add(run.slice(0, 2).join());
-  });
-  return (run) => lostStart.has(run.slice(0, 2).join()) || (run.length === 2 && lostEnd.has(run.join()));
-}
-
 /**
  * `{ text, pattern, perMillion, cohesion, endShare }` for each run that fits a pattern, and for each of the `idioms`
  * that the model has heard. `cohesion` is the logarithm of how much more often the words come together than by chance,
  * across their weakest joint.
  */
-export function findCandidates(model, wordNet, { isWord, canBeName, idioms }) {
+export function findCandidates(model, wordNet, { isWord, canBeName, isOnlyName, idioms }) {
   const { words } = model;
   const idOf = new Map(words.map((word, id) => [word, id]));
   const measures = createMeasures(model);
-  const habits = measureHabits(model, (word) => canBeName(word) && !isWord(word));
+  const habits = measureHabits(model, isOnlyName);
   const nameShareOf = (id) => (canBeName(words[id]) ? habits[id].beforeName + habits[id].afterName : 0);
   const tagsByWord = tagWords(wordNet, isWord);
   const tags = words.map((word, id) =>
@@ -53,17 +40,16 @@ export function findCandidates(model, wordNet, { isWord, canBeName, idioms }) {
       : undefined,
   );
   const isOpen = (id) => !tagsByWord.get(words[id])?.isClosed && /^[a-z]{3,}$/.test(words[id]);
-  const isCutShort = createCutShortTest(
-    model,
-    measures,
-    (id, rest) => isOpen(id) || (tags[id]?.article && words[rest[1]] === 'of'),
-  );
+  const isCutShort = createCutShortTest(model, measures.logChanceOf, isOpen);
 
   function isNamed(run, text) {
     const senses = wordNet.sensesOf.get(text);
     if (senses) return senses.every(({ isName }) => isName);
-    const openWords = run.filter(isOpen);
-    return openWords.length > 1 && openWords.some((id) => nameShareOf(id) > NAME_SHARES.often);
+    const followsDeterminer = (at) => at > 0 && (tags[run[at - 1]].article || tags[run[at - 1]].owner);
+    const isVerbAt = (at) => at === 0 && tags[run[0]].takesObject && tags[run[1]].isClosed;
+    return run.some(
+      (id, at) => isOpen(id) && nameShareOf(id) > NAME_SHARES.often && !followsDeterminer(at) && !isVerbAt(at),
+    );
   }
 
   const candidates = new Map();

@@ -5,7 +5,7 @@ import { ODDNESS_STEP } from '../../../api/words/phrases/phrase-table.js';
 import { isUnfit } from './unfit.js';
 
 const BASE_ODDNESS = 300;
-const MOST_ODDNESS = 325;
+const MOST_ODDNESS = 335;
 
 /** Points for each unit of a trait. */
 const TRAIT_COSTS = {
@@ -19,9 +19,9 @@ const TRAIT_COSTS = {
   isIdiom: -70,
 };
 
-const USES = { least: 0.02, usual: 0.05, plenty: 3 };
+const USES = { least: 0.02, usual: 0.05, ofWholePhrase: 0.5, plenty: 3 };
 const USUAL_END_SHARE = 0.15;
-const MOST_COHESION = 5;
+const MOST_COHESION = 6.5;
 // The commonest words are about equally familiar, so rarity only starts to tell past this rank.
 const FAMILIAR_WORDS = 2000;
 // Words that are often said together need less cohesion, since they are often said with everything else too.
@@ -62,12 +62,20 @@ const withSungForm = ({ text, oddness }) =>
       ]
     : [{ text, oddness }];
 
+/** A test for a stammer (hello hello) or an idiom that is cut short (take the bull). */
+function createBrokenTest({ idioms }) {
+  const openings = new Set(Array.from(idioms, (idiom) => idiom.match(/^\S+ \S+ \S+(?= )/)?.[0]));
+  return ({ text, perMillion }) =>
+    !idioms.has(text) && perMillion < USES.ofWholePhrase && (/^(\w+) \1$/.test(text) || openings.has(text));
+}
+
 /** The rows of the `phrases` table: `[text, oddness in steps]`. */
 export function choosePhrases(candidates, evidence) {
+  const isBroken = createBrokenTest(evidence);
   const scored = candidates
     .filter((candidate) => candidate.perMillion >= USES.least || evidence.idioms.has(candidate.text))
     .filter(({ endShare, pattern }) => endShare >= pattern.leastEndShare)
-    .filter((candidate) => spareCohesionOf(candidate) >= 0 && !isUnfit(candidate.text))
+    .filter((candidate) => spareCohesionOf(candidate) >= 0 && !isUnfit(candidate.text) && !isBroken(candidate))
     .map((candidate) => ({ text: candidate.text, oddness: oddnessOf(candidate, evidence) }))
     .filter(({ oddness }) => oddness <= MOST_ODDNESS)
     .flatMap(withSungForm)

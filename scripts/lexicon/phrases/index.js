@@ -3,8 +3,9 @@ import once from 'lodash/once.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { isExplicit, isSlur } from '../../../api/text/offensive.js';
-import { MOST_WORDS } from '../../../api/words/phrases/phrase-table.js';
+import { MOST_WORDS, ODDNESS_STEP } from '../../../api/words/phrases/phrase-table.js';
 import { keyOf, spansOfPhrase } from '../../../api/words/phrases/spans.js';
+import { beatWordOf } from '../../../api/words/sound/phrases.js';
 import { startsOf } from '../starts.js';
 import { readTable } from '../speech/tables.js';
 
@@ -16,15 +17,23 @@ const isFit = (text) => !isSlur(text) && (!isExplicit(text) || text.split(' ').s
 
 const readPhrases = once(() => readTable('phrases').filter(([text]) => isFit(text)));
 
+// A phrase ends a line about as well as the word on its last beat does: a soul, more than a policy.
+const LAST_WORD = { share: 0.25, usualCost: 250 };
+
+function oddnessOf(steps, entries) {
+  const { cost } = entries[beatWordOf(entries.map(({ word }) => word))];
+  return Math.max(0, Math.round(steps + (LAST_WORD.share * (cost - LAST_WORD.usualCost)) / ODDNESS_STEP));
+}
+
 function listingsOf(phrases, words, accent) {
   const entryOf = new Map(words.map((entry) => [entry.word, entry]));
-  return phrases.flatMap(([text, oddness]) => {
+  return phrases.flatMap(([text, steps]) => {
     const entries = text.split(' ').map((word) => entryOf.get(word));
     if (entries.some((entry) => !entry || entry.commonerSpelling || entry.isProper)) return [];
     const parts = entries.map(({ word, ways }) => ({ word, phones: ways[0].phones }));
     return spansOfPhrase(parts, accent).map((span) => ({
       ids: entries.map(({ id }) => id),
-      oddness,
+      oddness: oddnessOf(steps, entries),
       span,
       key: keyOf(span),
     }));

@@ -14,7 +14,7 @@ const GROUPS = {
 // LEAST_END_SHARE, the least share of their uses that must end a sentence.
 const LEAST_END_SHARE = 0.025;
 const SHAPES = [
-  ['takesObject object', -20, -1.5], // hold me
+  ['takesObject object', -20, -1.5, 0.008], // hold me
   ['takesObject pointer', 90, 0],
   ['LINK object', 60, -1], // without you
   ['VERB particle', 20, 0.7], // break down
@@ -31,12 +31,12 @@ const SHAPES = [
   ['noun verbIng', 60, 4], // name dropping
   ['noun adjective', 70, 4.5], // stone cold
   ['degree adjective', 60, 1], // so long
-  ['frequency VERB', 80, 1.5], // never mind
+  ['frequency VERB', 80, 1.5, 0.01], // never mind
   ['owner thing', 50, 1], // my way
   ['chooser noun', 50, 1.2], // every night
   ['number plural', 110, 2],
   ['preposition BARE', 80, 1.8], // in love
-  ['VERB THE thing', 0, 2], // pop the hood
+  ['action THE thing', 0, 2], // pop the hood
   ['takesObject object particle', 0, 1], // lay it down
   ['takesObject object looseParticle', 60, 1, 0.07], // turn me on
   ['takesObject object place', 30, 1.2], // take me home
@@ -45,20 +45,22 @@ const SHAPES = [
   ['lets object verb', 0, -1, 0.06], // let it go
   ['VERB LINK object', 20, 0.5], // speak to me
   ['NOUN of object', 70, 1.2], // part of me
+  ['amount of object', 40, 0], // all of it
+  ['particle LINK object', 60, 0.5], // back to you
   ['adjective LINK object', 60, 1], // close to you
   ['VERB LINK BARE', 20, 2.2], // set in stone
   ['NOUN LINK NOUN', 20, 2.8], // heart of gold
   ['adjective LINK BARE', 40, 2.8], // short of breath
   ['particle LINK NOUN', 40, 2.2], // out of sight
-  ['preposition THE thing', 70, 1.2], // in the dark
-  ['to THE thing', 80, 1.2], // to the beat
+  ['preposition THE thing', 85, 1.2], // in the dark
+  ['to THE thing', 95, 1.2], // to the beat
   ['VERB to verb', 50, 1.5, 0.06], // learn to fly
   ['NOUN to verb', 50, 1.5, 0.06], // time to go
   ['adjective to verb', 40, 1.5, 0.06], // safe to say
   ['NOUN AND NOUN', 20, 3.5], // pen and paper
   ['VERB AND VERB', 20, 3.5], // wine and dine
   ['adjective AND adjective', 20, 3.5], // tried and true
-  ['object and object', 40, 0.5], // me and you
+  ['object and object', 20, 0.5, 0.01], // me and you
   ['particle AND particle', 20, 2], // up and down
 ];
 

@@ -31,6 +31,7 @@ const UNFIT = new RegExp(
     `^${VIOLENCE} (?:\\w+ )?(?:her|${PEOPLE})$`,
     `^(?:kill|murder|stab|strangl)\\w* (?:\\w+ )?(?:him|them|you|ya)$`,
     `^${INNUENDO} (?:me|you|ya|him|her|us)(?: off| out)?$`,
+    '(?:concentration|labor|death|internment) camps?|lap danc|strip club|gas chamber|unborn|mass grave|my pants$',
     `^(?:touch\\w*|hot|young|little) ${anyOf('kids children girls boys')}$`,
   ].join('|'),
 );

@@ -32,8 +32,9 @@ export function measureHabits({ words, logChance, forEachRun }, isName) {
 /** A word's tags, with those that only its habits show. */
 export function withHabits(word, tags, { beforeObject, afterDeterminer }) {
   // An object all but settles that a word is a verb (phone me), and a determiner that it is a noun (take a break).
-  const takesObject = beforeObject >= LEAST_OBJECT_SHARE ? Math.sqrt(sumBy(VERB_TAGS, (tag) => tags[tag] ?? 0)) : 0;
+  const action = Math.sqrt(sumBy(VERB_TAGS, (tag) => tags[tag] ?? 0));
+  const takesObject = beforeObject >= LEAST_OBJECT_SHARE ? action : 0;
   const thing = Math.sqrt((tags.noun ?? 0) + (tags.plural ?? 0));
   const massNoun = afterDeterminer <= MOST_DETERMINED_MASS_NOUN ? tags.noun : 0;
-  return { ...tags, takesObject, thing, massNoun, lets: Number(LETTING_VERBS.test(word)) };
+  return { ...tags, action, takesObject, thing, massNoun, lets: Number(LETTING_VERBS.test(word)) };
 }

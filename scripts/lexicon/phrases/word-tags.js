@@ -11,6 +11,7 @@ const CLOSED_CLASSES = {
   owner: 'my your',
   otherOwner: 'his her our',
   chooser: 'no every one all this that last next same some any each',
+  amount: 'all some one any each none half both most',
   number: 'two three four five six seven eight nine ten',
   degree: 'so too very not',
   frequency: 'never always still',
@@ -28,7 +29,8 @@ const CLOSED_CLASSES = {
   grammar: `i he she we they its their one's am is are was were be been being has had does did shall should will would can
     could may might must but nor if as than then because while when where why how what who whom which these those such
     just also quite rather even only ever yet else other others own more most much many few less least both either
-    neither several per via yeah yes oh okay ok um uh huh hey well really actually probably basically maybe`,
+    neither several per via yeah yes oh okay ok um uh huh hey well really actually probably basically maybe
+    though although however therefore anyway anyways pretty darn hello hi`,
 };
 
 // Each inflection's tag, and roughly what share of the word's uses it takes.
