@@ -9,6 +9,7 @@ import { Section } from '../ui/section';
 import { SwitchRow } from '../ui/switch-row';
 import { Text } from '../ui/text';
 import { useAttribution } from '../word/use-copy';
+import { AccentSection } from './accent-section';
 import { BackgroundSection } from './background-section';
 import { LookSections } from './look-sections';
 import { PlanSection } from './plan-section';
@@ -40,6 +41,7 @@ export function SettingsScreen() {
           {t('language.hint')}
         </Text>
       </Section>
+      <AccentSection />
       <LookSections />
       <BackgroundSection />
       <Section title={t('copying.title')}>

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sayWord } from '../../api/device/audio';
+import { useAccent } from '../data/use-accent';
 import { usePlan } from '../data/use-plan';
 import { Chip } from '../ui/chip';
 import { Text } from '../ui/text';
@@ -9,6 +10,7 @@ import { useAnnouncement } from '../ui/use-announcement';
 export function ListenButton({ word, audioUrl }) {
   const { t } = useTranslation('word');
   const { hasDefinitionExtras } = usePlan();
+  const [accent] = useAccent();
   const stop = useRef(null);
   const [hasFailed, setHasFailed] = useState(false);
   useAnnouncement(hasFailed && t('noAudio'));
@@ -17,7 +19,7 @@ export function ListenButton({ word, audioUrl }) {
   function listen() {
     stop.current?.();
     setHasFailed(false);
-    stop.current = sayWord({ word, audioUrl, onFailure: () => setHasFailed(true) });
+    stop.current = sayWord({ word, accent, audioUrl, onFailure: () => setHasFailed(true) });
   }
 
   return (
