@@ -1,4 +1,9 @@
-import { confirmEntitlement, entitlementRequested, storeWentUnanswered } from '../store/entitlement.js';
+import {
+  confirmEntitlement,
+  entitlementRequested,
+  purchaseLeftPending,
+  storeWentUnanswered,
+} from '../store/entitlement.js';
 
 /** How long the plan stays unknown for a slow store. A later answer is still taken. */
 export const STORE_PATIENCE_MS = 3000;
@@ -25,10 +30,14 @@ export const checkEntitlement = (store) => async (dispatch) => {
   else dispatch(storeWentUnanswered());
 };
 
-/** Resolves to 'purchased', 'cancelled', 'pending' or 'failed'. */
+/** Resolves to 'purchased', 'cancelled', 'pending', 'suspended' or 'failed'. */
 export const buyPlan = (store, planId) => async (dispatch) => {
   const { outcome, entitlement } = await store.purchase(planId).catch(() => ({ outcome: 'failed' }));
   if (entitlement) takeAnswer(dispatch, store, entitlement);
+  if (outcome === 'pending') {
+    lastTurnAnswered = ++lastTurnGiven;
+    dispatch(purchaseLeftPending());
+  }
   return outcome;
 };
 

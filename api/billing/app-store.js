@@ -1,4 +1,8 @@
 import { entitlementOf, isOurProduct, PRODUCTS, productOf } from './products.js';
+import { ANSWER_LIMIT_MS, withTimeLimits } from './time-limit.js';
+
+/** Restoring can ask the writer to sign in. */
+export const SIGN_IN_LIMIT_MS = 120_000;
 
 // An expiry date in the past is not checked: StoreKit lists such a subscription only during its billing grace period.
 const isValid = ({ isVerified, revokedAt }) => isVerified && !revokedAt;
@@ -17,8 +21,15 @@ function trialOf({ introductoryOffer: offer, isEligibleForIntroOffer }) {
 
 /** `Entitlements` on StoreKit 2. `bridge` is store-billing/ios. */
 export function createAppStore(bridge) {
+  const timed = withTimeLimits(bridge, {
+    getProducts: ANSWER_LIMIT_MS,
+    getCurrentEntitlements: ANSWER_LIMIT_MS,
+    isInBillingRetry: ANSWER_LIMIT_MS,
+    sync: SIGN_IN_LIMIT_MS,
+  });
+
   async function getProducts() {
-    const listed = await bridge.getProducts(PRODUCTS.map(({ productId }) => productId));
+    const listed = await timed.getProducts(PRODUCTS.map(({ productId }) => productId));
     const products = PRODUCTS.flatMap(({ planId, productId }) =>
       listed
         .filter(({ id }) => id === productId)
@@ -36,7 +47,7 @@ export function createAppStore(bridge) {
   }
 
   async function current() {
-    const transactions = await bridge.getCurrentEntitlements();
+    const transactions = await timed.getCurrentEntitlements();
     finishDelivered().catch(() => {});
     const entitlement = entitlementFrom(transactions);
     if (entitlement.tier === 'pro') return entitlement;
@@ -44,7 +55,8 @@ export function createAppStore(bridge) {
     // Neither a failed signature check nor an offline cache, which has missed any renewal, proves that Pro has ended.
     if (transactions.some(({ isVerified }) => !isVerified)) throw new Error('A transaction could not be verified');
     await getProducts();
-    return entitlement;
+    // The state is that of the subscription group, so either subscription gives it.
+    return { ...entitlement, isSuspended: await timed.isInBillingRetry(productOf('annual').productId) };
   }
 
   return {
@@ -55,6 +67,8 @@ export function createAppStore(bridge) {
     current,
 
     async purchase(planId) {
+      // The payment sheet has no time limit, so the store must first show that it answers.
+      await getProducts();
       const { status, transaction } = await bridge.purchase(productOf(planId).productId);
       if (status === 'userCancelled') return { outcome: 'cancelled' };
       if (status === 'pending') return { outcome: 'pending' };
@@ -68,7 +82,11 @@ export function createAppStore(bridge) {
       return { outcome: 'purchased', entitlement };
     },
 
-    restore: async () => ((await bridge.sync()) === 'userCancelled' ? null : current()),
+    async restore() {
+      // With no signal, StoreKit is reported to call a sync cancelled, which would show nothing.
+      await getProducts();
+      return (await timed.sync()) === 'userCancelled' ? null : current();
+    },
 
     subscribe(listener) {
       const subscription = bridge.addListener('onPurchasesUpdated', () => listener());

@@ -22,8 +22,8 @@ function chooseStore() {
  *
  * - `id`: 'appStore' | 'playStore' | 'test' | 'none'
  * - `getProducts()` → `[{ planId, price, trial: { unit, count } | null }]`
- * - `purchase(planId)` → `{ outcome: 'purchased', entitlement } | { outcome: 'cancelled' | 'pending' }`
- * - `current()` → `{ tier, source, inTrial, expiresAt? }`
+ * - `purchase(planId)` → `{ outcome: 'purchased' | 'suspended', entitlement } | { outcome: 'cancelled' | 'pending' }`
+ * - `current()` → `{ tier, source, inTrial, expiresAt? }`, and on Free `isSuspended` and `isPending` where known
  * - `restore()` → the same, or null if the writer cancelled
  * - `subscribe(listener)` → unsubscribe. The listener hears of purchases that change outside the app.
  */

@@ -1,4 +1,5 @@
 import { entitlementOf, isOurProduct, PRODUCTS, productOf } from './products.js';
+import { ANSWER_LIMIT_MS, withTimeLimits } from './time-limit.js';
 
 // BillingClient.BillingResponseCode, Purchase.PurchaseState and BillingClient.ProductType.
 const OK = 0;
@@ -12,7 +13,9 @@ const PERIOD_UNITS = { D: 'day', W: 'week', M: 'month', Y: 'year' };
 
 const typeOf = ({ isSubscription }) => (isSubscription ? 'subs' : 'inapp');
 const isOurs = ({ productIds }) => productIds.some(isOurProduct);
-const isPaid = ({ purchaseState }) => purchaseState === PURCHASED;
+// A subscription that is paused or on hold keeps the state PURCHASED.
+const isSuspended = (purchase) => purchase.isSuspended;
+const isPaid = (purchase) => purchase.purchaseState === PURCHASED && !isSuspended(purchase);
 const isPending = ({ purchaseState }) => purchaseState === PENDING;
 
 function checked(reply) {
@@ -21,8 +24,12 @@ function checked(reply) {
 }
 
 // Play tells the device neither the expiry date nor whether a subscription is in its trial.
-const entitlementFrom = (purchases) =>
-  entitlementOf(purchases.filter(isPaid).flatMap(({ productIds }) => productIds.map((productId) => ({ productId }))));
+function entitlementFrom(purchases) {
+  const paid = purchases.filter(isPaid).flatMap(({ productIds }) => productIds.map((productId) => ({ productId })));
+  const entitlement = entitlementOf(paid);
+  if (entitlement.tier === 'pro') return entitlement;
+  return { ...entitlement, isSuspended: purchases.some(isSuspended), isPending: purchases.some(isPending) };
+}
 
 /** The trial in an offer that is one free period and then the full price, which is all that the screen can word. */
 function trialOf({ pricingPhases }) {
@@ -43,10 +50,16 @@ function termsOf({ oneTimePrice, subscriptionOffers }) {
 
 /** `Entitlements` on Google Play Billing. `bridge` is store-billing/android. */
 export function createPlayStore(bridge) {
+  const timed = withTimeLimits(bridge, {
+    connect: ANSWER_LIMIT_MS,
+    queryProducts: ANSWER_LIMIT_MS,
+    queryPurchases: ANSWER_LIMIT_MS,
+  });
+
   // Play refuses a second attempt to connect while one is under way.
   let connecting = null;
   const connect = () =>
-    (connecting ??= bridge
+    (connecting ??= timed
       .connect()
       .then(checked)
       .finally(() => (connecting = null)));
@@ -58,7 +71,7 @@ export function createPlayStore(bridge) {
 
   async function getOffers() {
     const idsOf = (type) => PRODUCTS.filter((product) => typeOf(product) === type).map(({ productId }) => productId);
-    const replies = await queryBothTypes((type) => bridge.queryProducts(type, idsOf(type)));
+    const replies = await queryBothTypes((type) => timed.queryProducts(type, idsOf(type)));
     const listed = replies.flatMap(({ products }) => products);
     const offers = PRODUCTS.flatMap(({ planId, productId }) => {
       const terms = termsOf(listed.find((product) => product.productId === productId) ?? {});
@@ -76,7 +89,7 @@ export function createPlayStore(bridge) {
   }
 
   async function getPurchases() {
-    const replies = await queryBothTypes((type) => bridge.queryPurchases(type));
+    const replies = await queryBothTypes((type) => timed.queryPurchases(type));
     return replies.flatMap(({ purchases }) => purchases).filter(isOurs);
   }
 
@@ -111,6 +124,11 @@ export function createPlayStore(bridge) {
     getProducts: async () => (await getOffers()).map(({ planId, price, trial }) => ({ planId, price, trial })),
 
     async purchase(planId) {
+      // Play would sell a second subscription beside the first, and the screen's last answer may be old.
+      const entitlement = await current();
+      if (entitlement.tier === 'pro') return { outcome: 'purchased', entitlement };
+      if (entitlement.isSuspended) return { outcome: 'suspended', entitlement };
+
       // Asked again, since Play can refuse product details that have grown stale.
       const offer = (await getOffers()).find((candidate) => candidate.planId === planId);
       if (!offer) throw new Error('Google Play does not list this plan');

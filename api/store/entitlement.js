@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import omit from 'lodash/omit.js';
 import { z } from 'zod';
 
 import { PLANS } from './plans.js';
@@ -23,10 +24,17 @@ export const savedEntitlementSchema = z.object({
 
 const isInGrace = (saved) => saved?.tier === 'pro' && saved.graceUsedMs <= GRACE_MS;
 
+function obstacleIn({ tier, isSuspended, isPending }, earlier) {
+  if (tier === 'pro') return null;
+  if (isSuspended) return 'suspended';
+  // The App Store does not list pending purchases, so its silence is no news.
+  return (isPending ?? earlier === 'pending') ? 'pending' : null;
+}
+
 const slice = createSlice({
   name: 'entitlement',
   // `saved` grants nothing by itself: `isPro` is set only by a store's answer or by that same store's grace.
-  initialState: { saved: null, isPro: false, isKnown: false },
+  initialState: { saved: null, isPro: false, isKnown: false, obstacle: null },
   reducers: {
     entitlementLoaded(state, { payload: saved }) {
       // A read that had to be retried can arrive after the store's newer answer.
@@ -39,7 +47,8 @@ const slice = createSlice({
         payload: { ...NO_ENTITLEMENT, ...entitlement, storeId, checkedAt: new Date().toISOString() },
       }),
       reducer: (state, { payload }) => ({
-        saved: { ...payload, seenAt: payload.checkedAt, graceUsedMs: 0 },
+        saved: { ...omit(payload, 'isPending', 'isSuspended'), seenAt: payload.checkedAt, graceUsedMs: 0 },
+        obstacle: obstacleIn(payload, state.obstacle),
         isPro: payload.tier === 'pro',
         isKnown: true,
       }),
@@ -55,6 +64,7 @@ const slice = createSlice({
           // Movement counts in both directions, so setting the clock back spends the grace too.
           saved.graceUsedMs += Math.abs(Date.parse(now) - Date.parse(saved.seenAt));
           saved.seenAt = now;
+          if (!isInGrace(saved)) state.obstacle = 'unconfirmed';
         }
         state.isPro ||= isInGrace(saved);
         state.isKnown ||= state.isPro || saved.tier === 'free';
@@ -67,6 +77,11 @@ const slice = createSlice({
       state.isKnown = true;
     },
 
+    /** The payment sheet closed on a purchase that awaits approval or payment. */
+    purchaseLeftPending(state) {
+      if (!state.isPro) state.obstacle = 'pending';
+    },
+
     /** The store confirmed that Pro has ended. Running out of grace is not this event. */
     proExpired(state) {
       state.isPro = false;
@@ -75,8 +90,14 @@ const slice = createSlice({
 });
 
 export const entitlementReducer = slice.reducer;
-export const { entitlementLoaded, entitlementConfirmed, entitlementRequested, storeWentUnanswered, proExpired } =
-  slice.actions;
+export const {
+  entitlementLoaded,
+  entitlementConfirmed,
+  entitlementRequested,
+  storeWentUnanswered,
+  purchaseLeftPending,
+  proExpired,
+} = slice.actions;
 
 export const selectPlan = ({ entitlement }) => (entitlement.isPro ? PLANS.pro : PLANS.free);
 
@@ -85,6 +106,13 @@ export const selectEntitlement = ({ entitlement }) => (entitlement.isPro && enti
 
 /** False only for the moment after launch in which the plan reads as Free and may yet prove to be Pro. */
 export const selectIsEntitlementKnown = ({ entitlement }) => entitlement.isKnown;
+
+/**
+ * 'pro', 'free', or what keeps a buyer on Free: a 'pending' purchase, a 'suspended' subscription, or one that is
+ * 'unconfirmed' because the store has been out of reach for longer than the grace.
+ */
+export const selectStanding = ({ entitlement: { isPro, isKnown, obstacle } }) =>
+  isPro ? 'pro' : (isKnown && obstacle) || 'free';
 
 /** What to persist, or null. It never belongs in a backup file. */
 export const selectSavedEntitlement = ({ entitlement }) => entitlement.saved;

@@ -48,7 +48,6 @@ export function Offer({ onBought }) {
         ))}
       </View>
       <Button kind="primary" title={t(chosen.trial ? 'startTrial' : 'buy')} isDisabled={isBuying} onPress={buy} />
-      {status === 'pending' && <Notice icon="time-outline" message={t('pending')} />}
       {status === 'failed' && <Notice isError icon="warning-outline" message={t('failed')} />}
       <Text variant="small" tone="muted">
         {wordTerms(t, chosen)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { entitlements } from '../../api/billing/index.js';
-import { selectEntitlement } from '../../api/store/entitlement.js';
+import { selectEntitlement, selectStanding } from '../../api/store/entitlement.js';
 import { SPACE } from '../theme/tokens';
 import { Button } from '../ui/button';
 import { Link } from '../ui/link';
@@ -13,6 +13,7 @@ import { Text } from '../ui/text';
 import { useToast } from '../ui/toast';
 import { Offer } from './offer';
 import { ProFeatures } from './pro-features';
+import { ManageLink, StandingNotice } from './standing-notice';
 import { TestStoreSwitch } from './test-store-switch';
 import { useRestore } from './use-restore';
 
@@ -21,6 +22,7 @@ export function UpgradeScreen() {
   const navigation = useNavigation();
   const showToast = useToast();
   const entitlement = useSelector(selectEntitlement);
+  const standing = useSelector(selectStanding);
 
   function returnWithPro() {
     showToast({ message: t('unlocked') });
@@ -30,12 +32,15 @@ export function UpgradeScreen() {
 
   function renderPlans() {
     if (entitlements.id === 'none') return <Notice message={t('unavailable')} />;
-    return entitlement.tier === 'pro' ? <OwnedPlan {...entitlement} /> : <Offer onBought={returnWithPro} />;
+    if (standing === 'pro') return <OwnedPlan {...entitlement} />;
+    // A pending purchase may never be settled, and Apple does not report one that is declined.
+    return (standing === 'free' || standing === 'pending') && <Offer onBought={returnWithPro} />;
   }
 
   return (
     <Screen title={t('title')} onBack={goBack} isScrolling>
       <ProFeatures />
+      <StandingNotice />
       {renderPlans()}
       {entitlements.id !== 'none' && <RestoreAndTerms onRestored={returnWithPro} />}
       {entitlements.testSwitch && <TestStoreSwitch />}
@@ -49,7 +54,7 @@ function OwnedPlan({ source, inTrial }) {
     <View>
       <Text variant="subtitle">{t(inTrial ? 'owned.trial' : 'owned.pro')}</Text>
       <Text tone="muted">{t(`plans.${source}.name`)}</Text>
-      {entitlements.manageUrl && source !== 'lifetime' && <Link title={t('manage')} url={entitlements.manageUrl} />}
+      {source !== 'lifetime' && <ManageLink />}
     </View>
   );
 }

@@ -1,21 +1,26 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import { restorePurchases } from '../../api/billing/actions.js';
 import { entitlements } from '../../api/billing/index.js';
+import { selectStanding } from '../../api/store/entitlement.js';
 
-/** `restore()` resolves to the outcome. `messageKey` is the translation to show for it, or null. */
+/** `restore()` resolves to the outcome. `messageKey` is the translation to show for it until the plan changes, or null. */
 export function useRestore() {
-  const dispatch = useDispatch();
-  const [status, setStatus] = useState('idle');
+  const store = useStore();
+  const standing = useSelector(selectStanding);
+  const [isRestoring, setIsRestoring] = useState(false);
+  const [result, setResult] = useState(null);
+  if (result && result.standing !== standing) setResult(null);
 
   async function restore() {
-    setStatus('restoring');
-    const outcome = await dispatch(restorePurchases(entitlements));
-    setStatus(outcome);
+    setResult(null);
+    setIsRestoring(true);
+    const outcome = await store.dispatch(restorePurchases(entitlements));
+    setIsRestoring(false);
+    if (outcome !== 'cancelled') setResult({ outcome, standing: selectStanding(store.getState()) });
     return outcome;
   }
 
-  const isQuiet = ['idle', 'restoring', 'cancelled'].includes(status);
-  return { restore, isRestoring: status === 'restoring', messageKey: isQuiet ? null : `upgrade:restored.${status}` };
+  return { restore, isRestoring, messageKey: result && `upgrade:restored.${result.outcome}` };
 }

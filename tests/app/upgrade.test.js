@@ -14,6 +14,7 @@ async function openUpgrade(plan = 'free') {
 }
 
 afterEach(() => {
+  delete entitlements.manageUrl;
   for (const call of Object.values(entitlements)) call.mockRestore?.();
 });
 
@@ -48,6 +49,42 @@ test.each([
   expect(screen.queryAllByRole('alert').map(({ props }) => props.children)).toEqual(notices);
   expect(screen.getByLabelText('Start free trial')).toBeEnabled();
   expect(screen).toHavePathname('/upgrade');
+});
+
+test('a pending purchase is still shown after leaving Upgrade and coming back', async () => {
+  jest.spyOn(entitlements, 'purchase').mockResolvedValue({ outcome: 'pending' });
+  await openUpgrade();
+  await press('Start free trial');
+  await press('Back');
+  expect(screen).toHavePathname('/settings');
+  expect(screen.getByText(/waiting for approval/)).toBeOnTheScreen();
+  await press('Your plan');
+  expect(screen).toHavePathname('/upgrade');
+  expect(screen.getByText(/waiting for approval/)).toBeOnTheScreen();
+});
+
+test('a paused subscriber is sold nothing, and is led to the subscription', async () => {
+  entitlements.manageUrl = 'https://store.example/subscriptions';
+  await launchApp({ plan: 'paused', url: '/settings' });
+  await press('Your plan');
+  expect(screen).toHavePathname('/upgrade');
+  expect(screen.getByText(/subscription is paused/)).toBeOnTheScreen();
+  expect(await find('Manage or cancel the subscription')).toHaveProp('href', entitlements.manageUrl);
+  expect(screen.queryByText(/a year|for prices/)).toBeNull();
+});
+
+test.each([
+  ['free', 'pro', /no active Pro purchase/],
+  ['pro', 'expired', 'Pro is restored'],
+])('Restore’s message on %s goes for good when the store says %s', async (plan, nextPlan, message) => {
+  await launchApp({ plan: 'free', url: '/settings' });
+  await AsyncStorage.setItem('testStore', plan);
+  await press('Restore purchases');
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  for (const state of [nextPlan, plan]) {
+    await setPlan(state);
+    expect(screen.queryByText(message)).toBeNull();
+  }
 });
 
 test('a purchase that ends after the writer has left takes them nowhere', async () => {
@@ -87,7 +124,7 @@ test('an unreachable store is named, and the prices can be asked for again', asy
   expect(await find('Lifetime, $49.99 once')).toBeOnTheScreen();
 });
 
-test('Pro outlasts a restart with a hanging store, and ends after seven days offline', async () => {
+test('Pro outlasts a restart with a hanging store, ends after seven days offline, and returns with the signal', async () => {
   await launchApp({ plan: 'pro', url: '/settings' });
   await screen.findByText(ON_PRO);
   await changeAppState('background');
@@ -103,4 +140,10 @@ test('Pro outlasts a restart with a hanging store, and ends after seven days off
   jest.setSystemTime(Date.now() + 2 * DAY);
   await setPlan('offline');
   expect(screen.getByText(ON_FREE)).toBeOnTheScreen();
+  expect(screen.getByText(/Go online to restore Pro/)).toBeOnTheScreen();
+
+  await AsyncStorage.setItem('testStore', 'pro');
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  expect(await screen.findByText(ON_PRO)).toBeOnTheScreen();
+  expect(screen.queryByText(/Go online/)).toBeNull();
 });

@@ -20,7 +20,13 @@ export const transaction = (productId, fields) => ({
   ...fields,
 });
 
-export function createStoreKitBridge({ owned = [], unfinished = [], isEligibleForIntroOffer = true } = {}) {
+/** A subscription in billing retry is not among the current entitlements, so it is never in `owned`. */
+export function createStoreKitBridge({
+  owned = [],
+  unfinished = [],
+  isInBillingRetry = false,
+  isEligibleForIntroOffer = true,
+} = {}) {
   const introductoryOffer = { isFreeTrial: true, periodUnit: 'week', periodValue: 1, periodCount: 1 };
   return {
     ...createEvents(),
@@ -31,6 +37,7 @@ export function createStoreKitBridge({ owned = [], unfinished = [], isEligibleFo
     ]),
     purchase: jest.fn(async (productId) => ({ status: 'success', transaction: transaction(productId) })),
     getCurrentEntitlements: jest.fn(async () => owned),
+    isInBillingRetry: jest.fn(async (productId) => productId !== 'pro_lifetime' && isInBillingRetry),
     getUnfinishedTransactions: jest.fn(async () => unfinished),
     finish: jest.fn(async () => {}),
     sync: jest.fn(async () => 'synced'),
@@ -42,6 +49,7 @@ export const playPurchase = (productId, fields) => ({
   purchaseState: 1,
   purchaseToken: `${productId}-token`,
   isAcknowledged: false,
+  isSuspended: false,
   ...fields,
 });
 

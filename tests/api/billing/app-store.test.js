@@ -4,6 +4,7 @@ import { createStoreKitBridge, transaction } from '../../support/store-bridges.j
 
 const PAST = Date.parse('2020-01-01T00:00:00Z');
 const FUTURE = Date.parse('2099-01-01T00:00:00Z');
+const FREE = { ...NO_ENTITLEMENT, isSuspended: false };
 
 function open(options) {
   const bridge = createStoreKitBridge(options);
@@ -41,11 +42,22 @@ test.each([
     [transaction('pro_monthly', { expiresAt: FUTURE }), transaction('pro_lifetime')],
     { tier: 'pro', source: 'lifetime', inTrial: false },
   ],
-  ['a refunded purchase', [transaction('pro_lifetime', { revokedAt: PAST })], NO_ENTITLEMENT],
-  ['a product that is not ours', [transaction('other')], NO_ENTITLEMENT],
-  ['nothing', [], NO_ENTITLEMENT],
+  ['a refunded purchase', [transaction('pro_lifetime', { revokedAt: PAST })], FREE],
+  ['a product that is not ours', [transaction('other')], FREE],
+  ['nothing', [], FREE],
 ])('reads %s', async (_, owned, entitlement) => {
   expect(await open({ owned }).store.current()).toEqual(entitlement);
+});
+
+test('a subscription in billing retry is Free, and suspended', async () => {
+  expect(await open({ isInBillingRetry: true }).store.current()).toEqual({ ...FREE, isSuspended: true });
+});
+
+test('restoring with no signal fails, where StoreKit would call it cancelled', async () => {
+  const { bridge, store } = open();
+  bridge.getProducts.mockRejectedValue(new Error('networkError'));
+  bridge.sync.mockResolvedValue('userCancelled');
+  await expect(store.restore()).rejects.toThrow('networkError');
 });
 
 test('an unverified transaction neither grants Pro nor ends it', async () => {

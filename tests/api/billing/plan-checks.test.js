@@ -2,7 +2,9 @@ import { configureStore } from '@reduxjs/toolkit';
 import * as fc from 'fast-check';
 
 import { buyPlan, checkEntitlement, restorePurchases, STORE_PATIENCE_MS } from '../../../api/billing/actions.js';
+import { createAppStore } from '../../../api/billing/app-store.js';
 import { noStore } from '../../../api/billing/no-store.js';
+import { createPlayStore } from '../../../api/billing/play-store.js';
 import { createTestStore } from '../../../api/billing/test-store.js';
 import {
   entitlementConfirmed,
@@ -16,8 +18,10 @@ import {
   selectIsEntitlementKnown,
   selectPlan,
   selectSavedEntitlement,
+  selectStanding,
 } from '../../../api/store/entitlement.js';
 import { assertProperty } from '../../support/property.js';
+import { createPlayBridge, createStoreKitBridge, playPurchase, transaction } from '../../support/store-bridges.js';
 
 const HOUR = 60 * 60 * 1000;
 const DAY = 24 * HOUR;
@@ -47,6 +51,7 @@ function launch(earlier) {
     check: (store) => dispatch(checkEntitlement(store)),
     plan: () => selectPlan(getState()).id,
     entitlement: () => selectEntitlement(getState()),
+    standing: () => selectStanding(getState()),
     isKnown: () => selectIsEntitlementKnown(getState()),
     saved: () => selectSavedEntitlement(getState()),
     expiries: () => getState().expiries,
@@ -82,15 +87,16 @@ test.each([
 
 describe('offline', () => {
   test.each([
-    [7 * DAY, 'pro'],
-    [7 * DAY + 1, 'free'],
-  ])('%i ms after the last answer the plan is %s, and no expiry is announced', async (elapsed, plan) => {
+    [7 * DAY, 'pro', 'pro'],
+    [7 * DAY + 1, 'free', 'unconfirmed'],
+  ])('%i ms after the last answer the plan is %s, and no expiry is announced', async (elapsed, plan, standing) => {
     const running = await launchAsPro();
     const restarted = launch(running);
     moveClock(elapsed);
     for (const app of [running, restarted]) {
       await app.check(await testStoreIn('offline'));
       expect([app.plan(), app.entitlement().tier, app.expiries()]).toEqual([plan, plan, 0]);
+      expect(app.standing()).toBe(standing);
     }
   });
 
@@ -144,6 +150,46 @@ test('a saved answer that loads late does not replace a newer one', async () => 
   expect(app.entitlement().tier).toBe('pro');
 });
 
+describe('a pending purchase', () => {
+  test('on the App Store stands until it is paid, though no check lists it', async () => {
+    const bridge = createStoreKitBridge();
+    const [app, store] = [launch(), createAppStore(bridge)];
+    bridge.purchase.mockResolvedValue({ status: 'pending' });
+    await app.dispatch(buyPlan(store, 'annual'));
+
+    for (const [owned, standing] of [
+      [[], 'pending'],
+      [[transaction('pro_annual')], 'pro'],
+      [[], 'free'],
+    ]) {
+      bridge.getCurrentEntitlements.mockResolvedValue(owned);
+      await app.check(store);
+      expect(app.standing()).toBe(standing);
+    }
+  });
+
+  test('on Google Play is found at launch, and ends when Play drops it', async () => {
+    const owned = [playPurchase('pro_lifetime', { purchaseState: 2 })];
+    const [app, store] = [launch(), createPlayStore(createPlayBridge({ owned }))];
+    await app.check(store);
+    expect(app.standing()).toBe('pending');
+    owned.pop();
+    await app.check(store);
+    expect(app.standing()).toBe('free');
+  });
+
+  test('is not forgotten over an answer from before it', async () => {
+    const app = launch();
+    await app.check(await testStoreIn('free'));
+    const store = { ...slowStore(), purchase: async () => ({ outcome: 'pending' }) };
+    const check = app.check(store);
+    await app.dispatch(buyPlan(store, 'lifetime'));
+    store.answers[0]({ ...NO_ENTITLEMENT, isPending: false });
+    await check;
+    expect(app.standing()).toBe('pending');
+  });
+});
+
 describe('a slow store', () => {
   test('does not hold up a writer in grace', async () => {
     const app = launch(await launchAsPro());
@@ -189,7 +235,7 @@ test.each([
   const app = launch(await launchAsPro());
   expect(app.plan()).toBe('free');
   await app.check(store);
-  expect([app.plan(), app.isKnown()]).toEqual(['free', true]);
+  expect([app.standing(), app.isKnown()]).toEqual(['free', true]);
 });
 
 test('a build with no store takes no Pro from a record that names it', async () => {

@@ -2,6 +2,8 @@ import { createPlayStore } from '../../../api/billing/play-store.js';
 import { NO_ENTITLEMENT } from '../../../api/store/entitlement.js';
 import { createPlayBridge, playPurchase } from '../../support/store-bridges.js';
 
+const FREE = { ...NO_ENTITLEMENT, isSuspended: false, isPending: false };
+const SUSPENDED = { isSuspended: true, isAcknowledged: true };
 const PENDING = { purchaseState: 2 };
 const CODES = { userCanceled: 1, billingUnavailable: 3, error: 6, alreadyOwned: 7, networkError: 12 };
 
@@ -50,6 +52,15 @@ test.each([
   expect(await store.purchase('lifetime')).toMatchObject({ outcome });
 });
 
+test.each([
+  ['purchased', playPurchase('pro_monthly')],
+  ['suspended', playPurchase('pro_monthly', SUSPENDED)],
+])('no second subscription is sold beside a %s one', async (outcome, purchase) => {
+  const { bridge, store } = open({ owned: [purchase] });
+  expect(await store.purchase('annual')).toMatchObject({ outcome });
+  expect(bridge.launchPurchase).not.toHaveBeenCalled();
+});
+
 test('a purchase fails if the sheet reports an error or never opens', async () => {
   const { bridge, store } = open({ sheetResult: { responseCode: CODES.error, purchases: [] } });
   await expect(store.purchase('annual')).rejects.toThrow('code 6');
@@ -68,12 +79,13 @@ test('acknowledges a purchase from outside the app, again if that fails, and giv
 });
 
 test.each([
-  ['nothing', []],
-  ['a pending purchase', [playPurchase('pro_lifetime', PENDING)]],
-  ['a product that is not ours', [playPurchase('other')]],
-])('%s is Free', async (_, owned) => {
+  ['nothing', [], {}],
+  ['a pending purchase', [playPurchase('pro_lifetime', PENDING)], { isPending: true }],
+  ['a subscription that is paused or on hold', [playPurchase('pro_monthly', SUSPENDED)], { isSuspended: true }],
+  ['a product that is not ours', [playPurchase('other')], {}],
+])('%s is Free', async (_, owned, reason) => {
   const { bridge, store } = open({ owned });
-  expect(await store.current()).toEqual(NO_ENTITLEMENT);
+  expect(await store.current()).toEqual({ ...FREE, ...reason });
   expect(bridge.acknowledge).not.toHaveBeenCalled();
 });
 
@@ -83,7 +95,7 @@ test.each(['connect', 'queryPurchases', 'queryProducts'])(
     const { bridge, store } = open();
     bridge[call].mockResolvedValueOnce({ responseCode: CODES.networkError, purchases: [], products: [] });
     await expect(store.current()).rejects.toThrow('code 12');
-    expect(await store.current()).toEqual(NO_ENTITLEMENT);
+    expect(await store.current()).toEqual(FREE);
   },
 );
 
