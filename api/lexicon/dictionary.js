@@ -1,5 +1,5 @@
 import { unstretchedSpellingsOf, withFinalG, withoutAccents } from '../text/letters.js';
-import { decodeEntry, MOST_SENSES } from './entry-format.js';
+import { decodeEntry, LEADING_PLACES } from './entry-format.js';
 import { readSections } from './sections.js';
 import { senseIdOf, senseKeyOf } from './term-senses.js';
 import { openTextBlocks } from './text-blocks.js';
@@ -52,7 +52,7 @@ export function openDictionary(bytes) {
   }
 
   /** A meaning's senses, each with the `turn` that orders it among the word's others. */
-  function sensesOf({ lemma, part, leadCount, senses, positions, antonyms }) {
+  function sensesOf({ lemma, part, leads, senses, positions, antonyms }) {
     return (positions?.map((position) => senses[position]) ?? senses).map((stored, at) => {
       const { text, offset } = stored.lemma ? ownMeaningOf(stored.lemma, part).senses[stored.position] : stored;
       const sense = offset === undefined ? undefined : senseIdOf(senseKeyOf(part, offset));
@@ -63,7 +63,7 @@ export function openDictionary(bytes) {
         text,
         example: stored.example,
         antonyms,
-        turn: at + (at < leadCount ? 0 : MOST_SENSES),
+        turn: leads[at] ?? LEADING_PLACES.length + at,
       };
     });
   }

@@ -13,11 +13,13 @@ export const ENTRY_PARTS = [
 
 /** A sense's position in its meaning is stored as one digit. */
 export const MOST_SENSES = 10;
+/** The places that Free shows, and whose order across word classes is stored. */
+export const LEADING_PLACES = [0, 1, 2];
 
 /*
- * An entry is a list of meanings, each either its own, `{ part, leadCount, senses, antonyms }`, or borrowed,
- * `{ part, leadCount, lemma, positions? }` (ran is the verb run; lied has only some of the senses of lie). `leadCount`
- * says how many of the word's three commonest senses it holds.
+ * An entry is a list of meanings, each either its own, `{ part, leads, senses, antonyms }`, or borrowed,
+ * `{ part, leads, lemma, positions? }` (ran is the verb run; lied has only some of the senses of lie). `leads`
+ * lists which of the word's first three places its first senses take.
  *
  * A sense is `{ text, example, offset? }`, with its offset in WordNet if it is from there, or, where another word's
  * entry already holds the text, `{ lemma, position, example }`.
@@ -27,6 +29,9 @@ const OFFSET_LENGTH = 5;
 
 // Capitals, since the text blocks replace runs of small letters by codes.
 const encodeOffset = (offset) => offset.toString(36).toUpperCase().padStart(OFFSET_LENGTH, '0');
+
+const encodeLeads = (places) => places.reduce((bits, place) => bits | (1 << place), 0);
+const decodeLeads = (digit) => LEADING_PLACES.filter((place) => Number(digit) & (1 << place));
 
 function encodeSense({ text, offset, lemma, position, example }) {
   const origin = offset === undefined ? OWN : encodeOffset(offset);
@@ -50,13 +55,13 @@ export function sharedStartOf(a, b) {
 const joinFields = (...fields) => fields.filter(Boolean).join(LIST);
 
 /** A borrowed meaning's lemma is stored as a change to the end of the word: "loved" drops one letter and adds none. */
-function encodeMeaning({ part, leadCount, lemma, positions, senses, antonyms }, word) {
+function encodeMeaning({ part, leads, lemma, positions, senses, antonyms }, word) {
   if (lemma) {
     const shared = sharedStartOf(word, lemma);
     const change = `${word.length - shared}${lemma.slice(shared)}`;
-    return `${BORROWED}${part}${leadCount}${joinFields(change, positions?.join(''))}`;
+    return `${BORROWED}${part}${encodeLeads(leads)}${joinFields(change, positions?.join(''))}`;
   }
-  return `${part}${leadCount}${joinFields(senses.map(encodeSense).join(SENSE), antonyms?.join()).replaceAll(word, ITSELF)}`;
+  return `${part}${encodeLeads(leads)}${joinFields(senses.map(encodeSense).join(SENSE), antonyms?.join()).replaceAll(word, ITSELF)}`;
 }
 
 function decodeMeaning(encoded, word) {
@@ -65,7 +70,7 @@ function decodeMeaning(encoded, word) {
     const [, dropped, added] = change.match(/^(\d+)(.*)/);
     return {
       part: Number(encoded[1]),
-      leadCount: Number(encoded[2]),
+      leads: decodeLeads(encoded[2]),
       lemma: word.slice(0, word.length - Number(dropped)) + added,
       positions: positions && Array.from(positions, Number),
     };
@@ -73,7 +78,7 @@ function decodeMeaning(encoded, word) {
   const [senses, antonyms] = encoded.slice(2).split(ITSELF).join(word).split(LIST);
   return {
     part: Number(encoded[0]),
-    leadCount: Number(encoded[1]),
+    leads: decodeLeads(encoded[1]),
     senses: senses.split(SENSE).map(decodeSense),
     antonyms: antonyms ? antonyms.split(',') : [],
   };

@@ -1,5 +1,5 @@
 // While it is built, every sense has a `weight`, and a borrowed meaning the `share` of those weights that its word has.
-import { MOST_SENSES } from '../../../api/lexicon/entry-format.js';
+import { LEADING_PLACES, MOST_SENSES } from '../../../api/lexicon/entry-format.js';
 import { NOUN } from '../../../api/lexicon/parts-of-speech.js';
 import { isSlur } from '../../../api/text/offensive.js';
 import { antonymsOf } from './exclusions.js';
@@ -11,7 +11,6 @@ import { inTurn } from './sense-turns.js';
 const COMMON_RANK = 15000;
 const RARE_RANK = 25000;
 const RARE_SENSES = 3;
-const LEADING_SENSES = 3;
 const ANTONYMS_SHOWN = 3;
 const LEAST_READING_SHARE = 0.03;
 // A word that the project defines keeps a WordNet class only if that is really used: "will" the noun, not "are" the unit.
@@ -40,7 +39,7 @@ function meaningsOfLemma({ terms, rank, familyRank }, words) {
         .map((sense, at) => ({
           synset: sense.synset,
           weight: sense.weight,
-          example: at < (rank < COMMON_RANK ? LEADING_SENSES : 1) ? exampleFor(sense) : undefined,
+          example: at < (rank < COMMON_RANK ? LEADING_PLACES.length : 1) ? exampleFor(sense) : undefined,
         })),
       antonyms: [...new Set(antonymsOf(term).map(words.listedSpellingOf))]
         .filter((word) => !isSlur(word))
@@ -168,7 +167,7 @@ export function buildEntries({ words, wordNet, ownEntries, lemmas, readingsOf })
     const ranked = rankedSensesOf(word);
     const meanings = [...new Set(ranked.map(({ meaning }) => meaning))].map((meaning) => ({
       ...meaning,
-      leadCount: ranked.slice(0, LEADING_SENSES).filter((sense) => sense.meaning === meaning).length,
+      leads: LEADING_PLACES.filter((place) => ranked[place]?.meaning === meaning),
       positions: meaning.synsets ? weighedSensesOf(meaning).map(({ position }) => position) : undefined,
     }));
     if (meanings.length > 0) whole.set(word, meanings);

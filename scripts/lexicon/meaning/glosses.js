@@ -6,7 +6,13 @@ import { linkedSynsets } from './wordnet.js';
 const LONGEST_EXAMPLE = 60;
 const FULL_DEFINITION = 60;
 const ONLY_A_LABEL = /^(?:nonstandard usage|informal terms?|slang)$/;
-const LABEL_AS_TEXT = /^(informal|slang|archaic|obscene|vulgar)(?: (?:slang )?(?:terms?|words?|names?))? for /;
+const LABEL_AS_TEXT =
+  /^(?:an? )?(informal|slang|archaic|obscene|vulgar|euphemistic)(?: (?:slang )?(?:term|word|name|expression)s?)? for /;
+// One lexicographer's notes to another, which tell a writer nothing.
+const NOTE_IN_BRACKETS =
+  /^\((?:literal meaning|quantifier|(?:often )?used (?:as a combining form|in combination))[^)]*\);? /;
+const NOTE_AS_CLAUSE =
+  /^(?:primarily \w+ sense|(?:temporal|spatial) sense|(?:extended|literal) meanings?); |^(?:a )?gener(?:al|ic) term for /;
 
 /** WordNet quotes `like this' and has a few stray characters. */
 const tidy = (text) =>
@@ -27,7 +33,7 @@ function shortened(definition) {
 export function definitionOf(synset) {
   const [wider] = ONLY_A_LABEL.test(synset.definition) ? linkedSynsets(synset, 'similar', 'broader') : [];
   const text = wider ? `(informal) ${wider.definition}` : synset.definition.replace(LABEL_AS_TEXT, '($1) ');
-  return shortened(tidy(text));
+  return shortened(tidy(text.replace(NOTE_IN_BRACKETS, '').replace(NOTE_AS_CLAUSE, '')));
 }
 
 /** A synset's examples may use any of its words, and only one that uses this word helps. */

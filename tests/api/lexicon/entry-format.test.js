@@ -10,10 +10,15 @@ test('an entry survives encoding', () => {
     fc.record({ lemma: word, position: digit, example: maybe(word) }),
   );
   const meaning = fc.oneof(
-    fc.record({ part: digit, leadCount: fc.nat(3), lemma: word, positions: maybe(fc.array(digit, { minLength: 1 })) }),
     fc.record({
       part: digit,
-      leadCount: fc.nat(3),
+      leads: fc.subarray([0, 1, 2]),
+      lemma: word,
+      positions: maybe(fc.array(digit, { minLength: 1 })),
+    }),
+    fc.record({
+      part: digit,
+      leads: fc.subarray([0, 1, 2]),
       senses: fc.array(sense, { minLength: 1 }),
       antonyms: fc.array(word),
     }),
