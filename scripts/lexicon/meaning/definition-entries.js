@@ -1,4 +1,5 @@
 // While it is built, every sense has a `weight`, and a borrowed meaning the `share` of those weights that its word has.
+import sortBy from 'lodash/sortBy.js';
 import { LEADING_PLACES, MOST_SENSES } from '../../../api/lexicon/entry-format.js';
 import { NOUN } from '../../../api/lexicon/parts-of-speech.js';
 import { isSlur } from '../../../api/text/offensive.js';
@@ -16,6 +17,8 @@ const LEAST_READING_SHARE = 0.03;
 // A word that the project defines keeps a WordNet class only if that is really used: "will" the noun, not "are" the unit.
 const LEAST_WEIGHT_BESIDE_OWN = 4;
 const NEXT_OWN_SENSE = 0.4;
+const JUST_ABOVE = 1.01;
+const LAST_WEIGHT = 0.01;
 
 const byWeight = (a, b) => b.weight - a.weight;
 const totalWeightOf = (senses) => senses.reduce((sum, { weight }) => sum + weight, 0);
@@ -137,7 +140,7 @@ export function buildEntries({ words, wordNet, ownEntries, lemmas, readingsOf })
       (meaning.part !== NOUN || word.length > 2) &&
       totalWeightOf(weighedSensesOf(meaning)) >= LEAST_WEIGHT_BESIDE_OWN;
     entries.set(word, meaningsOf(word).filter(isKept));
-    const top = 1.01 * (rankedSensesOf(word)[0]?.weight ?? 1);
+    const top = JUST_ABOVE * (rankedSensesOf(word)[0]?.weight ?? 1);
     const weighed = (senses) => senses.map((sense, at) => ({ ...sense, weight: top * NEXT_OWN_SENSE ** at }));
     meaningsOf(word).unshift(
       ...own.map((meaning) =>
@@ -146,9 +149,10 @@ export function buildEntries({ words, wordNet, ownEntries, lemmas, readingsOf })
     );
   }
 
-  for (const { word, place, part, text, example } of readAddedSenses()) {
-    const [above, below] = [place - 2, place - 1].map((at) => rankedSensesOf(word)[at]?.weight);
-    const weight = below ? below * 1.0001 : (above ?? 1) / 2;
+  // A word before its longer inflections, and higher places first, so that no sense is pushed out of its place.
+  for (const { word, place, part, text, example } of sortBy(readAddedSenses(), 'word.length', 'place')) {
+    const [above, below = 0] = [place - 2, place - 1].map((at) => rankedSensesOf(word)[at]?.weight);
+    const weight = above ? (above + below) / 2 : below * JUST_ABOVE || LAST_WEIGHT;
     addSense(word, part, { text, example, weight });
   }
 

@@ -10,7 +10,7 @@ const LABEL_AS_TEXT =
   /^(?:an? )?(informal|slang|archaic|obscene|vulgar|euphemistic)(?: (?:slang )?(?:term|word|name|expression)s?)? for /;
 // One lexicographer's notes to another, which tell a writer nothing.
 const NOTE_IN_BRACKETS =
-  /^\((?:literal meaning|quantifier|(?:often )?used (?:as a combining form|in combination))[^)]*\);? /;
+  /^\((?:literal meaning|primarily \w+ sense|quantifier|(?:often )?used (?:as a combining form|in combination))[^)]*\);? /;
 const NOTE_AS_CLAUSE =
   /^(?:primarily \w+ sense|(?:temporal|spatial) sense|(?:extended|literal) meanings?); |^(?:a )?gener(?:al|ic) term for /;
 

@@ -53,7 +53,7 @@ test.each([
   ['mice', 'mouse'],
   ['chiefs', 'chief'],
   ['happiest', 'happy'],
-  ["singin'", 'sing'],
+  ["hopin'", 'hope'],
   ["heart's", 'heart'],
   ['gave up', 'give up'],
   ['mondays', 'monday'],
@@ -67,6 +67,7 @@ test.each([
   ['flavour', 'flavor'],
   ['neighbours', 'neighbors'],
   ['café', 'cafe'],
+  ["singin'", 'singing'],
   ['well known', 'well-known'],
   ['Moon', 'moon'],
 ])('defines %s as it does %s', (typed, standard) => {
@@ -103,6 +104,16 @@ test.each([
 test('a gloss that is only a label gives way to a definition', () => {
   expect(textsOf('alright')).not.toMatch(/nonstandard usage/);
   expect(firstTextOf('pooch')).toBe('(informal) dogs');
+});
+
+test.each(['long', 'short', 'cold', 'well', 'much'])("%s's definitions hold no lexicographer's note", (word) => {
+  expect(textsOf(word, 2)).not.toMatch(/(temporal|spatial) sense|extended meanings|quantifier|\(often used as/);
+});
+
+test('senses of different classes keep their places among the first three', () => {
+  const partsOf = (word) => lookUp(word).map(({ part }) => ENTRY_PARTS[part]);
+  expect(partsOf('flex').slice(0, 3)).toEqual(['verb', 'verb', 'noun']);
+  expect(partsOf('either').slice(0, 2)).toEqual(['determiner', 'adverb']);
 });
 
 test('takes a name for a word only where it is used as one', () => {
