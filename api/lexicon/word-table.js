@@ -75,6 +75,7 @@ export function openWordTable(sections) {
   // Dropped-g forms have the last ids, and are as common as their full forms.
   const firstDroppedG = offeredCount - droppedGFullForms.length;
   const rankedIdOf = (id) => (id < firstDroppedG ? id : (droppedGFullForms[id - firstDroppedG] ?? id));
+  const texts = new Array(offeredCount);
   const frequencies = new Float64Array(rankedCount);
 
   function textStartOf(id) {
@@ -105,12 +106,13 @@ export function openWordTable(sections) {
     return index < 0 ? -1 : offeredCount + index;
   }
 
-  function textOf(id) {
-    if (id >= offeredCount) return queryOnly.textAt(id - offeredCount);
+  function readText(id) {
     let text = '';
     for (let at = textStartOf(id), end = wordStarts[id + 1]; at < end; at++) text += LATIN_1[wordRecords[at]];
     return text;
   }
+
+  const textOf = (id) => (id < offeredCount ? (texts[id] ??= readText(id)) : queryOnly.textAt(id - offeredCount));
 
   /** A word with its capitals (Paris, TV, iPhone), or undefined if it has none. They are stored as a bit a letter. */
   function displayOf(id) {
@@ -139,10 +141,9 @@ export function openWordTable(sections) {
       this.kind = undefined;
       this.sense = undefined;
       this.partOfSpeech = undefined;
-      this.text = undefined;
     }
     get word() {
-      return (this.text ??= textOf(this.id));
+      return textOf(this.id);
     }
     get display() {
       return displayOf(this.id);

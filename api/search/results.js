@@ -1,5 +1,6 @@
 import { createDeviceProvider } from '../providers/device.js';
-import { byType, GROUP_LIMIT } from '../words/result-types.js';
+import { DEVICE_SOURCE_ID } from '../providers/sources.js';
+import { byType, GROUP_LIMIT, SHOWN_DEPTH } from '../words/result-types.js';
 import { cleanQuery } from '../text/clean-query.js';
 import { ABOUT_DEPTH, createOnlineFilter, createRowFilter, firstLetterOf, liftRelated } from './filters.js';
 import { mergeLists } from './merge.js';
@@ -17,6 +18,13 @@ function keepGroupsApart(matches) {
   }
 }
 
+/** A wider search can turn up a word that the first passed over. It goes after the first's rows, so that none moves. */
+const extended = (firstRows, widerRows) =>
+  byType((type) => {
+    const listed = new Set(firstRows[type].map(({ word }) => word));
+    return firstRows[type].concat(widerRows[type].filter(({ word }) => !listed.has(word)));
+  });
+
 // Made when first needed, since it takes as long as several searches.
 let collator;
 
@@ -28,6 +36,7 @@ function sortAlphabetically(matches) {
 /**
  * Searches the lexicon, and returns a function that merges in whichever replies (`{ [sourceId]: reply }`) have come:
  * `groupsWith(replies)` → `{ [type]: { rows: WordResult[], total, letters? } }`, filtered, then sorted, then capped.
+ * Past `SHOWN_DEPTH`, `total` says only that there are more.
  * From A to Z, `letters` are the first letters of the whole group. A second argument sorts another way, or picks
  * another first letter, without searching again.
  *
@@ -41,10 +50,22 @@ export function startSearch(engine, query, options, isDefined = new Map()) {
   const about = cleanQuery(filters.about ?? '').query;
   const relatedness = about && engine.relatedTo(about);
 
-  const limit = relatedness ? ABOUT_DEPTH : GROUP_LIMIT;
   const isStrict = Boolean(filters.syllables || filters.stress || filters.commonOnly);
-  const device = createDeviceProvider(engine, { reading, sense, kinds, match, accepts, isStrict, limit });
-  const deviceRows = byType((type) => device.fetchType(query, type));
+
+  function findDeviceRows(limit) {
+    const device = createDeviceProvider(engine, { reading, sense, kinds, match, accepts, isStrict, limit });
+    return byType((type) => device.fetchType(query, type));
+  }
+
+  const firstRows = findDeviceRows(SHOWN_DEPTH);
+  let allRows;
+
+  /** Rows far past the cap can show only if something reorders them, so they are not ranked until then. */
+  function deviceRowsFor(online, { sortMode, firstLetter }) {
+    const isReordered = online.length > 0 || sortMode === 'alpha' || firstLetter || relatedness;
+    if (cap < SHOWN_DEPTH && !isReordered) return firstRows;
+    return (allRows ??= extended(firstRows, findDeviceRows(relatedness ? ABOUT_DEPTH : GROUP_LIMIT)));
+  }
 
   function resultOf({ row, score, sources }, type) {
     const { word, display, kind, variant, sense, partOfSpeech, syllables, frequency } = row;
@@ -81,10 +102,11 @@ export function startSearch(engine, query, options, isDefined = new Map()) {
   return function groupsWith(replies = {}, order = { sortMode: options.sortMode, firstLetter: filters.firstLetter }) {
     const vet = (reply) => vetReply(engine, query, reply, { reading, sense });
     const online = Object.entries(replies).map(([source, reply]) => [source, vet(reply)]);
+    const deviceRows = deviceRowsFor(online, order);
     const matches = byType((type) => {
       const fits = createOnlineFilter(type, { sense, kinds, match }, deviceRows[type]);
       const lists = online.map(([source, rows]) => ({ source, rows: rows[type].filter(accepts).filter(fits) }));
-      return mergeLists([{ source: device.id, rows: deviceRows[type] }, ...lists], type);
+      return mergeLists([{ source: DEVICE_SOURCE_ID, rows: deviceRows[type] }, ...lists], type);
     });
     if (online.length > 0) keepGroupsApart(matches);
     return byType((type) => groupOf(matches[type], type, order));

@@ -74,14 +74,14 @@ export function createLister({ words, spellings, listener, sounds, phrases, thes
   const sharesLastVowels = ({ mainWays }, id, variant, count) =>
     mainWays.some(({ phones }) => lastVowelsMatch(phones, listener.heardAs(id, variant), count, words.accent));
 
-  function listRhymingWords(search, type, { kinds, match, accepts, isStrict, limit }) {
+  function listRhymingWords(search, type, { kinds, match, accepts, isStrict }, limit) {
     const { query } = search;
     if (kinds && !kinds.some((kind) => kind !== 'phrase' && (kind === 'exact') === (type === 'perfect'))) return [];
     const admits =
       (isStrict || match) &&
       ((id, variant) => accepts(words.rowOf(id, variant)) && (!match || sharesLastVowels(query, id, variant, match)));
     // A few matches are always dropped. If too many are, the search is widened.
-    for (let size = Math.ceil(limit * 1.1) + 30; ; size *= 3) {
+    for (let size = Math.ceil(limit * 1.2) + 30; ; size *= 3) {
       const { matches, hasMore } = sounds.find(query, type, { size, admits, kinds });
       const seated = sounds.seat(withRows(matches, search, accepts, Infinity), { kinds, isFiltered: isStrict });
       if (seated.length >= limit || !hasMore) return seated;
@@ -105,9 +105,9 @@ export function createLister({ words, spellings, listener, sounds, phrases, thes
     if (type !== 'perfect' && type !== 'near')
       return withRows(sounds.find(search.query, type).matches, search, accepts, limit);
     const options = { kinds: kinds?.length ? kinds : undefined, match, accepts, isStrict, limit };
-    return interleave(listRhymingWords(search, type, options), listRhymingPhrases(search, type, options)).slice(
-      0,
-      limit,
-    );
+    const phraseMatches = listRhymingPhrases(search, type, options);
+    const wordLimit = limit - phraseMatches.filter(({ place }) => place < limit).length;
+    const wordMatches = listRhymingWords(search, type, options, wordLimit);
+    return interleave(wordMatches, phraseMatches).slice(0, limit);
   };
 }

@@ -1,4 +1,5 @@
 // Multi-word rhymes: the listed phrases whose vowels follow the query's from one of its beats to the end.
+import { GROUP_LIMIT, SHOWN_DEPTH } from '../result-types.js';
 import { openRhymeIndex } from '../sound/rhyme-index.js';
 import { createShortlist } from '../sound/shortlist.js';
 import { createComparer } from './compare.js';
@@ -8,8 +9,6 @@ import { spansOfQuery } from './query-spans.js';
 import { keyAfter, keyOf } from './spans.js';
 import { createVarier } from './variety.js';
 
-// Phrases are placed only this far down a list with single words, a little past the most rows that are shown.
-const LAST_MIXED_PLACE = 100;
 // Many are lost as repeats or pushed down for variety, so this many more are kept at first.
 const SPARE = 40;
 
@@ -27,7 +26,7 @@ export function createPhraseSearch(sections, words) {
 
   /** A shortlist of the phrases that `accepts` passes, if that is given. */
   function shortlistFor({ gap, ceiling }, { isWide, limit, accepts }) {
-    const list = createShortlist(SPARE + (isWide ? limit : LAST_MIXED_PLACE / gap), ceiling);
+    const list = createShortlist(SPARE + (isWide ? Math.max(limit, GROUP_LIMIT) : SHOWN_DEPTH / gap), ceiling);
     const { add } = list;
     if (accepts) list.add = (match) => accepts(table.rowOf(table.wordsOf(match.phrase))) && add(match);
     return list;
@@ -52,7 +51,7 @@ export function createPhraseSearch(sections, words) {
     let place = firstPlace - gap;
     for (const { ids, cost } of matches) {
       const next = Math.max(place + gap, (cost - freeCost) / pointsPerPlace);
-      if (next > LAST_MIXED_PLACE && !isWide) break;
+      if (next > SHOWN_DEPTH && !isWide) break;
       const row = table.rowOf(ids);
       if (ownLetters.endsWith(withoutBreaks(row.word))) continue;
       place = next;

@@ -30,7 +30,7 @@ export function createSoundSearch(sections, words, listener) {
     }
     const shortlist =
       type === 'perfect' ? findPerfectRhymes(index, query, options) : findNearRhymes(index, meterFor, query, options);
-    return { matches: rank(shortlist.matches(), query), hasMore: shortlist.isCut };
+    return { matches: shortlist.settled(rank(shortlist.matches(), query)), hasMore: shortlist.isCut };
   }
 
   return { find, judge: createJudge(index, meterFor, words.accent), ...createSeating(index), isFiller: index.isFiller };

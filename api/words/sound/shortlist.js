@@ -30,6 +30,9 @@ export function createShortlist(size, ceiling) {
       }
     },
     matches: () => added.filter(({ cost }) => cost <= shortlist.ceiling),
+    /** Ranking can push a match past the ceiling, where one that was cut might belong before it. These are the rest. */
+    settled: (ranked) =>
+      shortlist.isCut ? ranked.slice(0, ranked.findLastIndex(({ cost }) => cost <= shortlist.ceiling) + 1) : ranked,
   };
   return shortlist;
 }

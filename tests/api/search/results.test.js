@@ -17,11 +17,11 @@ const reply = (lists) =>
   );
 
 describe('the lexicon alone', () => {
-  test('gives five capped groups that know their full size', () => {
+  test('gives five capped groups that know whether there are more than any plan shows', () => {
     const groups = search('light', { cap: 18 });
     expect(Object.keys(groups)).toEqual(RESULT_TYPES);
     expect(groups.near.rows).toHaveLength(18);
-    expect(groups.near.total).toBe(300);
+    expect(groups.near.total).toBeGreaterThan(96);
     expect(rowFor(groups.perfect, 'night')).toEqual({
       word: 'night',
       type: 'perfect',
@@ -41,6 +41,14 @@ describe('the lexicon alone', () => {
       expect(groupsWith({}, { sortMode })).toEqual(search('light', { cap: 96, sortMode }));
     }
   });
+
+  test.each(['light', 'policy', 'toward', 'success', 'hold me', 'cut words'])(
+    'no row of %s moves when the deeper ones are fetched',
+    (query) => {
+      const groupsWith = startSearch(engine, query, { cap: 96 });
+      expect(allWords(groupsWith({ datamuse: {} }))).toEqual(allWords(groupsWith()));
+    },
+  );
 
   test('sorts the best 300 from A to Z before the cap', () => {
     const best = wordsOf(search('light').near);
