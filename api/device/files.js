@@ -8,6 +8,9 @@ const JSON_TYPE = 'application/json';
 // Neither leaves a file behind.
 const NOT_SAVING = ['com.apple.UIKit.activity.CopyToPasteboard', 'com.apple.UIKit.activity.Print'];
 
+// Where Expo's libraries put their copies, in the app's cache.
+const COPY_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+
 const discard = (file) => attempt(() => file.delete());
 
 // Android's share sheet cannot save to the phone, and does not say what was chosen.
@@ -61,6 +64,6 @@ export async function pickTextFile() {
 
 /** Deletes the copies of exported and picked files that a kill, or an earlier release, left in the app's cache. */
 export function discardLeftCopies() {
-  const isCopy = ({ name }) => name === 'DocumentPicker' || name.startsWith('rhyme-search-backup-');
+  const isCopy = ({ name }) => COPY_FOLDERS.includes(name) || name.startsWith('rhyme-search-backup-');
   attempt(() => Paths.cache.list().filter(isCopy).forEach(discard));
 }
