@@ -8,10 +8,11 @@ import { Link } from '../ui/link';
 import { goBack, Screen } from '../ui/screen';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
+import { PrivacySection } from './privacy-section';
+import { reflow } from './reflow';
 
 const NOTICES = require('../../assets/lexicon/notices.json');
 
-const PRIVACY_PARAGRAPHS = ['device', 'words', 'store', 'crashes'];
 const WIKTIONARY_LICENCES = [
   { title: 'CC BY-SA 4.0', url: 'https://creativecommons.org/licenses/by-sa/4.0/' },
   { title: 'CC BY-SA 3.0', url: 'https://creativecommons.org/licenses/by-sa/3.0/' },
@@ -22,11 +23,7 @@ export function AboutScreen() {
   return (
     <Screen title={t('about.title')} onBack={goBack} isScrolling>
       <Text tone="muted">{t('about.version', { version: Constants.expoConfig?.version })}</Text>
-      <Section title={t('about.privacy.title')}>
-        {PRIVACY_PARAGRAPHS.map((paragraph) => (
-          <Text key={paragraph}>{t(`about.privacy.${paragraph}`)}</Text>
-        ))}
-      </Section>
+      <PrivacySection />
       <Section title={t('sources.title')}>
         <Text>{t('about.services')}</Text>
         <View>
@@ -62,7 +59,7 @@ function LicenceNotice({ name, licence, text }) {
       />
       {isOpen && (
         <Text variant="small" tone="muted" lang="en" selectable>
-          {text}
+          {reflow(text)}
         </Text>
       )}
     </>

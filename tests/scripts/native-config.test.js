@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
+import { requirePublisher } from '../../scripts/config/require-publisher.cjs';
 import { copyProject } from '../support/project-copy.js';
 
 const { build: profiles } = JSON.parse(readFileSync('eas.json', 'utf8'));
@@ -72,6 +73,34 @@ describe('the introspected config', () => {
   test('declares four languages', () => {
     expect(infoPlist.CFBundleLocalizations).toEqual(['en', 'de', 'fr', 'nl']);
     expect(manifest.application[0].$['android:localeConfig']).toBe('@xml/locales_config');
+  });
+});
+
+describe('a production build', () => {
+  const ON_EAS = { ...envOf('production'), EAS_BUILD_PROFILE: 'production' };
+  const PUBLISHER = {
+    EXPO_PUBLIC_DEVELOPER: 'Example',
+    EXPO_PUBLIC_CONTACT: 'privacy@example.org',
+    EXPO_PUBLIC_PRIVACY_URL: 'https://example.org/privacy',
+  };
+
+  test.each([
+    ['on EAS', () => prebuild(ON_EAS)],
+    ['when bundled locally', () => project.run('expo', ['export', '--platform', 'android'], envOf('production'))],
+  ])('fails %s without a developer, a contact and a policy', async (_, build) => {
+    await expect(build()).rejects.toThrow(new RegExp(Object.keys(PUBLISHER).join('[^]*')));
+  });
+
+  test('goes ahead with them', async () => {
+    expect(await json('expo', ['config'], { ...ON_EAS, ...PUBLISHER })).toMatchObject({ slug: 'rhyme-search' });
+  });
+
+  test.each([
+    ['EXPO_PUBLIC_DEVELOPER', ' '],
+    ['EXPO_PUBLIC_CONTACT', 'later'],
+    ['EXPO_PUBLIC_PRIVACY_URL', 'example.org/privacy'],
+  ])('does not take %s="%s"', (name, value) => {
+    expect(() => requirePublisher({ ...PUBLISHER, [name]: value })).toThrow(name);
   });
 });
 
