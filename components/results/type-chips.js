@@ -8,53 +8,49 @@ import { ChipStrip } from '../ui/chip-strip';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
 
-/** A chip with its count for each group, and after them any `children`. `currentType` may be null. */
-export const TypeChips = memo(function TypeChips({ groups, currentType, onChoose, children }) {
+/** A chip with its count for each group. `currentType` may be null. */
+export const TypeChips = memo(function TypeChips({ groups, currentType, onChoose }) {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
       <ChipStrip role="group" aria-label={t('search:groups')} tabIndex={groups ? -1 : 0} contentStyle={styles.chips}>
-        {RESULT_TYPES.map((type) => {
-          const group = t(`common:groups.${type}`);
-          const count = groups?.[type].rows.length;
-          return (
-            <TypeChip
-              key={type}
-              title={t(`common:shortGroups.${type}`)}
-              count={count}
-              label={groups ? t('search:jumpTo', { group, count }) : group}
-              isCurrent={Boolean(groups) && type === currentType}
-              onPress={() => onChoose(type)}
-            />
-          );
-        })}
-        {children}
+        {RESULT_TYPES.map((type) => (
+          <TypeChip
+            key={type}
+            type={type}
+            count={groups?.[type].rows.length}
+            isCurrent={Boolean(groups) && type === currentType}
+            onChoose={onChoose}
+          />
+        ))}
       </ChipStrip>
     </View>
   );
 });
 
-/** It is disabled until its `count` is known. */
-export function TypeChip({ title, count, label, isCurrent, onPress }) {
+const TypeChip = memo(function TypeChip({ type, count, isCurrent, onChoose }) {
   const styles = useStyles();
+  const { t } = useTranslation();
+  const group = t(`common:groups.${type}`);
+  const isWaiting = count === undefined;
   return (
     <Pressable
-      label={label}
+      label={isWaiting ? group : t('search:jumpTo', { group, count })}
       aria-current={isCurrent}
-      isDisabled={count === undefined}
-      onPress={onPress}
+      isDisabled={isWaiting}
+      onPress={() => onChoose(type)}
       style={[styles.chip, isCurrent && styles.current]}
     >
       <Text variant="label" tone={isCurrent ? 'accent' : 'text'}>
         {count ?? '–'}
       </Text>
       <Text variant="caption" tone={isCurrent ? 'accent' : 'muted'}>
-        {title}
+        {t(`common:shortGroups.${type}`)}
       </Text>
     </Pressable>
   );
-}
+});
 
 const useStyles = createStyles(({ colours }) => ({
   bar: { borderBottomWidth: 1, borderColor: colours.rule },

@@ -1,5 +1,5 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { useEffect, useLayoutEffect, useSyncExternalStore } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { createDeviceCheck } from '../../api/search/check-definitions.js';
 import { updateSearch } from '../../api/store/history.js';
@@ -9,6 +9,7 @@ import { useDictionary } from '../data/use-dictionary';
 import { useEngine } from '../data/use-engine';
 import { usePlan } from '../data/use-plan';
 import { selectSourcesOff } from '../data/use-sources-off';
+import { useStableCallback } from '../ui/use-stable-callback';
 
 const deviceCheckOf = lruMemoize((dictionary) => (dictionary ? createDeviceCheck(dictionary) : () => false));
 
@@ -59,7 +60,10 @@ export function useSearch(opened, { isFiltered = true } = {}) {
     if (counts) dispatch(updateSearch({ query, counts, choices }));
   }, [dispatch, query, counts, choices]);
 
-  const { choose, hold, applyUpdate, retry } = opened;
   const isLexiconBroken = lexicon.isBroken;
-  return { ...shown, choose, hold, applyUpdate, isLexiconBroken, retry: isLexiconBroken ? lexicon.retry : retry };
+  const retry = useStableCallback(isLexiconBroken ? lexicon.retry : opened.retry);
+  return useMemo(() => {
+    const { choose, hold, applyUpdate } = opened;
+    return { ...shown, choose, hold, applyUpdate, isLexiconBroken, retry };
+  }, [opened, shown, isLexiconBroken, retry]);
 }

@@ -1,6 +1,6 @@
 import debounce from 'lodash/debounce';
 import range from 'lodash/range';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MATCH_CHOICES, MOST_SYLLABLES } from '../../api/search/filters.js';
@@ -13,7 +13,6 @@ import { ChoiceGroup } from '../ui/choice-group';
 import { SwitchRow } from '../ui/switch-row';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
-import { useStableCallback } from '../ui/use-stable-callback';
 
 const TYPING_PAUSE_MS = 400;
 
@@ -28,16 +27,15 @@ const SHORT_TITLES = {
   match: String,
 };
 
-export function AboutFilter({ filters, isUnknown }) {
+export const AboutFilter = memo(function AboutFilter({ value, isUnknown, onChange }) {
   const { t } = useTranslation('search');
-  const [text, setText] = useState(filters.values.about ?? '');
-  const apply = useStableCallback((typed) => filters.set('about', cleanQuery(typed).query));
-  const [applySoon] = useState(() => debounce(apply, TYPING_PAUSE_MS));
+  const [text, setText] = useState(value ?? '');
+  const [applySoon] = useState(() => debounce((typed) => onChange('about', cleanQuery(typed).query), TYPING_PAUSE_MS));
   useEffect(() => () => void applySoon.flush(), [applySoon]);
 
   const { query: subject, error } = cleanQuery(text);
   const refusal = error && error !== 'empty' && t(`errors.${error}`, { max: MAX_QUERY_LENGTH });
-  const unknown = isUnknown && subject === filters.values.about && t('filters.unknownSubject', { subject });
+  const unknown = isUnknown && subject === value && t('filters.unknownSubject', { subject });
 
   function change(typed) {
     setText(typed);
@@ -61,27 +59,26 @@ export function AboutFilter({ filters, isUnknown }) {
       </Text>
     </>
   );
-}
+});
 
-export function ChoiceFilter({ name, filters }) {
+export const ChoiceFilter = memo(function ChoiceFilter({ name, value = null, onChange }) {
   const { t } = useTranslation('search');
-  const options = CHOICES[name].map((value) => {
-    const label = filterTitle(t, name, value);
-    return { value, label, title: SHORT_TITLES[name]?.(value) ?? label };
+  const options = CHOICES[name].map((choice) => {
+    const label = filterTitle(t, name, choice);
+    return { value: choice, label, title: SHORT_TITLES[name]?.(choice) ?? label };
   });
   return (
     <ChoiceGroup
       label={t(`filters.${name}`)}
-      value={filters.values[name] ?? null}
+      value={value}
       options={[{ value: null, title: t('filters.any') }, ...options]}
-      onChange={(value) => filters.set(name, value)}
+      onChange={(choice) => onChange(name, choice)}
     />
   );
-}
+});
 
-export function KindsFilter({ filters }) {
+export const KindsFilter = memo(function KindsFilter({ kinds = [], onChange }) {
   const { t } = useTranslation('search');
-  const { kinds = [] } = filters.values;
   const toggled = (kind) => RHYME_KINDS.filter((each) => kinds.includes(each) !== (each === kind));
   return (
     <View role="group" aria-label={t('filters.kinds')} style={styles.kinds}>
@@ -92,17 +89,16 @@ export function KindsFilter({ filters }) {
           aria-checked={kinds.includes(kind)}
           isSelected={kinds.includes(kind)}
           title={t(`kinds.${kind}`)}
-          onPress={() => filters.set('kinds', toggled(kind))}
+          onPress={() => onChange('kinds', toggled(kind))}
         />
       ))}
     </View>
   );
-}
+});
 
-export function SwitchFilter({ name, filters }) {
+export const SwitchFilter = memo(function SwitchFilter({ name, isOn = false, onChange }) {
   const { t } = useTranslation('search');
-  const change = (isOn) => filters.set(name, isOn);
-  return <SwitchRow label={t(`filters.${name}`)} isOn={Boolean(filters.values[name])} onChange={change} />;
-}
+  return <SwitchRow label={t(`filters.${name}`)} isOn={isOn} onChange={(next) => onChange(name, next)} />;
+});
 
 const styles = StyleSheet.create({ kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm } });

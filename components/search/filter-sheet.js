@@ -8,12 +8,12 @@ import { useFilters } from './use-filters';
 
 export function FilterSheet({ search, onClose }) {
   const { t } = useTranslation('search');
-  const filters = useFilters(search);
+  const { values, set, clear } = useFilters(search);
   const [resetCount, setResetCount] = useState(0);
 
   function reset() {
     setResetCount(resetCount + 1);
-    filters.clear();
+    clear();
   }
 
   const footer = (
@@ -26,19 +26,19 @@ export function FilterSheet({ search, onClose }) {
   return (
     <Sheet title={t('filters.title')} footer={footer} onClose={onClose}>
       <Section title={t('filters.about')} level={3}>
-        <AboutFilter key={resetCount} filters={filters} isUnknown={search.isSubjectUnknown} />
+        <AboutFilter key={resetCount} value={values.about} isUnknown={search.isSubjectUnknown} onChange={set} />
       </Section>
       <Section title={t('filters.words')} level={3}>
-        <SwitchFilter name="commonOnly" filters={filters} />
-        <SwitchFilter name="withDefinitionOnly" filters={filters} />
+        <SwitchFilter name="commonOnly" isOn={values.commonOnly} onChange={set} />
+        <SwitchFilter name="withDefinitionOnly" isOn={values.withDefinitionOnly} onChange={set} />
       </Section>
       {['syllables', 'stress', 'match'].map((name) => (
         <Section key={name} title={t(`filters.${name}`)} level={3}>
-          <ChoiceFilter name={name} filters={filters} />
+          <ChoiceFilter name={name} value={values[name]} onChange={set} />
         </Section>
       ))}
       <Section title={t('filters.kinds')} level={3}>
-        <KindsFilter filters={filters} />
+        <KindsFilter kinds={values.kinds} onChange={set} />
       </Section>
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
@@ -10,14 +10,15 @@ import { Chip } from '../ui/chip';
 import { ChipStrip } from '../ui/chip-strip';
 import { IconButton } from '../ui/icon-button';
 import { TextField } from '../ui/text-field';
+import { SearchTools } from './search-tools';
 
 const NO_QUERIES = [];
 
 /**
- * The field between Back and the query's definition. Under it are recent searches or else `children`, which share a
+ * The field between Back and the query's definition. Under it are recent searches or else the tools, which share a
  * line so that typing never moves the results.
  */
-export function QueryField({ query, onDefine, children }) {
+export const QueryField = memo(function QueryField({ query, onDefine, onFilter }) {
   const { t } = useTranslation('search');
   const request = useSearchRequest();
   const { refusal, behind, goTo } = request;
@@ -90,7 +91,7 @@ export function QueryField({ query, onDefine, children }) {
         )}
       </View>
       {recent.length === 0 ? (
-        children
+        !refusal && <SearchTools onFilter={onFilter} />
       ) : (
         <ChipStrip role="group" aria-label={t('recent')}>
           {recent.map((recentQuery) => (
@@ -106,7 +107,7 @@ export function QueryField({ query, onDefine, children }) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -36,7 +36,6 @@ export function ResultList({ lines, startOffset, height, renderLine, onScrolledT
       renderItem={({ item }) => renderLine(item)}
       initialScrollIndex={hasSeenTop ? undefined : start.index}
       initialNumToRender={Math.floor(indexAt(lines, start.offset + height)) - Math.floor(start.index) + 1}
-      windowSize={5}
       onScroll={follow}
       scrollEventThrottle={16}
       keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}

@@ -1,17 +1,20 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TypeChips } from '../results/type-chips';
 import { useTheme } from '../theme/theme-context';
 import { PAGE_WIDTH } from '../theme/tokens';
+import { EmptyState } from '../ui/empty-state';
 import { useStableCallback } from '../ui/use-stable-callback';
 import { layOutLines } from './lay-out-lines';
 import { ResultLine } from './result-line';
 import { ResultList } from './result-list';
 import { useListPlace } from './use-list-place';
 import { useResultActions } from './use-result-actions';
+import { Welcome } from './welcome';
 
-/** The pinned type chips over the list of groups, or over `children` while there are no groups. */
-export function Results({ opened, search, children }) {
+/** The pinned type chips over the list of groups. */
+export const Results = memo(function Results({ opened, search }) {
   const { groups, senses, hold } = search;
   const window = useWindowDimensions();
   const scale = useTheme().textScale * window.fontScale;
@@ -44,11 +47,17 @@ export function Results({ opened, search, children }) {
             onScrolledTo={place.follow}
           />
         ) : (
-          children
+          <NoGroups {...search} />
         )}
       </View>
     </>
   );
+});
+
+function NoGroups({ query, isLexiconBroken }) {
+  const { t } = useTranslation('search');
+  if (!query) return <Welcome />;
+  return isLexiconBroken ? null : <EmptyState title={t('searching')} />;
 }
 
 const styles = StyleSheet.create({ body: { flex: 1 } });

@@ -6,8 +6,8 @@ import { QueryNote } from '../results/query-note';
 import { targetOf } from '../results/rows';
 import { SearchNotices } from '../results/search-notices';
 import { useSearch } from '../results/use-search';
-import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
+import { useStableCallback } from '../ui/use-stable-callback';
 import { useWordSheet } from '../word/word-sheet-context';
 import { ActiveChoices } from './active-choices';
 import { FilterSheet } from './filter-sheet';
@@ -15,9 +15,7 @@ import { LetterStrip } from './letter-strip';
 import { QueryField } from './query-field';
 import { Refusal } from './refusal';
 import { Results } from './results';
-import { SearchTools } from './search-tools';
 import { useSystemBack } from './use-system-back';
-import { Welcome } from './welcome';
 
 export function SearchScreen() {
   const { t } = useTranslation();
@@ -26,6 +24,7 @@ export function SearchScreen() {
   const search = useSearch(step.opened);
   const { query, sense } = search;
   const showSheet = useWordSheet();
+  const define = useStableCallback(() => showSheet('detail', targetOf({ word: query, sense }, search)));
   useSystemBack(request);
 
   const { canFilter } = usePlan();
@@ -36,9 +35,7 @@ export function SearchScreen() {
 
   return (
     <Screen title={t('common:appName')} isTitleHidden>
-      <QueryField query={query} onDefine={() => showSheet('detail', targetOf({ word: query, sense }, search))}>
-        {!refusal && <SearchTools onFilter={openFilters} />}
-      </QueryField>
+      <QueryField query={query} onDefine={define} onFilter={openFilters} />
       {refusal ? (
         <Refusal suggestion={refusal.suggestion} />
       ) : (
@@ -46,9 +43,7 @@ export function SearchScreen() {
           <ActiveChoices search={search} />
           <LetterStrip search={search} />
           <QueryNote search={search} />
-          <Results opened={step.opened} search={search}>
-            {query ? !search.isLexiconBroken && <EmptyState title={t('search:searching')} /> : <Welcome />}
-          </Results>
+          <Results opened={step.opened} search={search} />
           <SearchNotices search={search} />
         </>
       )}

@@ -1,6 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { NO_SAVED_FILTERS } from '../../api/search/filters.js';
 import { settingsChanged } from '../../api/store/settings.js';
+import { useStableCallback } from '../ui/use-stable-callback';
 
 // A stress pattern has its own syllable count, so choosing either clears the other.
 const ALSO_CHANGES = { syllables: { stress: null }, stress: { syllables: null } };
@@ -15,14 +16,14 @@ export function useFilters({ filters, choose }) {
     values,
 
     /** Null takes a filter off. */
-    set(name, value) {
+    set: useStableCallback((name, value) => {
       if (name in NO_SAVED_FILTERS) save({ [name]: Boolean(value) });
       else choose({ filters: { ...ALSO_CHANGES[name], [name]: value } });
-    },
+    }),
 
-    clear() {
+    clear: useStableCallback(() => {
       choose({ filters: null });
       save(NO_SAVED_FILTERS);
-    },
+    }),
   };
 }

@@ -17,7 +17,7 @@ export function useResultActions(search) {
   const toggleFavourite = useToggleFavourite();
   const submit = useSubmitSearch();
   const labelOf = useRowLabel();
-  const clearFilters = useStableCallback(useFilters(search).clear);
+  const clearFilters = useFilters(search).clear;
   const target = useStableCallback((row) => targetOf(row, search));
 
   return useMemo(() => {

@@ -64,6 +64,7 @@ for (const [lock, { open, isDetailOpen, isStarring }] of Object.entries(SEARCH_L
       await end({ app, page });
       await expect(page).toHaveURL('/');
 
+      if (isStarring && !isBought) await app.button('Not now').click();
       if (isDetailOpen) {
         await expect(app.sheet.getByRole('heading', { level: 2 })).toHaveText(words[0].word);
         if (isStarring) await expect(app.button(`${isBought ? 'Remove from' : 'Add to'} favourites`)).toBeVisible();
