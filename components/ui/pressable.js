@@ -2,9 +2,11 @@ import { Pressable as NativePressable, StyleSheet } from 'react-native';
 import { TARGET } from '../theme/tokens';
 import { actOnce } from './act-once';
 
-/** The base of every control: labelled, thumb-sized, visibly pressed, and acting once on a double tap unless it `isRepeatable`. */
-export function Pressable({ label, role = 'button', isDisabled, isRepeatable, onPress, style, ...props }) {
-  // Browsers press only buttons with the space bar, but people expect it of radios and checkboxes too.
+// Browsers press only buttons with the space bar, but people expect it of these too.
+const SPACE_BAR_ROLES = ['radio', 'checkbox', 'switch'];
+
+/** The base of every control: labelled, thumb-sized, visibly pressed, and acting once on a double tap. */
+export function Pressable({ label, role = 'button', isDisabled, onPress, style, ...props }) {
   function pressWithSpace(event) {
     if (event.key !== ' ' || isDisabled) return;
     event.preventDefault();
@@ -16,8 +18,8 @@ export function Pressable({ label, role = 'button', isDisabled, isRepeatable, on
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      onPress={isRepeatable ? onPress : actOnce(onPress)}
-      onKeyDown={role === 'radio' || role === 'checkbox' ? pressWithSpace : undefined}
+      onPress={actOnce(onPress)}
+      onKeyDown={SPACE_BAR_ROLES.includes(role) ? pressWithSpace : undefined}
       {...props}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, isDisabled && styles.disabled]}
     />

@@ -1,36 +1,47 @@
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { useId } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../theme/theme-context';
-import { SPACE, TARGET } from '../theme/tokens';
-import { actOnce } from './act-once';
+import { SPACE } from '../theme/tokens';
+import { Pressable } from './pressable';
 import { Text } from './text';
 
+/** The whole row is the control. The system's switch only shows its state, since a double tap would flip it twice. */
 export function SwitchRow({ label, hint, isOn, onChange }) {
   const { colours } = useTheme();
+  const hintId = useId();
   const thumbColour = colours.scheme === 'dark' ? colours.text : colours.surface;
   return (
-    <View style={styles.row}>
-      {/* The words are a larger target for the switch, which alone takes focus. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={actOnce(() => onChange(!isOn))} style={styles.words}>
+    <Pressable
+      role="switch"
+      label={label}
+      aria-checked={isOn}
+      aria-describedby={hint ? hintId : undefined}
+      accessibilityHint={hint}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
+      <View style={styles.words}>
         <Text>{label}</Text>
         {hint ? (
-          <Text variant="small" tone="muted">
+          <Text id={hintId} variant="small" tone="muted">
             {hint}
           </Text>
         ) : null}
-      </Pressable>
-      <Switch
-        aria-label={label}
-        value={isOn}
-        onValueChange={onChange}
-        trackColor={{ false: colours.outline, true: colours.accent }}
-        thumbColor={thumbColour}
-        activeThumbColor={thumbColour}
-      />
-    </View>
+      </View>
+      <View inert aria-hidden style={styles.state}>
+        <Switch
+          value={isOn}
+          trackColor={{ false: colours.outline, true: colours.accent }}
+          thumbColor={thumbColour}
+          activeThumbColor={thumbColour}
+        />
+      </View>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  words: { flex: 1, minHeight: TARGET, justifyContent: 'center', paddingVertical: SPACE.xs },
+  words: { flex: 1, paddingVertical: SPACE.xs },
+  state: { pointerEvents: 'none' },
 });

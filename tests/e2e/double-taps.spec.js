@@ -1,3 +1,4 @@
+import { bodyOf, openSong } from './support/editor.js';
 import { expect, test } from './support/fixtures.js';
 
 test.use({ plan: 'pro' });
@@ -52,4 +53,38 @@ test('a chip is switched once, and one filter is removed', async ({ app, page })
   await expect(chips).toHaveCount(2);
   await doubleTap(page, chips.first());
   await expect(chips).toHaveCount(1);
+});
+
+test('a switch is flipped once, by a double tap on its thumb or by the space bar', async ({ app, page }) => {
+  await app.openTab('Settings');
+  const source = page.getByRole('switch', { name: 'Wiktionary', exact: true });
+  const { width, height } = await source.boundingBox();
+  await source.dblclick({ delay: 40, position: { x: width - 10, y: height / 2 } });
+  await expect(source).not.toBeChecked();
+  await source.press('Space');
+  await expect(source).toBeChecked();
+});
+
+test('a backup is exported once', async ({ app, page }) => {
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download));
+  await app.openTab('Settings');
+  await doubleTap(page, app.button('Export backup'));
+  await expect(page.getByText(/^Download started/)).toBeVisible();
+  await page.waitForTimeout(500);
+  expect(downloads).toHaveLength(1);
+});
+
+test('one search is deleted from History, though the next moves under the finger', async ({ app, page }) => {
+  for (const query of ['rain', 'sea']) await app.search(query);
+  await app.openTab('History');
+  await doubleTap(page, page.getByRole('button', { name: /^(Delete|Remove).*\bsea\b/ }));
+  await expect(page.getByTestId('history-entry')).toHaveCount(2);
+});
+
+test('a rhyme is inserted once', async ({ app, page }) => {
+  await openSong(page, { body: 'into the light\nand then the' });
+  await app.button('Find rhymes').click();
+  await doubleTap(page, page.getByRole('button', { name: /^Insert night,/ }));
+  await expect(bodyOf(page)).toHaveValue('into the light\nand then the night');
 });
