@@ -1,6 +1,6 @@
 import { useLocales } from 'expo-localization';
 
-import { accentOfRegion } from '../../api/lexicon/accents.js';
+import { accentOfRegion, ACCENTS } from '../../api/lexicon/accents.js';
 import { useSettingState } from './use-setting.js';
 
 /** `[accent, setAccent]`: 'us' or 'gb', which follows the device's region until the writer chooses. */
@@ -9,3 +9,5 @@ export function useAccent() {
   const [{ regionCode }] = useLocales();
   return [chosen ?? accentOfRegion(regionCode), setAccent];
 }
+
+export const otherAccentThan = (accent) => ACCENTS.find((each) => each !== accent);

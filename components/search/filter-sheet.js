@@ -1,8 +1,11 @@
+import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../ui/button';
 import { Section } from '../ui/section';
 import { Sheet } from '../ui/sheet';
+import { Text } from '../ui/text';
 import { AboutFilter, ChoiceFilter, KindsFilter, SwitchFilter } from './filter-controls';
 import { useFilters } from './use-filters';
 
@@ -18,7 +21,13 @@ export function FilterSheet({ search, onClose }) {
 
   const footer = (
     <>
-      <Button title={t('filters.reset')} onPress={reset} />
+      {/* The sheet covers the list, so this is the only sign of what a filter leaves. */}
+      {search.groups && (
+        <Text aria-live="polite" variant="small" tone="muted" style={styles.count}>
+          {t('filters.count', { count: sumBy(Object.values(search.groups), ({ rows }) => rows.length) })}
+        </Text>
+      )}
+      <Button kind="plain" title={t('filters.reset')} onPress={reset} />
       <Button title={t('filters.done')} kind="primary" onPress={onClose} />
     </>
   );
@@ -43,3 +52,5 @@ export function FilterSheet({ search, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ count: { flexGrow: 1, alignSelf: 'center' } });

@@ -3,12 +3,17 @@ import { RESULT_TYPES } from '../../api/words/result-types.js';
 import { SPACE, TARGET, TYPE } from '../theme/tokens';
 
 export const RULE_WIDTH = 1;
+// Tighter than other text, so that a phrase on two lines reads as one row.
+export const WORD_LEADING = 1.1;
 const STAR_WIDTH = 16;
+const ACCENT_TAG_EMS = 1.2;
 const SHORTEST_COLUMN_EMS = 4.2;
 const NARROW_LETTERS = "fijlrt' -";
 const WIDE_LETTERS = /[mwA-Z]/;
 
 export const marginWidthAt = (scale) => 26 * Math.sqrt(scale);
+
+export const endOf = (line) => line.offset + line.height;
 
 /** A row's word as it is shown. */
 export const textOf = ({ word, display = word, isUnchecked }) => (isUnchecked ? `${display} ?` : display);
@@ -21,22 +26,35 @@ function widthInEms(word) {
   return ems;
 }
 
+/** How many lines of text a row takes in `room` ems, and whether one of its words must be broken. */
+function wrap(row, room) {
+  const textRoom = room - (row.kind === 'otherAccent' ? ACCENT_TAG_EMS : 0);
+  const widths = textOf(row).split(' ').map(widthInEms);
+  let textLines = 0;
+  let used = Infinity;
+  for (const width of widths) {
+    used += widthInEms(' ') + width;
+    if (used <= textRoom) continue;
+    textLines += Math.ceil(width / textRoom);
+    used = width;
+  }
+  return { textLines, isBroken: Math.max(...widths) > textRoom };
+}
+
 /**
  * Lays the groups out as the ruled lines of one list: a heading, then words side by side, in rank order.
- * A word too long for a column has a line to itself. Each line knows its height and offset.
+ * A phrase may wrap once in its column, and anything longer has a line to itself. Each line knows its height and offset.
  */
 export function layOutLines(groups, { width, scale, hasSenses }) {
   const fontSize = TYPE.word.fontSize * scale;
-  const lineHeight = TYPE.word.lineHeight * scale;
+  const lineHeight = fontSize * WORD_LEADING;
   const furniture = marginWidthAt(scale) + SPACE.sm + STAR_WIDTH + TARGET;
   const columns = Math.max(1, Math.min(3, Math.floor(width / (furniture + SHORTEST_COLUMN_EMS * fontSize))));
-  const heightOf = (textLines) => Math.max(TARGET + RULE_WIDTH, Math.ceil(textLines * lineHeight + SPACE.md));
+  const heightOf = (textLines) => Math.max(TARGET + RULE_WIDTH, Math.ceil(textLines * lineHeight + SPACE.md * scale));
 
   const lines = [];
-  let offset = 0;
-  function add(line, height = heightOf(1)) {
-    lines.push({ ...line, height, offset });
-    offset += height;
+  function add(line, textLines = 1) {
+    lines.push({ ...line, height: heightOf(textLines), offset: lines.length > 0 ? endOf(lines.at(-1)) : 0 });
     return lines.at(-1);
   }
 
@@ -44,17 +62,19 @@ export function layOutLines(groups, { width, scale, hasSenses }) {
     const { rows, total } = groups[type];
     add({ kind: 'heading', type, shown: rows.length, total });
     if (type === 'synonym' && hasSenses) add({ kind: 'senses', type });
-    if (rows.length === 0) add({ kind: 'empty', type }, heightOf(columns > 1 ? 1 : 2));
+    if (rows.length === 0) add({ kind: 'empty', type }, columns > 1 ? 1 : 2);
     let open = null;
     for (const row of rows) {
-      const wordWidth = widthInEms(textOf(row)) * fontSize;
-      if (wordWidth > width / columns - furniture) {
-        const fullLines = wordWidth / (width - furniture);
-        // Wrapping at spaces leaves part of each line unused.
-        add({ kind: 'words', type, columns: 1, rows: [row] }, heightOf(fullLines > 1 ? Math.ceil(fullLines * 1.3) : 1));
+      const { textLines, isBroken } = wrap(row, (width / columns - furniture) / fontSize);
+      if (isBroken || textLines > 2) {
+        add({ kind: 'words', type, columns: 1, rows: [row] }, wrap(row, (width - furniture) / fontSize).textLines);
+        // A word that is left alone above it is as wide, so that their buttons line up.
+        if (open?.rows.length === 1) open.columns = 1;
         open = null;
-      } else if (open && open.rows.length < columns) open.rows.push(row);
-      else open = add({ kind: 'words', type, columns, rows: [row] });
+      } else if (open && open.rows.length < columns) {
+        open.rows.push(row);
+        open.height = Math.max(open.height, heightOf(textLines));
+      } else open = add({ kind: 'words', type, columns, rows: [row] }, textLines);
     }
   }
   return lines;
@@ -78,5 +98,5 @@ export function placeAt(lines, offset) {
 export function offsetOf(lines, { type, within }) {
   const start = headingOf(lines, type).offset;
   const last = lines.findLast((line) => line.type === type);
-  return start + within < last.offset + last.height ? start + within : start;
+  return start + within < endOf(last) ? start + within : start;
 }

@@ -32,12 +32,6 @@ export const QueryField = memo(function QueryField({ query, onDefine, onFilter }
   const isChoosing = isEdited || !query;
   const recent = useSelector((state) => (isChoosing ? selectRecentQueries(state, text) : NO_QUERIES), shallowEqual);
 
-  // On Android, `selectTextOnFocus` selects again at each layout, so the first letter goes when the clear button appears.
-  const selectingOnFocus =
-    process.env.EXPO_OS === 'android'
-      ? { onFocus: () => input.current.setSelection(0, text.length) }
-      : { selectTextOnFocus: true };
-
   function clear() {
     setEdit({ request, text: '' });
     input.current.focus();
@@ -65,6 +59,7 @@ export const QueryField = memo(function QueryField({ query, onDefine, onFilter }
         <TextField
           ref={input}
           label={t('field')}
+          placeholder={t('fieldHint')}
           icon="search"
           variant="subtitle"
           value={text}
@@ -76,7 +71,7 @@ export const QueryField = memo(function QueryField({ query, onDefine, onFilter }
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="search"
-          {...selectingOnFocus}
+          selectTextOnFocus
           style={styles.field}
         />
         {canDefine && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSubmitSearch } from '../data/search-request';
+import { SPACE } from '../theme/tokens';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 
@@ -17,9 +18,12 @@ export function Refusal({ suggestion }) {
             icon="search"
             title={t('refusal.searchFor', { word: suggestion })}
             onPress={() => submit(suggestion)}
+            style={styles.offer}
           />
         )}
       </EmptyState>
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ offer: { marginTop: SPACE.sm } });

@@ -1,6 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsFavourite } from '../../api/store/favourites.js';
+import { otherAccentThan, useAccent } from '../data/use-accent';
 import { IN_ENGLISH } from '../results/rows';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
@@ -8,7 +10,7 @@ import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
-import { marginWidthAt, textOf } from './lay-out-lines';
+import { marginWidthAt, textOf, WORD_LEADING } from './lay-out-lines';
 
 /** One word: its syllable count in the margin, the word, its star, and a button that searches it. */
 export function ResultCell({ row, scale, actions }) {
@@ -40,14 +42,27 @@ export function ResultCell({ row, scale, actions }) {
         <Text variant="word" style={styles.word}>
           {textOf(row)}
         </Text>
-        {isFavourite && <Icon name="star" size={12} tone="accent" style={styles.star} />}
+        {row.kind === 'otherAccent' && <OtherAccentTag />}
+        {isFavourite && <Icon name="star" size={12} tone="accent" style={styles.mark} />}
       </Pressable>
       <IconButton icon="search" size={15} label={actions.searchLabelOf(row)} onPress={() => actions.search(row)} />
     </>
   );
 }
 
-const useStyles = createStyles(({ colours }) => ({
+/** Names the accent in which a near rhyme would be a perfect one. */
+function OtherAccentTag() {
+  const styles = useStyles();
+  const { t } = useTranslation('search');
+  const [accent] = useAccent();
+  return (
+    <Text variant="caption" tone="muted" style={styles.mark}>
+      {t(`accent.${otherAccentThan(accent)}.title`)}
+    </Text>
+  );
+}
+
+const useStyles = createStyles(({ colours, type }) => ({
   margin: {
     alignSelf: 'stretch',
     alignItems: 'center',
@@ -56,6 +71,6 @@ const useStyles = createStyles(({ colours }) => ({
     borderColor: colours.margin,
   },
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
-  word: { flexShrink: 1, marginLeft: SPACE.sm, paddingTop: 3 },
-  star: { marginLeft: SPACE.xs },
+  word: { flexShrink: 1, marginLeft: SPACE.sm, paddingTop: 3, lineHeight: type.word.fontSize * WORD_LEADING },
+  mark: { marginLeft: SPACE.xs },
 }));

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List } from '../ui/list';
-import { indexAt } from './lay-out-lines';
+import { endOf, indexAt } from './lay-out-lines';
 
 const keyOf = (line, index) => (line.rows ? String(index) : `${line.kind}:${line.type}`);
 
@@ -13,7 +13,7 @@ export function ResultList({ lines, startOffset, height, renderLine, onScrolledT
   const [start] = useState({ offset: startOffset, index: indexAt(lines, startOffset) });
   const [hasSeenTop, setHasSeenTop] = useState(start.offset === 0);
   const lastGroupStart = lines.findLast(({ kind }) => kind === 'heading').offset;
-  const lastGroupHeight = lines.at(-1).offset + lines.at(-1).height - lastGroupStart;
+  const lastGroupHeight = endOf(lines.at(-1)) - lastGroupStart;
 
   // The list would wait to be measured, and a browser would meanwhile paint the gap above its first line.
   useLayoutEffect(() => {

@@ -35,7 +35,7 @@ export const Results = memo(function Results({ opened, search }) {
 
   return (
     <>
-      <TypeChips groups={groups} currentType={place.currentType} onChoose={jumpTo} />
+      {search.query && <TypeChips groups={groups} currentType={place.currentType} onChoose={jumpTo} />}
       <View style={styles.body} onLayout={measure} onTouchStart={hold} onPointerDown={hold} onFocus={hold}>
         {lines ? (
           <ResultList

@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ACCENTS } from '../../api/lexicon/accents.js';
-import { useAccent } from '../data/use-accent';
+import { otherAccentThan, useAccent } from '../data/use-accent';
 import { usePlan } from '../data/use-plan';
 import { useSettingState } from '../data/use-setting';
 import { Chip } from '../ui/chip';
@@ -15,7 +14,6 @@ export const SearchTools = memo(function SearchTools({ onFilter }) {
   const plan = usePlan();
   const [sortMode, setSortMode] = useSettingState('sortMode');
   const [accent, setAccent] = useAccent();
-  const otherAccent = ACCENTS.find((each) => each !== accent);
 
   return (
     <ChipStrip>
@@ -33,7 +31,7 @@ export const SearchTools = memo(function SearchTools({ onFilter }) {
         icon="ear-outline"
         title={t(`accent.${accent}.title`)}
         label={t(`accent.${accent}.label`)}
-        onPress={() => setAccent(otherAccent)}
+        onPress={() => setAccent(otherAccentThan(accent))}
       />
       <Chip
         icon={plan.canFilter ? 'options-outline' : undefined}

@@ -94,6 +94,7 @@ const useStyles = createStyles(({ colours }) => ({
     minHeight: TARGET,
     paddingVertical: SPACE.sm,
     color: colours.text,
+    textOverflow: 'ellipsis',
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -154,6 +154,38 @@ test('"?" is explained while a word is unchecked', async ({ app, page, standIn }
   await expect(page.getByText('? marks a word whose definition could not be checked')).toBeVisible();
 });
 
+test('the Filters sheet, which covers the list, counts what is left', async ({ app }) => {
+  await app.search('money');
+  await filter(app, '4 syllables');
+  const left = Object.values(await app.readGroups()).flat();
+  await app.button('Filters').click();
+  await expect(app.sheet.getByText(`${left.length} results`, { exact: true })).toBeVisible();
+});
+
+test('a source switched on is sent nothing until the next search, even to check definitions', async ({
+  app,
+  page,
+  standIn,
+}) => {
+  standIn.behave('all', 'ok');
+  const sent = () => standIn.requests.filter(({ sourceId }) => sourceId === 'wiktionary').length;
+  async function flipWiktionary() {
+    await app.openTab('Settings');
+    await page.getByRole('switch', { name: 'Wiktionary', exact: true }).click();
+    await app.openTab('Search');
+  }
+  await flipWiktionary();
+  await app.search('rain');
+  await app.expectOnlineResult('moonlane');
+  await flipWiktionary();
+  await filter(app, 'Only words with definitions');
+  await expect.poll(() => standIn.requests.some(({ url }) => url.includes('moonlane'))).toBe(true);
+  await expect(page.getByText('is being checked')).toBeHidden();
+  expect(sent()).toBe(0);
+  await app.search('light');
+  await expect.poll(sent).toBeGreaterThan(0);
+});
+
 test('the Filters sheet closes when Pro ends', async ({ app }) => {
   await app.search('light');
   await filter(app, '2 syllables');
@@ -193,9 +225,15 @@ test.describe('on Free', () => {
     expect(lists[0]).not.toEqual(lists[1]);
   });
 
-  test('the accent is switched from the results', async ({ app }) => {
+  test('a rhyme that is perfect in the other accent says so, and the accent is switched from the results', async ({
+    app,
+  }) => {
     await app.search('dawn');
     expect(await perfectRhymes(app)).not.toContain('born');
+    await app.jumpTo('Near rhymes');
+    await expect(app.result('born')).toHaveAccessibleName(/near rhyme.*Other accent$/);
+    await expect(app.result('born')).toContainText('UK');
+    await app.jumpTo('Perfect rhymes');
     await app.button('US accent. Switch to British').click();
     await expect(app.button('UK accent. Switch to American')).toBeVisible();
     await expect(app.result('born')).toHaveAccessibleName(/perfect rhyme/);

@@ -260,3 +260,22 @@ test.describe('on Pro', () => {
     }
   });
 });
+
+for (const locale of ['de-DE', 'fr-FR', 'nl-NL']) {
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test('no tab’s label is cut on a small phone', async ({ page }) => {
+      const labels = page.getByRole('tab').getByText(/^\p{L}+$/u);
+      const cutOnes = (all) =>
+        all
+          .filter((each) => each.scrollWidth > each.clientWidth || each.getBoundingClientRect().right > innerWidth)
+          .map((each) => each.textContent);
+      await expect(labels).toHaveCount(5);
+      for (const width of [375, 320]) {
+        await page.setViewportSize({ width, height: 568 });
+        await expect.poll(() => labels.evaluateAll(cutOnes)).toEqual([]);
+      }
+    });
+  });
+}

@@ -50,3 +50,10 @@ test('a place leads back to its offset, and stays in its group whatever the othe
     { numRuns: 50 },
   );
 });
+
+test('a short phrase wraps in its column, and a long word does not', () => {
+  expect(wordsByLine(['hello', 'let them know', 'overwhelmingly'], { width: 390, scale: 1 })).toEqual([
+    ['hello', 'let them know'],
+    ['overwhelmingly'],
+  ]);
+});
