@@ -9,6 +9,7 @@ import { SearchRequestProvider } from '../data/search-request';
 import { StoreProvider } from '../data/store-provider';
 import { openUpgrade } from '../data/use-plan';
 import { ThemeProvider } from '../theme/theme-provider';
+import { keepFocusOnSecondClick } from '../ui/act-once';
 import { ToastProvider } from '../ui/toast';
 import { UnlockContext } from '../ui/unlock-context';
 import { WordSheetProvider } from '../word/word-sheet-provider';
@@ -18,7 +19,7 @@ import { RootStack } from './root-stack';
 
 export function AppShell() {
   return (
-    <GestureHandlerRootView role="main" style={styles.root}>
+    <GestureHandlerRootView role="main" onMouseDown={keepFocusOnSecondClick} style={styles.root}>
       <KeyboardProvider>
         <StoreProvider>
           <FetchCacheProvider>

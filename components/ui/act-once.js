@@ -27,3 +27,9 @@ export const actOnce = (onPress) => (event) => {
   if (isSecondTap(event?.nativeEvent)) event.preventDefault?.();
   else onPress?.(event);
 };
+
+/** For `onMouseDown`: a browser moves the focus, or selects a word, before the second click that `actOnce` ignores. */
+export function keepFocusOnSecondClick(event) {
+  const press = event.nativeEvent;
+  if (press.detail > 1 && lastTap && isDoubleTap(lastTap, tapOf(press))) event.preventDefault();
+}

@@ -82,9 +82,10 @@ test('one search is deleted from History, though the next moves under the finger
   await expect(page.getByTestId('history-entry')).toHaveCount(2);
 });
 
-test('a rhyme is inserted once', async ({ app, page }) => {
+test('a rhyme is inserted once, and typing carries on', async ({ app, page }) => {
   await openSong(page, { body: 'into the light\nand then the' });
   await app.button('Find rhymes').click();
   await doubleTap(page, page.getByRole('button', { name: /^Insert night,/ }));
-  await expect(bodyOf(page)).toHaveValue('into the light\nand then the night');
+  await page.keyboard.type(' fell');
+  await expect(bodyOf(page)).toHaveValue('into the light\nand then the night fell');
 });
