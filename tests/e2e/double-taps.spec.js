@@ -9,57 +9,49 @@ test.beforeEach(async ({ app, page, standIn }) => {
   await app.search('light');
 });
 
-/** Taps twice on one spot, with time between for whatever the first tap draws. */
-async function doubleTap(page, control) {
-  await control.hover();
-  await control.dblclick({ delay: 40 });
-  await page.waitForTimeout(500);
-}
-
-test('a row’s search button searches one word, and Back takes one step', async ({ app, page }) => {
+test('a row’s search button searches one word, and Back takes one step', async ({ app }) => {
   const [{ word }] = await app.wordsInView();
-  await doubleTap(page, app.button(`Search ${word}`));
+  await app.doubleTap(app.button(`Search ${word}`));
   await expect(app.field).toHaveValue(word);
   await app.search('rain');
-  await doubleTap(page, app.button(`Back to ${word}`));
+  await app.doubleTap(app.button(`Back to ${word}`));
   await expect(app.field).toHaveValue(word);
 });
 
-test('a row opens Word Detail and leaves it open', async ({ app, page }) => {
+test('a row opens Word Detail and leaves it open', async ({ app }) => {
   const [{ word }] = await app.wordsInView();
-  await doubleTap(page, app.result(word));
+  await app.doubleTap(app.result(word));
   await expect(app.sheet.getByRole('heading', { level: 2 })).toHaveText(word);
 });
 
 test('a sheet’s button does not fall through to the tab bar', async ({ app, page }) => {
   await app.result('night').click();
-  await doubleTap(page, app.button('Search this word'));
+  await app.doubleTap(app.button('Search this word'));
   await expect(app.field).toHaveValue('night');
   await app.button('Filters').click();
-  await doubleTap(page, app.button('Done'));
+  await app.doubleTap(app.button('Done'));
   await expect(app.sheet).toBeHidden();
   await expect(page).toHaveURL('/');
 });
 
 test('a chip is switched once, and one filter is removed', async ({ app, page }) => {
-  await doubleTap(page, app.button('UK accent. Switch to American'));
+  await app.doubleTap(app.button('UK accent. Switch to American'));
   await expect(app.button('US accent. Switch to British')).toBeVisible();
 
   await app.button('Filters').click();
   await app.radio('2 syllables').click();
-  await doubleTap(page, page.getByRole('checkbox', { name: 'Exact' }));
+  await app.doubleTap(page.getByRole('checkbox', { name: 'Exact' }));
   await app.button('Done').click();
   const chips = page.getByLabel(/^Remove filter/);
   await expect(chips).toHaveCount(2);
-  await doubleTap(page, chips.first());
+  await app.doubleTap(chips.first());
   await expect(chips).toHaveCount(1);
 });
 
 test('a switch is flipped once, by a double tap on its thumb or by the space bar', async ({ app, page }) => {
   await app.openTab('Settings');
   const source = page.getByRole('switch', { name: 'Wiktionary', exact: true });
-  const { width, height } = await source.boundingBox();
-  await source.dblclick({ delay: 40, position: { x: width - 10, y: height / 2 } });
+  await app.doubleTap(source, { across: 0.97 });
   await expect(source).not.toBeChecked();
   await source.press('Space');
   await expect(source).toBeChecked();
@@ -69,7 +61,7 @@ test('a backup is exported once', async ({ app, page }) => {
   const downloads = [];
   page.on('download', (download) => downloads.push(download));
   await app.openTab('Settings');
-  await doubleTap(page, app.button('Export backup'));
+  await app.doubleTap(app.button('Export backup'));
   await expect(page.getByText(/^Download started/)).toBeVisible();
   await page.waitForTimeout(500);
   expect(downloads).toHaveLength(1);
@@ -78,14 +70,14 @@ test('a backup is exported once', async ({ app, page }) => {
 test('one search is deleted from History, though the next moves under the finger', async ({ app, page }) => {
   for (const query of ['rain', 'sea']) await app.search(query);
   await app.openTab('History');
-  await doubleTap(page, page.getByRole('button', { name: /^(Delete|Remove).*\bsea\b/ }));
+  await app.doubleTap(page.getByRole('button', { name: /^(Delete|Remove).*\bsea\b/ }));
   await expect(page.getByTestId('history-entry')).toHaveCount(2);
 });
 
 test('a rhyme is inserted once, and typing carries on', async ({ app, page }) => {
   await openSong(page, { body: 'into the light\nand then the' });
   await app.button('Find rhymes').click();
-  await doubleTap(page, page.getByRole('button', { name: /^Insert night,/ }));
+  await app.doubleTap(page.getByRole('button', { name: /^Insert night,/ }));
   await page.keyboard.type(' fell');
   await expect(bodyOf(page)).toHaveValue('into the light\nand then the night fell');
 });

@@ -34,6 +34,26 @@ export function driveApp(page) {
     clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
     longPress: (target) => target.click({ delay: 900 }),
 
+    /**
+     * Clicks twice on one spot, a share of the way `across` a control. The clicks are stamped 160 ms apart, however long
+     * a busy machine takes to deliver them.
+     */
+    async doubleTap(control, { across = 0.5 } = {}) {
+      await control.hover();
+      const { x, y, width, height } = await control.boundingBox();
+      const spot = { x: x + width * across, y: y + height / 2, button: 'left' };
+      const session = await page.context().newCDPSession(page);
+      let timestamp = Date.now() / 1000;
+      for (const clickCount of [1, 2]) {
+        for (const type of ['mousePressed', 'mouseReleased']) {
+          await session.send('Input.dispatchMouseEvent', { type, clickCount, timestamp, ...spot });
+          await page.waitForTimeout(80);
+          timestamp += 0.08;
+        }
+      }
+      await page.waitForTimeout(500);
+    },
+
     async search(query) {
       await field.fill(query);
       await field.press('Enter');
