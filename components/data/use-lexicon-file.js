@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import zipObject from 'lodash/zipObject';
 
 import { readLexiconFile } from '../../api/lexicon/read-lexicon-file';
 
@@ -7,19 +8,23 @@ import { readLexiconFile } from '../../api/lexicon/read-lexicon-file';
  * for from other `files`.
  */
 export function useLexiconFile(name, open, { files = [name], isNeeded = true } = {}) {
+  const part = ['lexicon', name];
   const { data, isFetching, refetch } = useQuery({
-    queryKey: ['lexicon', name, files],
+    queryKey: [...part, files],
     enabled: isNeeded,
     async queryFn({ client }) {
+      // The accents share their largest file, so a switch reads only the other one.
+      const held = Object.assign({}, ...client.getQueriesData({ queryKey: part }).map(([, each]) => each?.bytesOf));
       try {
-        return open(...(await Promise.all(files.map((file) => readLexiconFile(file)))));
+        const bytes = await Promise.all(files.map((file) => held[file] ?? readLexiconFile(file)));
+        return { opened: open(...bytes), bytesOf: zipObject(files, bytes) };
       } catch {
         return null;
       } finally {
-        client.removeQueries({ queryKey: ['lexicon', name], type: 'inactive', fetchStatus: 'idle' });
+        client.removeQueries({ queryKey: part, type: 'inactive', fetchStatus: 'idle' });
       }
     },
   });
   const isBroken = data === null;
-  return { opened: data ?? null, isBroken, isLoading: isFetching, retry: () => isBroken && refetch() };
+  return { opened: data?.opened ?? null, isBroken, isLoading: isFetching, retry: () => isBroken && refetch() };
 }

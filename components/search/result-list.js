@@ -8,7 +8,7 @@ const keyOf = (line, index) => (line.rows ? String(index) : `${line.kind}:${line
 const layoutOf = (lines, index) => ({ index, length: lines[index].height, offset: lines[index].offset });
 
 /** The lines, `height` points of them in view, opened at `startOffset`. To open it elsewhere, give it a new key. */
-export function ResultList({ lines, startOffset, height, renderLine, onScrolledTo }) {
+export function ResultList({ lines, startOffset, height, greatestHeight, renderLine, onScrolledTo }) {
   const list = useRef(null);
   const [start] = useState({ offset: startOffset, index: indexAt(lines, startOffset) });
   const [hasSeenTop, setHasSeenTop] = useState(start.offset === 0);
@@ -35,7 +35,7 @@ export function ResultList({ lines, startOffset, height, renderLine, onScrolledT
       getItemLayout={layoutOf}
       renderItem={({ item }) => renderLine(item)}
       initialScrollIndex={hasSeenTop ? undefined : start.index}
-      initialNumToRender={Math.floor(indexAt(lines, start.offset + height)) - Math.floor(start.index) + 1}
+      initialNumToRender={Math.floor(indexAt(lines, start.offset + greatestHeight)) - Math.floor(start.index) + 1}
       onScroll={follow}
       scrollEventThrottle={16}
       keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}

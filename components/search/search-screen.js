@@ -16,6 +16,7 @@ import { QueryField } from './query-field';
 import { Refusal } from './refusal';
 import { Results } from './results';
 import { useSystemBack } from './use-system-back';
+import { Welcome } from './welcome';
 
 export function SearchScreen() {
   const { t } = useTranslation();
@@ -43,7 +44,7 @@ export function SearchScreen() {
           <ActiveChoices search={search} />
           <LetterStrip search={search} />
           <QueryNote search={search} />
-          <Results opened={step.opened} search={search} />
+          {query ? <Results opened={step.opened} search={search} /> : <Welcome />}
           <SearchNotices search={search} />
         </>
       )}

@@ -34,14 +34,15 @@ test("the writer's choice wins over the region", async () => {
   expect(filesRead()).toEqual(['words', 'us']);
 });
 
-test('a switch opens the other accent, and lets go of the first', async () => {
+test('a switch reads only the other accent’s file, and lets go of the first', async () => {
   const { result, opened } = renderIn('US');
   await opened('us');
   act(() => result.current.choice[1]('gb'));
   expect(result.current.engine).toBeNull();
   await opened('gb');
   const held = result.current.client.getQueriesData({ queryKey: ['lexicon'] });
-  expect(held.map(([, engine]) => engine.accent)).toEqual(['gb']);
+  expect(held.map(([, part]) => part.opened.accent)).toEqual(['gb']);
+  expect(filesRead()).toEqual(['words', 'us', 'gb']);
 });
 
 test('a double tap on the switch ends in the first accent', async () => {
