@@ -38,6 +38,9 @@ export function stepBehind({ steps, at, refusal }) {
   return step?.opened.current().query ? step : undefined;
 }
 
-/** The trail with only the step on show. */
-export const withoutOtherSteps = (trail) =>
-  trail.steps.length > 1 ? { ...trail, steps: [trail.steps[trail.at]], at: 0 } : trail;
+/** The trail without the steps whose query `isDeleted`, save the one on show. */
+export function withoutDeleted(trail, isDeleted) {
+  const shown = trail.steps[trail.at];
+  const steps = trail.steps.filter((step) => step === shown || !isDeleted(step.opened.current().query));
+  return steps.length < trail.steps.length ? { ...trail, steps, at: steps.indexOf(shown) } : trail;
+}

@@ -1,7 +1,9 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
 import { createContext, useCallback, useContext, useMemo, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { afterSubmit, atStep, startTrail, stepBehind, withoutOtherSteps } from '../../api/search/trail.js';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { afterSubmit, atStep, startTrail, stepBehind, withoutDeleted } from '../../api/search/trail.js';
+import { selectPlan } from '../../api/store/entitlement.js';
 import { history, recordSearch } from '../../api/store/history.js';
 import { cleanQuery } from '../../api/text/clean-query.js';
 
@@ -28,13 +30,22 @@ export function useRunSearch() {
   );
 }
 
+const selectIsHistoryFull = createSelector(
+  [history.selectAll, (state) => selectPlan(state).historyEntries],
+  (entries, limit) => entries.length >= limit && entries.filter(({ isKept }) => !isKept).length >= limit,
+);
+
+// A search that is missing from a full History has only been pushed out.
+const selectIsDeleted = (state, query) => !history.selectById(state, query) && !selectIsHistoryFull(state);
+
 export function SearchRequestProvider({ children }) {
   const dispatch = useDispatch();
+  const store = useStore();
   const [trail, setTrail] = useState(startTrail);
 
   // Back must not bring up searches that the writer has deleted.
-  const hasHistory = useSelector((state) => history.selectAll(state).length > 0);
-  if (!hasHistory && trail.steps.length > 1) setTrail(withoutOtherSteps(trail));
+  const clearedIn = (state) => withoutDeleted(trail, (query) => selectIsDeleted(state, query));
+  if (useSelector((state) => clearedIn(state) !== trail)) setTrail(clearedIn(store.getState()));
 
   const submit = useCallback(
     (text, choices) => {

@@ -99,3 +99,23 @@ test('deleting all History leaves nothing to go back to', async ({ app, page }) 
   await expect(app.field).toBeVisible();
   await expect(page.getByLabel(/^Back to/)).toBeHidden();
 });
+
+test('Back skips a search that was deleted from History', async ({ app, page }) => {
+  for (const query of ['rain', 'secret', 'light']) await app.search(query);
+  await app.openTab('History');
+  await page.getByRole('button', { name: /^(Delete|Remove).*secret/ }).click();
+  await app.openTab('Search');
+  await app.button('Back to rain').click();
+  await expect(app.field).toHaveValue('rain');
+});
+
+test.describe('on Free', () => {
+  test.use({ plan: 'free' });
+
+  test('Back reaches further than History’s five searches', async ({ app }) => {
+    const queries = ['rain', 'sea', 'day', 'moon', 'heart', 'fire'];
+    for (const query of [...queries, 'light']) await app.search(query);
+    for (const query of queries.toReversed()) await app.button(`Back to ${query}`).click();
+    await expect(app.field).toHaveValue('rain');
+  });
+});
