@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { RESULT_TYPES } from '../../api/words/result-types.js';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
-import { ChipStrip } from '../ui/chip-strip';
+import { ChipStrip, useRevealedInStrip } from '../ui/chip-strip';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
 
@@ -34,8 +34,10 @@ const TypeChip = memo(function TypeChip({ type, count, isCurrent, onChoose }) {
   const { t } = useTranslation();
   const group = t(`common:groups.${type}`);
   const isWaiting = count === undefined;
+  const ref = useRevealedInStrip(isCurrent);
   return (
     <Pressable
+      ref={ref}
       label={isWaiting ? group : t('search:jumpTo', { group, count })}
       aria-current={isCurrent}
       isDisabled={isWaiting}

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStyles } from '../theme/theme-context';
 import { RADIUS, SPACE } from '../theme/tokens';
-import { ChipStrip } from '../ui/chip-strip';
+import { ChipStrip, useRevealedInStrip } from '../ui/chip-strip';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
 
@@ -32,8 +32,10 @@ export function LetterStrip({ search: { groups, filters, choose } }) {
 
 const Letter = memo(function Letter({ letter, title, label = title, isChosen, choose }) {
   const styles = useStyles();
+  const ref = useRevealedInStrip(isChosen);
   return (
     <Pressable
+      ref={ref}
       role="radio"
       aria-checked={isChosen}
       label={label}

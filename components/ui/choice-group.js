@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme/tokens';
 import { Chip } from './chip';
+import { useRevealedInStrip } from './chip-strip';
 
 /** One of several, as chips. `options` are `{ value, title, label?, isLocked? }`. */
 export function ChoiceGroup({ label, options, value, onChange, isDisabled, style }) {
@@ -21,7 +22,9 @@ export function ChoiceGroup({ label, options, value, onChange, isDisabled, style
 }
 
 const Choice = memo(function Choice({ value, onChange, ...chip }) {
-  return <Chip {...chip} role="radio" aria-checked={chip.isSelected} onPress={() => onChange(value)} />;
+  // The choice of no value narrows nothing, and must not push other chips out of sight.
+  const ref = useRevealedInStrip(chip.isSelected && value !== undefined);
+  return <Chip {...chip} ref={ref} role="radio" aria-checked={chip.isSelected} onPress={() => onChange(value)} />;
 });
 
 const styles = StyleSheet.create({ group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm } });

@@ -112,6 +112,20 @@ test('from A to Z, a first letter reaches the words past the cap', async ({ app,
   expect((await perfectRhymes(app)).filter((word) => !/^w/i.test(word))).toEqual([]);
 });
 
+test('a chosen letter or meaning is in sight when the writer comes back to it', async ({ app, page }) => {
+  await app.search('light');
+  await app.jumpTo('Synonyms');
+  const lastMeaning = page.getByRole('radio', { name: /^light: / }).last();
+  await lastMeaning.click();
+  await app.radio('A–Z').click();
+  await app.radio('W').click();
+  await app.search('rain');
+  await expect(app.radio('All letters')).toBeInViewport();
+  await app.button('Back to light').click();
+  await expect(app.radio('W')).toBeInViewport();
+  await expect(lastMeaning).toBeInViewport();
+});
+
 test('a chip narrows a word to one of its pronunciations', async ({ app, page }) => {
   await app.search('tear');
   const heard = [];
