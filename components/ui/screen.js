@@ -62,6 +62,7 @@ const useStyles = createStyles(({ colours }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     minHeight: 60,
     paddingVertical: SPACE.sm,
     paddingLeft: SPACE.lg,
