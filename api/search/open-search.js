@@ -124,6 +124,7 @@ export function openSearch(query, firstChoices = {}) {
 
   return {
     current: () => snapshot,
+    isWatched: () => listeners.size > 0,
 
     subscribe(listener) {
       listeners.add(listener);

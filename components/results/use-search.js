@@ -41,6 +41,8 @@ export function useSearch(opened, { isFiltered = true } = {}) {
   const dispatch = useDispatch();
   const lexicon = useEngine();
   const conditions = useConditions(lexicon.engine, isFiltered);
+  // With no listener yet to disturb, this spares drawing an empty search first.
+  if (!opened.isWatched()) opened.configure(conditions);
   const shown = useSyncExternalStore(opened.subscribe, opened.current);
 
   // Before the frame is painted, so that no control ever shows over rows that it does not describe.
