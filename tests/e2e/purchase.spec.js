@@ -1,3 +1,4 @@
+import { bodyOf, openSong } from './support/editor.js';
 import { expect, test } from './support/fixtures.js';
 
 const GROUP = 'Near rhymes';
@@ -112,6 +113,14 @@ for (const tab of ['History', 'Favourites', 'Workspace']) {
 
 test.describe('on Pro', () => {
   test.use({ plan: 'pro' });
+
+  test('a purchase from a read-only draft returns to that draft, ready to edit', async ({ app, page }) => {
+    await openSong(page, { body: 'The last of the light' });
+    await app.setPlan('expired');
+    await app.button('Upgrade to Pro').click();
+    await page.getByRole('button', { name: /^(Start free trial|Subscribe)/ }).click();
+    await expect(bodyOf(page)).toHaveValue('The last of the light');
+  });
 
   test('Pro ending deep in a group keeps that group, with a draft open too', async ({ app, page }) => {
     await app.search('light');

@@ -80,12 +80,12 @@ export function driveApp(page) {
       await this.jumpTo(group);
       const heading = page.getByRole('heading', { name: group });
       await expect(heading).toBeInViewport();
+      const offset = distance + (await list.evaluate(({ scrollTop }) => scrollTop));
       // The list is measured a moment after it is drawn, and then goes to its opening line once more.
       await expect(async () => {
-        const above = async () => (await list.boundingBox()).y - (await heading.locator('..').boundingBox()).y;
-        await list.evaluate((element, by) => element.scrollBy(0, by), distance - (await above()));
+        await list.evaluate((element, top) => (element.scrollTop = top), offset);
         await page.waitForTimeout(200);
-        expect(await above()).toBe(distance);
+        expect(await list.evaluate(({ scrollTop }) => scrollTop)).toBe(offset);
       }).toPass();
       return this.wordsInView();
     },
