@@ -5,7 +5,6 @@ import { SPACE, TARGET, TYPE } from '../theme/tokens';
 export const RULE_WIDTH = 1;
 // Tighter than other text, so that a phrase on two lines reads as one row.
 export const WORD_LEADING = 1.1;
-const STAR_WIDTH = 16;
 const ACCENT_TAG_EMS = 1.2;
 const SHORTEST_COLUMN_EMS = 4.2;
 const NARROW_LETTERS = "fijlrt' -";
@@ -48,7 +47,7 @@ function wrap(row, room) {
 export function layOutLines(groups, { width, scale, hasSenses }) {
   const fontSize = TYPE.word.fontSize * scale;
   const lineHeight = fontSize * WORD_LEADING;
-  const furniture = marginWidthAt(scale) + SPACE.sm + STAR_WIDTH + TARGET;
+  const furniture = marginWidthAt(scale) + SPACE.sm + TARGET;
   const columns = Math.max(1, Math.min(3, Math.floor(width / (furniture + SHORTEST_COLUMN_EMS * fontSize))));
   const heightOf = (textLines) => Math.max(TARGET + RULE_WIDTH, Math.ceil(textLines * lineHeight + SPACE.md * scale));
 

@@ -12,6 +12,9 @@ import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
 import { marginWidthAt, textOf, WORD_LEADING } from './lay-out-lines';
 
+const STAR_SIZE = 12;
+const STAR_GAP = 3;
+
 /** One word: its syllable count in the margin, the word, its star, and a button that searches it. */
 export function ResultCell({ row, scale, actions }) {
   const styles = useStyles();
@@ -43,7 +46,7 @@ export function ResultCell({ row, scale, actions }) {
           {textOf(row)}
         </Text>
         {row.kind === 'otherAccent' && <OtherAccentTag />}
-        {isFavourite && <Icon name="star" size={12} tone="accent" style={styles.mark} />}
+        {isFavourite && <Icon name="star" size={STAR_SIZE} tone="accent" style={styles.star} />}
       </Pressable>
       <IconButton icon="search" size={15} label={actions.searchLabelOf(row)} onPress={() => actions.search(row)} />
     </>
@@ -56,7 +59,7 @@ function OtherAccentTag() {
   const { t } = useTranslation('search');
   const [accent] = useAccent();
   return (
-    <Text variant="caption" tone="muted" style={styles.mark}>
+    <Text variant="caption" tone="muted" style={styles.tag}>
       {t(`accent.${otherAccentThan(accent)}.title`)}
     </Text>
   );
@@ -72,5 +75,7 @@ const useStyles = createStyles(({ colours, type }) => ({
   },
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
   word: { flexShrink: 1, marginLeft: SPACE.sm, paddingTop: 3, lineHeight: type.word.fontSize * WORD_LEADING },
-  mark: { marginLeft: SPACE.xs },
+  tag: { marginLeft: SPACE.xs },
+  // It may overhang the search button's empty edge, so that starring a word never wraps it.
+  star: { marginLeft: STAR_GAP, marginRight: -STAR_GAP - STAR_SIZE },
 }));
