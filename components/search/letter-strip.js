@@ -7,7 +7,7 @@ import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
 
 /** From A to Z the cap cuts a long group short, so each letter that has words leads to them, like a thumb index. */
-export function LetterStrip({ search: { groups, filters, choose } }) {
+export function LetterStrip({ search: { groups, filters, choose }, style }) {
   const styles = useStyles();
   const { t } = useTranslation('search');
   const { firstLetter } = filters;
@@ -15,7 +15,7 @@ export function LetterStrip({ search: { groups, filters, choose } }) {
   const letters = [...new Set([...found, firstLetter])].filter(Boolean).sort();
   if (letters.length === 0) return null;
   return (
-    <ChipStrip role="radiogroup" aria-label={t('letters.label')} contentStyle={styles.letters}>
+    <ChipStrip role="radiogroup" aria-label={t('letters.label')} style={style} contentStyle={styles.letters}>
       <Letter title={t('letters.all')} label={t('letters.allLabel')} isChosen={!firstLetter} choose={choose} />
       {letters.map((letter) => (
         <Letter

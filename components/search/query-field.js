@@ -11,6 +11,7 @@ import { ChipStrip } from '../ui/chip-strip';
 import { IconButton } from '../ui/icon-button';
 import { TextField } from '../ui/text-field';
 import { SearchTools } from './search-tools';
+import { useSharedLine } from './use-shared-line';
 
 const NO_QUERIES = [];
 
@@ -23,6 +24,7 @@ export const QueryField = memo(function QueryField({ query, onDefine, onFilter }
   const request = useSearchRequest();
   const { refusal, behind, goTo } = request;
   const submit = useSubmitSearch();
+  const shared = useSharedLine();
   const input = useRef(null);
   const [edit, setEdit] = useState(null);
 
@@ -42,10 +44,11 @@ export const QueryField = memo(function QueryField({ query, onDefine, onFilter }
     submit(recentQuery);
   }
 
+  const stripStyle = shared.part && [shared.part, styles.besideField];
   const canDefine = Boolean(query) && !refusal;
   return (
-    <>
-      <View style={[styles.bar, behind && styles.afterButton, canDefine && styles.beforeButton]}>
+    <View style={shared.line}>
+      <View style={[styles.bar, shared.part, behind && styles.afterButton, canDefine && styles.beforeButton]}>
         {behind && (
           <IconButton
             icon="arrow-back"
@@ -86,9 +89,9 @@ export const QueryField = memo(function QueryField({ query, onDefine, onFilter }
         )}
       </View>
       {recent.length === 0 ? (
-        !refusal && <SearchTools onFilter={onFilter} />
+        !refusal && <SearchTools onFilter={onFilter} style={stripStyle} />
       ) : (
-        <ChipStrip role="group" aria-label={t('recent')}>
+        <ChipStrip role="group" aria-label={t('recent')} style={stripStyle}>
           {recent.map((recentQuery) => (
             <Chip
               key={recentQuery}
@@ -100,7 +103,7 @@ export const QueryField = memo(function QueryField({ query, onDefine, onFilter }
           ))}
         </ChipStrip>
       )}
-    </>
+    </View>
   );
 });
 
@@ -115,5 +118,6 @@ const styles = StyleSheet.create({
   afterButton: { paddingLeft: SPACE.xs },
   beforeButton: { paddingRight: SPACE.xs },
   button: { marginTop: 1 },
+  besideField: { marginTop: SPACE.sm },
   field: { flex: 1 },
 });

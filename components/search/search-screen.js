@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSearchRequest } from '../data/search-request';
 import { usePlan } from '../data/use-plan';
 import { QueryNote } from '../results/query-note';
@@ -15,6 +16,7 @@ import { LetterStrip } from './letter-strip';
 import { QueryField } from './query-field';
 import { Refusal } from './refusal';
 import { Results } from './results';
+import { useSharedLine } from './use-shared-line';
 import { useSystemBack } from './use-system-back';
 import { Welcome } from './welcome';
 
@@ -26,6 +28,7 @@ export function SearchScreen() {
   const { query, sense } = search;
   const showSheet = useWordSheet();
   const define = useStableCallback(() => showSheet('detail', targetOf({ word: query, sense }, search)));
+  const shared = useSharedLine();
   useSystemBack(request);
 
   const { canFilter } = usePlan();
@@ -41,8 +44,10 @@ export function SearchScreen() {
         <Refusal suggestion={refusal.suggestion} />
       ) : (
         <>
-          <ActiveChoices search={search} />
-          <LetterStrip search={search} />
+          <View style={shared.line}>
+            <ActiveChoices search={search} style={shared.part} />
+            <LetterStrip search={search} style={shared.part} />
+          </View>
           <QueryNote search={search} />
           {query ? <Results opened={step.opened} search={search} /> : <Welcome />}
           <SearchNotices search={search} />

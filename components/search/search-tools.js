@@ -9,14 +9,14 @@ import { ChipStrip } from '../ui/chip-strip';
 import { ChoiceGroup } from '../ui/choice-group';
 
 /** The sort, the accent and the way to the filters. */
-export const SearchTools = memo(function SearchTools({ onFilter }) {
+export const SearchTools = memo(function SearchTools({ onFilter, style }) {
   const { t } = useTranslation('search');
   const plan = usePlan();
   const [sortMode, setSortMode] = useSettingState('sortMode');
   const [accent, setAccent] = useAccent();
 
   return (
-    <ChipStrip>
+    <ChipStrip style={style}>
       <ChoiceGroup
         label={t('sort.label')}
         value={sortMode}

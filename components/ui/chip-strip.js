@@ -1,21 +1,23 @@
 import clamp from 'lodash/clamp';
 import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
-import { Dimensions, ScrollView, StyleSheet } from 'react-native';
-import { PAGE_WIDTH, SPACE } from '../theme/tokens';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACE } from '../theme/tokens';
 
 const RevealContext = createContext(null);
 
 /** One line of controls that scrolls sideways when large text makes it too long. */
-export function ChipStrip({ contentStyle, children, ...props }) {
+export function ChipStrip({ style = styles.strip, contentStyle, children, ...props }) {
   const strip = useRef(null);
   const scrolledTo = useRef(0);
 
-  const reveal = useCallback((control) => {
-    control.measureLayout(strip.current.getInnerViewRef(), (left, top, width) => {
-      const room = Math.min(Dimensions.get('window').width, PAGE_WIDTH);
-      const x = clamp(scrolledTo.current, left + width + SPACE.xl - room, Math.max(0, left - SPACE.xl));
-      if (x !== scrolledTo.current) strip.current?.scrollTo({ x, animated: false });
-    });
+  const reveal = useCallback(async (control) => {
+    const measured = (measure) => new Promise((resolve) => measure((left, top, width) => resolve({ left, width })));
+    const [{ left, width }, { width: room }] = await Promise.all([
+      measured((report) => control.measureLayout(strip.current.getInnerViewRef(), report)),
+      measured((report) => strip.current.measure(report)),
+    ]);
+    const x = clamp(scrolledTo.current, left + width + SPACE.xl - room, Math.max(0, left - SPACE.xl));
+    if (x !== scrolledTo.current) strip.current?.scrollTo({ x, animated: false });
   }, []);
 
   return (
@@ -26,7 +28,7 @@ export function ChipStrip({ contentStyle, children, ...props }) {
       showsHorizontalScrollIndicator={false}
       onScroll={({ nativeEvent }) => (scrolledTo.current = nativeEvent.contentOffset.x)}
       scrollEventThrottle={16}
-      style={styles.strip}
+      style={style}
       contentContainerStyle={[styles.content, contentStyle]}
       {...props}
     >

@@ -60,6 +60,15 @@ test('12 or more show with every chip in use, under a notice', async ({ app, pag
   await expectAccessible(page);
 });
 
+test('a phone held sideways still shows rows under every strip', async ({ app, page, standIn }) => {
+  standIn.behave('all', 'offline');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.search('tear');
+  await app.radio('A–Z').click();
+  await expect(page.getByText('No connection — try again')).toBeVisible();
+  expect((await app.wordsInView()).length).toBeGreaterThanOrEqual(6);
+});
+
 test('a stress pattern shows as a chip and clears with a new query, while a saved filter stays', async ({
   app,
   page,
