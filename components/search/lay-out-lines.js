@@ -7,8 +7,20 @@ export const RULE_WIDTH = 1;
 export const WORD_LEADING = 1.1;
 const ACCENT_TAG_EMS = 1.2;
 const SHORTEST_COLUMN_EMS = 4.2;
-const NARROW_LETTERS = "fijlrt' -";
-const WIDE_LETTERS = /[mwA-Z]/;
+
+// Lines are laid out before they are drawn, so that the list can jump to any group. These are the widths of
+// Newsreader's letters in ems, rounded up. Any other letter is at most an em wide.
+const LETTER_EMS = new Map(
+  Object.entries({
+    "ijl'. ": 0.28,
+    'ft-': 0.35,
+    rs: 0.39,
+    'acez?': 0.46,
+    gxyov: 0.53,
+    bdhknpqu: 0.57,
+    mw: 0.83,
+  }).flatMap(([letters, ems]) => [...letters].map((letter) => [letter, ems])),
+);
 
 export const marginWidthAt = (scale) => 26 * Math.sqrt(scale);
 
@@ -17,11 +29,9 @@ export const endOf = (line) => line.offset + line.height;
 /** A row's word as it is shown. */
 export const textOf = ({ word, display = word, isUnchecked }) => (isUnchecked ? `${display} ?` : display);
 
-// Lines are laid out before they are drawn, so that the list can jump to any group. These widths of the
-// serif's letters err on the wide side.
 function widthInEms(word) {
   let ems = 0;
-  for (const letter of word) ems += NARROW_LETTERS.includes(letter) ? 0.35 : WIDE_LETTERS.test(letter) ? 0.8 : 0.51;
+  for (const letter of word) ems += LETTER_EMS.get(letter) ?? 1;
   return ems;
 }
 

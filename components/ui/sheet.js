@@ -59,7 +59,12 @@ function RisenSheet({ title, footer, isTall, isAnimated, onClose, children }) {
       drawUnderStatusBar={false}
       onClose={close}
       defaultOverlayOpacity={0.45}
-      backdropProps={{ 'aria-hidden': true, tabIndex: -1, testID: 'sheet-backdrop', onPress: actOnce(dismiss) }}
+      backdropProps={{
+        'aria-hidden': true,
+        tabIndex: -1,
+        testID: 'sheet-backdrop',
+        onPress: (event) => actOnce(dismiss)(event),
+      }}
       containerStyle={[styles.sheet, isTall && styles.tall]}
       indicatorStyle={styles.handle}
     >

@@ -118,7 +118,7 @@ test.describe('on Pro', () => {
     await openSong(page, { body: 'The last of the light' });
     await app.setPlan('expired');
     await app.button('Upgrade to Pro').click();
-    await page.getByRole('button', { name: /^(Start free trial|Subscribe)/ }).click();
+    await app.button('Buy').click();
     await expect(bodyOf(page)).toHaveValue('The last of the light');
   });
 

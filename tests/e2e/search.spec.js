@@ -250,6 +250,23 @@ test.describe('on Pro', () => {
     expect(largest).toBeLessThanOrEqual(96);
   });
 
+  test('no word is broken or cut, on a small phone either', async ({ app, page }) => {
+    const misfits = (rows) =>
+      rows
+        .map((row) => ({
+          text: row.children[1].textContent,
+          height: row.children[1].offsetHeight,
+          room: row.parentNode.offsetHeight,
+        }))
+        .filter(({ text, height, room }) => height > (/[ -]/.test(text) ? room - 8 : 30));
+    await page.setViewportSize({ width: 320, height: 3000 });
+    for (const query of ['underground', 'education', 'hold me']) {
+      await app.search(query);
+      await expect.poll(() => app.list.locator('button[lang=en]').count()).toBeGreaterThan(40);
+      expect(await app.list.locator('button[lang=en]').evaluateAll(misfits)).toEqual([]);
+    }
+  });
+
   test('Word Detail shows an online definition with its extras, credit and sources', async ({ app, page }) => {
     await app.search('rain');
     await app.expectOnlineResult(ONLINE_ONLY_WORD);
