@@ -1,5 +1,6 @@
 // How History, Favourites and the Workspace list what is stored.
 import { createSelector } from '@reduxjs/toolkit';
+import memoize from 'lodash/memoize.js';
 import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -109,9 +110,10 @@ const sectionsOf = (lines) => [...gather(lines, ({ heading }) => [heading])];
 
 /** Finds lines by their word, search, note or heading. Sections stay whole, led by the one with the best match. */
 export function createFavouriteFinder(lines) {
+  const titleOnce = memoize(titleOf);
   const find = createFinder(lines, ({ favourite: { word, fromQuery, note = '' }, heading }) => ({
     name: findKeyOf(word),
-    rest: findKeyOfAll([fromQuery, note, heading?.draft ? titleOf(heading.draft) : '']),
+    rest: findKeyOfAll([fromQuery, note, heading?.draft ? titleOnce(heading.draft) : '']),
   }));
   return (typed) => {
     const found = find(typed);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { timeSchema } from '../stamp.js';
-import { firstFilledLine } from './lines.js';
+import { firstFilledLine, openingLine } from './lines.js';
 import { shorten } from '../../text/shorten.js';
 
 export const FORMS = ['poem', 'haiku', 'lyrics', 'free'];
@@ -45,9 +45,9 @@ export const pathOf = (id) => `/draft/${id}`;
 
 export const editTimeOf = (draft) => draft.sortsAt ?? draft.updatedAt;
 
-/** The title, or else the first line. It is empty only for a draft with nothing in it. */
+/** The title, or else the opening line. It is empty only for a draft with nothing in it. */
 export function titleOf({ title, body }) {
-  const line = firstFilledLine(title) || firstFilledLine(body);
+  const line = firstFilledLine(title) || openingLine(body);
   return shorten(line.replace(/[\s\0-\x1F]+/g, ' ').trim(), LIMITS.title);
 }
 

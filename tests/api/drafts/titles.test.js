@@ -38,6 +38,10 @@ test.each([
   [{ title: ' Harbour  lights ', body: 'First' }, 'Harbour lights'],
   [{ title: '  ', body: '\n \u200B\n\t First\tline \nSecond' }, 'First line'],
   [{ title: '', body: 'la '.repeat(100) }, `${'la '.repeat(26).trim()}…`],
+  [{ title: '', body: '[Intro]\n(ooh)\n\nVerse 1:\nCame up slow (yeah)' }, 'Came up slow (yeah)'],
+  [{ title: '', body: '[Intro]\nChorus' }, '[Intro]'],
+  [{ title: '', body: '🌊\nThe tide' }, '🌊'],
+  [{ title: 'Coda', body: 'First' }, 'Coda'],
   [{ title: '', body: ' \n' }, ''],
 ])('the title of %j is %j', (draft, expected) => expect(titleOf(draft)).toBe(expected));
 
