@@ -48,10 +48,11 @@ export function trackCaret(position) {
       if (stops.at(-1)?.at === selection.end) stops = stops.slice(0, -1);
     },
 
-    /** The text changed. The caret's move may be reported just before or just after. */
-    typed() {
+    /** The text changed, up to `end`. The caret's move may be reported just before or just after. */
+    typed(end) {
+      const hasMoved = selection.start === end && selection.end === end;
       place(selection.end);
-      phase = 'typing';
+      if (!hasMoved) phase = 'typing';
     },
 
     pressed() {

@@ -32,7 +32,7 @@ export function createPen(opened, write) {
     selection: caret.selection,
     pressed: caret.pressed,
     released: caret.released,
-    typed: caret.typed,
+    typed: () => caret.typed(opened.current()?.caret),
     canUndo,
 
     selected(selection) {

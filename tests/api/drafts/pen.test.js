@@ -21,7 +21,7 @@ function doubleTap(caret, start, end, firstTap = start + 1) {
 describe('the place for a word', () => {
   test('stays where the writer was typing while they select one word, then another', () => {
     const caret = trackCaret(40);
-    caret.typed();
+    caret.typed(41);
     move(caret, 41);
     doubleTap(caret, 5, 10);
     doubleTap(caret, 20, 25);
@@ -31,8 +31,17 @@ describe('the place for a word', () => {
   test('follows typing whose move of the caret is reported first', () => {
     const caret = trackCaret(40);
     move(caret, 41);
-    caret.typed();
+    caret.typed(41);
     doubleTap(caret, 5, 10);
+    expect(caret.insertionPoint()).toBe(41);
+  });
+
+  test('stays after that typing when keys, with no press, then point at a word', () => {
+    const caret = trackCaret(40);
+    move(caret, 41);
+    caret.typed(41);
+    move(caret, 20, 7);
+    caret.forgetLastStop();
     expect(caret.insertionPoint()).toBe(41);
   });
 
