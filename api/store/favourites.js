@@ -82,7 +82,7 @@ export const favourites = defineCollection({
     clean(favourite) {
       const word = favourite.word.normalize().trim().toLowerCase();
       const fromQuery = favourite.fromQuery.normalize().trim().toLowerCase();
-      return word && { ...favourite, id: favouriteId({ ...favourite, word }), word, fromQuery };
+      return word && amend(favourite, { id: favouriteId({ ...favourite, word }), word, fromQuery });
     },
     merge: (imported, existing) => [existing ? mergeFavourites(existing, imported) : imported],
   },
@@ -163,12 +163,4 @@ export const addFavourite = (row) => (dispatch, getState) => {
   }
   if (row.draftId) dispatch(fileFavourite(row, row.draftId, true));
   return 'added';
-};
-
-/** As `addFavourite`, but a word that is already starred is 'removed'. */
-export const toggleFavourite = (row) => (dispatch, getState) => {
-  const existing = selectFavourite(getState(), row);
-  if (!existing) return dispatch(addFavourite(row));
-  dispatch(removeFavourite(existing));
-  return 'removed';
 };

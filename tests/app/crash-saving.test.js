@@ -5,14 +5,14 @@ import { find, launchApp, press, relaunchApp } from '../support/render-app.js';
 jest.mock('../../components/upgrade/pro-features', () => {
   const { useEffect, useState } = require('react');
   const { useDispatch } = require('react-redux');
-  const { toggleFavourite } = require('../../api/store/favourites.js');
+  const { addFavourite } = require('../../api/store/favourites.js');
   const { Button } = require('../../components/ui/button');
   return {
     ProFeatures() {
       const dispatch = useDispatch();
       const [hasFailed, setHasFailed] = useState(false);
       useEffect(
-        () => () => dispatch(toggleFavourite({ word: 'night', type: 'perfect', fromQuery: 'light' })),
+        () => () => dispatch(addFavourite({ word: 'night', type: 'perfect', fromQuery: 'light' })),
         [dispatch],
       );
       if (hasFailed) throw new Error('Failed');

@@ -1,6 +1,6 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 import { createStore } from '../../api/store/create-store.js';
-import { toggleFavourite } from '../../api/store/favourites.js';
+import { addFavourite } from '../../api/store/favourites.js';
 import { history } from '../../api/store/history.js';
 import { createDeviceStorage } from '../../api/store/persistence/device-storage';
 import { COUNTS } from './saved-work.js';
@@ -19,7 +19,7 @@ export async function fillStorage({ searches = [], starred = [] }) {
   }));
   const store = createStore(createDeviceStorage());
   store.dispatch(history.changed({ put: entries }));
-  for (const favourite of [...starred].reverse()) store.dispatch(toggleFavourite(favourite));
+  for (const favourite of [...starred].reverse()) store.dispatch(addFavourite(favourite));
   await store.persistence.save();
 }
 

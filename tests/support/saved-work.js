@@ -1,7 +1,7 @@
 import { exportBackup, importBackup } from '../../api/store/backup/backup.js';
 import { createStore } from '../../api/store/create-store.js';
 import { confirmEntitlement, NO_ENTITLEMENT } from '../../api/store/entitlement.js';
-import { favourites, toggleFavourite } from '../../api/store/favourites.js';
+import { addFavourite, favourites, removeFavourite, selectFavourite } from '../../api/store/favourites.js';
 import { history, recordSearch, selectVisibleHistory } from '../../api/store/history.js';
 import { createMemoryDisk } from './memory-storage.js';
 
@@ -27,7 +27,12 @@ export function open(disk, { collections, ...connection } = {}) {
     loading: store.persistence.start(),
     setPlan: (plan) => store.dispatch(confirmEntitlement(ENTITLEMENTS[plan], 'test')),
     search: (...queries) => queries.forEach((query) => store.dispatch(recordSearch({ query, counts: COUNTS }))),
-    star: (word, type = 'perfect', fromQuery = 'light') => store.dispatch(toggleFavourite({ word, type, fromQuery })),
+    star(word, type = 'perfect', fromQuery = 'light') {
+      const starred = select(selectFavourite, { word, type });
+      if (!starred) return store.dispatch(addFavourite({ word, type, fromQuery }));
+      store.dispatch(removeFavourite(starred));
+      return 'removed';
+    },
     shownQueries: () => select(selectVisibleHistory).map(({ query }) => query),
     allQueries: () => select(history.selectAll).map(({ query }) => query),
     starredWords: () => select(favourites.selectAll).map(({ word }) => word),

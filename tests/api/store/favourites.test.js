@@ -117,6 +117,15 @@ test('an import adds the drafts and the note that are lacking here, and only onc
   expect(there.select(selectFavourite, NIGHT).note).toBe('chorus / last line');
 });
 
+test.each([null, ''])('a word whose note is %j in a backup is imported without one', async (note) => {
+  const [here, there] = [await launch(), await launch()];
+  there.dispatch(addFavourite(NIGHT));
+  const file = JSON.parse(await there.exportText());
+  Object.assign(file.favourites[0], { note, draftIds: null });
+  await here.importText(JSON.stringify(file));
+  expect(here.select(favourites.selectAll)).toEqual(there.select(favourites.selectAll));
+});
+
 test('changes to one word in two tabs are both kept', async () => {
   const left = await launch();
   left.dispatch(addFavourite({ ...NIGHT, draftId: 'song' }));
