@@ -26,6 +26,8 @@ import { usePanel } from './use-panel';
 // The height that holds the title, the forms, four lines and the bar, and what each view adds, at normal text size.
 const ROOMY_HEIGHT = 290;
 const VIEW_HEIGHTS = { results: 205, starred: 130 };
+// With this much, as when the keyboard is down, the panel can show more words and still leave a verse in view.
+const TALL_HEIGHT = 640;
 
 export function Editor({ id, opened, onDelete }) {
   const { t } = useTranslation('workspace');
@@ -63,6 +65,7 @@ export function Editor({ id, opened, onDelete }) {
   const words = {
     pen,
     draftId: id,
+    rowCount: height < TALL_HEIGHT * scale ? 2 : 4,
     onChoose: (row, type) => pen.put(spellingOf(row), type) && body.current.resume(),
     onUndo: () => pen.undo() && body.current.resume(),
     onMenu: (target) => showSheet('menu', { ...target, draftId: id, onSearch: panel.search }),

@@ -21,18 +21,6 @@ export function LookUpBar({ opened, panel, onLookUp, onClose }) {
   return (
     <View style={styles.bar}>
       <Button kind="plain" icon="search" title={t('lookUp.action')} onPress={onLookUp} style={styles.action} />
-      <View style={styles.words}>
-        {word && (
-          <Text variant="quote" level={2} lang="en" numberOfLines={1} aria-label={t('lookUp.title', { word })}>
-            {word}
-          </Text>
-        )}
-        {Number.isInteger(lineCount) && (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {t('lines', { count: lineCount })}
-          </Text>
-        )}
-      </View>
       <IconButton
         icon={isStarredShown ? 'star' : 'star-outline'}
         tone="accent"
@@ -40,14 +28,28 @@ export function LookUpBar({ opened, panel, onLookUp, onClose }) {
         aria-expanded={isStarredShown}
         onPress={panel.toggleStarred}
       />
-      {panel.view ? (
-        <IconButton icon="close" size={22} label={t('lookUp.close')} onPress={onClose} />
-      ) : (
-        <View style={styles.slot}>
-          {hasKeyboard && (
-            <IconButton icon="chevron-down" size={22} label={t('hideKeyboard')} onPress={Keyboard.dismiss} />
-          )}
-        </View>
+      <View style={styles.words}>
+        {word && (
+          <Text
+            variant="quote"
+            level={2}
+            lang="en"
+            numberOfLines={1}
+            style={styles.atEnd}
+            aria-label={t('lookUp.title', { word })}
+          >
+            {word}
+          </Text>
+        )}
+        {Number.isInteger(lineCount) && (
+          <Text variant="caption" tone="muted" numberOfLines={1} style={styles.atEnd}>
+            {t('lines', { count: lineCount })}
+          </Text>
+        )}
+      </View>
+      {panel.view && <IconButton icon="close" size={22} label={t('lookUp.close')} onPress={onClose} />}
+      {!panel.view && hasKeyboard && (
+        <IconButton icon="chevron-down" size={22} label={t('hideKeyboard')} onPress={Keyboard.dismiss} />
       )}
     </View>
   );
@@ -63,7 +65,6 @@ const useStyles = createStyles(({ colours }) => ({
     backgroundColor: colours.surface,
   },
   action: { flexShrink: 1 },
-  words: { flex: 1, minWidth: TARGET, paddingLeft: SPACE.xs },
-  // Kept when empty, so that the star stays where it was pressed.
-  slot: { width: TARGET },
+  words: { flex: 1, minWidth: TARGET, paddingHorizontal: SPACE.sm },
+  atEnd: { textAlign: 'right' },
 }));

@@ -19,7 +19,7 @@ import { PlaceLine } from './place-line';
 import { CloudWord, WordCloud } from './word-cloud';
 
 /** The real search for one word, without the Search tab's filters, which could not be seen or changed from here. */
-export function LookUpResults({ query, isShown, pen, onChoose, onUndo, onMenu }) {
+export function LookUpResults({ query, isShown, pen, rowCount, onChoose, onUndo, onMenu }) {
   const { t } = useTranslation('workspace');
   const labelOf = useRowLabel();
   const [opened] = useState(() => openSearch(query));
@@ -49,6 +49,7 @@ export function LookUpResults({ query, isShown, pen, onChoose, onUndo, onMenu })
         <WordCloud
           key={type}
           items={groups?.[type].rows ?? []}
+          rowCount={rowCount}
           renderWord={renderWord}
           emptyText={t(groups ? 'search:emptyGroup' : 'search:searching')}
           onTouch={search.hold}

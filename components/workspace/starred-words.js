@@ -10,8 +10,8 @@ import { Panel } from './panel';
 import { PlaceLine } from './place-line';
 import { CloudWord, WordCloud } from './word-cloud';
 
-/** The panel's view of the writer's favourites: this draft's words first. */
-export function StarredWords({ pen, draftId, onChoose, onUndo, onMenu }) {
+/** The panel's view of the writer's favourites: this draft's words first, with their notes. */
+export function StarredWords({ pen, draftId, rowCount, onChoose, onUndo, onMenu }) {
   const { t } = useTranslation('workspace');
   const all = useSelector(favourites.selectAll);
   const [filed, others] = useMemo(() => starredFor(all, draftId), [all, draftId]);
@@ -31,6 +31,7 @@ export function StarredWords({ pen, draftId, onChoose, onUndo, onMenu }) {
         <CloudWord
           row={favourite}
           isStarred={index < filed.length}
+          note={index < filed.length && favourite.note}
           label={[t('lookUp.insert', { word: spellingOf(favourite) }), group, favourite.note]
             .filter(Boolean)
             .join(', ')}
@@ -44,7 +45,13 @@ export function StarredWords({ pen, draftId, onChoose, onUndo, onMenu }) {
   return (
     <Panel testID="starred">
       {all.length > 0 && <PlaceLine pen={pen} onUndo={onUndo} />}
-      <WordCloud isShort items={[...filed, ...others]} renderWord={renderWord} emptyText={t('starred.empty')} />
+      <WordCloud
+        isShort
+        rowCount={rowCount}
+        items={[...filed, ...others]}
+        renderWord={renderWord}
+        emptyText={t('starred.empty')}
+      />
     </Panel>
   );
 }

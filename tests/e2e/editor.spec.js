@@ -26,11 +26,14 @@ test('a link opens at the line last edited, with the draft’s words beside it',
   await page.keyboard.type(' and');
   await findRhymes({ page, app });
   await app.longPress(offered(page, 'night'));
+  await app.button('Definition').click();
   await app.button('Add to favourites').click();
-  await expect.poll(() => readStorage(page)).toMatch(/^(?=.*"draftIds":\["song"\])(?=.*light and)/s);
+  await page.getByRole('textbox', { name: 'Note' }).fill('last line');
+  await expect.poll(() => readStorage(page)).toMatch(/^(?=.*last line)(?=.*light and)/s);
 
   await page.reload();
-  await expect(offered(page)).toHaveAccessibleName('Insert night, For this draft');
+  await expect(offered(page)).toHaveAccessibleName('Insert night, For this draft, last line');
+  await expect(offered(page)).toContainText('last line');
   await expect(bodyOf(page)).toBeFocused();
   const isLineInView = ({ scrollTop, scrollHeight, clientHeight }) =>
     scrollTop <= (scrollHeight * 60) / 120 && (scrollHeight * 60.9) / 120 <= scrollTop + clientHeight;
@@ -73,6 +76,34 @@ test('a rhyme goes after the selected word if the writer had tapped there', asyn
   await findRhymes({ page, app });
   await offered(page, 'gold').click();
   await expect(bodyOf(page)).toHaveValue('cold gold\nthe last line');
+});
+
+test('a tap inside an earlier line’s word looks it up, and its rhyme goes to the line being written', async ({
+  app,
+  page,
+}) => {
+  const start = 'light on the water\nstill as a stone\nall through';
+  await openSong(page, { body: start });
+  await page.keyboard.type(' the');
+  await bodyOf(page).click(FIRST_WORD);
+  await findRhymes({ page, app });
+  await offered(page, 'night').click();
+  await expect(bodyOf(page)).toHaveValue(`${start} the night`);
+});
+
+test('typing carries on after a double tap on New, on a rhyme or on a draft', async ({ app, page }) => {
+  async function doubleTapAndType(control, text) {
+    await control.dblclick();
+    await expect(bodyOf(page)).toBeFocused();
+    await page.keyboard.type(text);
+  }
+  await page.goto('/workspace');
+  await doubleTapAndType(app.button('New draft'), 'light\nat');
+  await findRhymes({ page, app });
+  await doubleTapAndType(offered(page, 'night'), ' we');
+  await app.button('Back').click();
+  await doubleTapAndType(page.getByTestId('draft'), ' go');
+  await expect(bodyOf(page)).toHaveValue('light\nat night we go');
 });
 
 test('a synonym replaces the selected word, and typing carries on after it or after Undo', async ({ app, page }) => {
