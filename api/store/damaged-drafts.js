@@ -19,6 +19,8 @@ export const damagedDrafts = defineCollection({
 
 export const discardDamagedDraft = (id) => damagedDrafts.changed({ remove: [id] });
 
+export const restoreDamagedDraft = (record) => damagedDrafts.changed({ put: [record] });
+
 /** Makes a draft of what can be read, or several if it is too long for one. The damaged text goes once they are stored. */
 export const keepDamagedDraft =
   ({ id, text }) =>

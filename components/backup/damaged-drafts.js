@@ -1,16 +1,20 @@
-import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { damagedDrafts, discardDamagedDraft, keepDamagedDraft } from '../../api/store/damaged-drafts.js';
+import {
+  damagedDrafts,
+  discardDamagedDraft,
+  keepDamagedDraft,
+  restoreDamagedDraft,
+} from '../../api/store/damaged-drafts.js';
 import { wholeTextOf } from '../../api/store/draft/draft.js';
 import { salvageText } from '../../api/store/draft/salvage.js';
 import { createStyles } from '../theme/theme-context';
 import { SPACE } from '../theme/tokens';
 import { Button } from '../ui/button';
-import { ConfirmSheet } from '../ui/confirm-sheet';
 import { Notice } from '../ui/notice';
 import { Text } from '../ui/text';
+import { useUndo } from '../ui/toast';
 import { useCopyWithToast } from '../word/use-copy';
 
 const MOST_SHOWN = 3;
@@ -36,9 +40,13 @@ function DamagedDraft({ record }) {
   const { t } = useTranslation('backup');
   const dispatch = useDispatch();
   const copy = useCopyWithToast();
-  const [isAsking, setIsAsking] = useState(false);
-  const closeSheet = useCallback(() => setIsAsking(false), []);
+  const { offer } = useUndo();
   const text = wholeTextOf(salvageText(record.text));
+
+  function discard() {
+    dispatch(discardDamagedDraft(record.id));
+    offer({ key: record, message: t('workspace:deleted'), undo: () => dispatch(restoreDamagedDraft(record)) });
+  }
 
   return (
     <View testID="damaged-draft" style={styles.draft}>
@@ -46,18 +54,8 @@ function DamagedDraft({ record }) {
       <View style={styles.buttons}>
         <Button title={t('damaged.keep')} onPress={() => dispatch(keepDamagedDraft(record))} />
         <Button kind="plain" title={t('common:copy')} onPress={() => copy(text, { isOwnWriting: true })} />
-        <Button kind="plain" title={t('common:delete')} onPress={() => setIsAsking(true)} />
+        <Button kind="plain" title={t('common:delete')} onPress={discard} />
       </View>
-      {isAsking && (
-        <ConfirmSheet
-          isDestructive
-          title={t('damaged.deleteTitle')}
-          message={t('damaged.deleteMessage')}
-          confirmTitle={t('common:delete')}
-          onConfirm={() => dispatch(discardDamagedDraft(record.id))}
-          onClose={closeSheet}
-        />
-      )}
     </View>
   );
 }

@@ -11,10 +11,7 @@ jest.mock('../../components/upgrade/pro-features', () => {
     ProFeatures() {
       const dispatch = useDispatch();
       const [hasFailed, setHasFailed] = useState(false);
-      useEffect(
-        () => () => dispatch(addFavourite({ word: 'night', type: 'perfect', fromQuery: 'light' })),
-        [dispatch],
-      );
+      useEffect(() => () => dispatch(addFavourite({ word: 'night', type: 'perfect', fromQuery: 'light' })), [dispatch]);
       if (hasFailed) throw new Error('Failed');
       return <Button title="Fail" onPress={() => setHasFailed(true)} />;
     },

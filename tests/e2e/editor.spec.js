@@ -93,7 +93,7 @@ test('a tap inside an earlier line’s word looks it up, and its rhyme goes to t
 
 test('typing carries on after a double tap on New, on a rhyme or on a draft', async ({ app, page }) => {
   async function doubleTapAndType(control, text) {
-    await control.dblclick();
+    await app.doubleTap(control);
     await expect(bodyOf(page)).toBeFocused();
     await page.keyboard.type(text);
   }

@@ -52,13 +52,19 @@ test('a force-quit leaves no empty draft', async ({ app, page, context }) => {
   await expect(rowsOf(next)).toHaveCount(0);
 });
 
-test('a damaged draft shows its text until the writer keeps it', async ({ app, page }) => {
+test('a damaged draft shows its text until the writer keeps it, and its deletion can be undone', async ({
+  app,
+  page,
+}) => {
   await seedStorage(page, { 'drafts/song': STORED['drafts/song'].slice(0, STORED['drafts/song'].indexOf(' here')) });
   for (let launch = 0; launch < 2; launch++) {
     await page.goto('/workspace');
     await expect(page.getByTestId('damaged-draft')).toContainText('Harbour the tide is out and I am');
   }
   await expectAccessible(page);
+  await app.button('Delete').click();
+  await expect(page.getByTestId('damaged-draft')).toBeHidden();
+  await app.button('Undo').click();
   await app.button('Keep as a draft').click();
   await expect(page.getByTestId('damaged-draft')).toBeHidden();
   await rowsOf(page).click();

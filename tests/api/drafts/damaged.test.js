@@ -1,7 +1,12 @@
 import * as fc from 'fast-check';
 
 import { recoverDrafts, writeRecoveryCopy } from '../../../api/drafts/recovery.js';
-import { damagedDrafts, discardDamagedDraft, keepDamagedDraft } from '../../../api/store/damaged-drafts.js';
+import {
+  damagedDrafts,
+  discardDamagedDraft,
+  keepDamagedDraft,
+  restoreDamagedDraft,
+} from '../../../api/store/damaged-drafts.js';
 import { salvageText } from '../../../api/store/draft/salvage.js';
 import { drafts } from '../../../api/store/drafts.js';
 import { selectHasUnsavedChanges } from '../../../api/store/status.js';
@@ -28,6 +33,15 @@ test('a damaged draft shows on every launch until it is deleted, which leaves no
   second.dispatch(discardDamagedDraft(second.select(damagedDrafts.selectAll)[0].id));
   expect(shown(await restart(second))).toEqual([]);
   expect(JSON.stringify(second.disk.values)).not.toContain('Harbour');
+});
+
+test('its deletion can be undone, even once that is stored', async () => {
+  const app = await launch(damagedDisk());
+  const [record] = app.select(damagedDrafts.selectAll);
+  app.dispatch(discardDamagedDraft(record.id));
+  await app.persistence.save();
+  app.dispatch(restoreDamagedDraft(record));
+  expect(shown(await restart(app))).toEqual([WRITING]);
 });
 
 test('it shows when there is no room to set it aside, and when a write is the first to meet it', async () => {
