@@ -106,7 +106,7 @@ test('select all, Backspace and Back can be undone', async ({ app, page }) => {
   await openSong(page, { body: HAIKU });
   for (const key of ['ControlOrMeta+a', 'Backspace']) await page.keyboard.press(key);
   await app.button('Back').click();
-  await expect(page.getByText('No drafts yet')).toBeVisible();
+  await expect(page.getByText('No drafts yet.')).toBeVisible();
   await app.button('Undo').click();
   await page.getByTestId('draft').click();
   await expect(bodyOf(page)).toHaveValue(HAIKU);

@@ -56,7 +56,7 @@ describe('the Workspace', () => {
     await press('New draft');
     await type(' \n');
     await press('Back');
-    await findText('No drafts yet');
+    await findText('No drafts yet.');
     expect(screen.queryByText('Draft was deleted')).toBeNull();
   });
 
@@ -79,7 +79,7 @@ describe('the Workspace', () => {
     await press('Delete');
     await findText('Draft was deleted');
     await forceQuitAndLaunch({ url: '/workspace' });
-    await findText('No drafts yet');
+    await findText('No drafts yet.');
   });
 
   test.each([
@@ -88,7 +88,7 @@ describe('the Workspace', () => {
   ])('offers to bring back a draft that was %s', async (name, lose) => {
     await openSong({ title: '' });
     await lose();
-    await findText('No drafts yet');
+    await findText('No drafts yet.');
     await press('Undo');
     await press(/^A secret in the light, Lyrics/);
     await expectBody(SONG.body);
