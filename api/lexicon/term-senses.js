@@ -3,6 +3,14 @@ import { openStarts } from './term-lists.js';
 /** A sense with no chip has this for its label. */
 export const NO_LABEL = 0xff;
 
+/**
+ * How far a synonym can be trusted. One of a minor word class is sure only for that class's inflections ("mooned", not
+ * "moon"). A fair one may follow a screenful of sure ones, but never pads a short list.
+ */
+export const GRADE = { sure: 0, sureIfInflected: 1, fair: 2 };
+export const GRADE_COUNT = 3;
+export const SCREENFUL = 18;
+
 /** A sense is stored as its WordNet offset and its class. Offset 0 is for the words and senses that WordNet lacks. */
 export const senseKeyOf = (part, offset) => offset * 4 + part;
 

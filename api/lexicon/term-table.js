@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import { MAX_INFLECTIONS, VERB } from './parts-of-speech.js';
 import { firstIndexWhere } from '../order/first-index-where.js';
 import { openStarts, openTermLists } from './term-lists.js';
@@ -13,7 +14,7 @@ export const SHARE_STEPS = 20;
  */
 export function openTermTable(sections, words) {
   const { termWords, termSpellings, termSpellingStarts, termParts, termForms } = sections;
-  const { termKinds, termSynonymCounts, termOppositeCounts, synonymSenses, synonymStarts } = sections;
+  const { termKinds, termSynonymCounts, termOppositeCounts, synonymCodes, synonymStarts } = sections;
   const { readingWords, readingTerms, readingCodes } = sections;
   const synonymStartOf = openStarts(termSynonymCounts, synonymStarts);
   const sliceOfList = openTermLists(sections);
@@ -40,7 +41,7 @@ export function openTermTable(sections, words) {
   }
 
   /** Rare regular inflections have no stored readings. */
-  function searchForms(id) {
+  const searchForms = memoize((id) => {
     const readings = [];
     for (let at = termForms.indexOf(id + 1); at >= 0; at = termForms.indexOf(id + 1, at + 1)) {
       const term = at % count;
@@ -48,7 +49,7 @@ export function openTermTable(sections, words) {
         readings.push({ term, slot: Math.floor(at / count) });
     }
     return readings.map((reading) => ({ ...reading, share: 1 / readings.length }));
-  }
+  });
 
   /** The ways to read a word as an inflection: `{ term, slot, share }`. */
   function readingsOf(text) {
@@ -101,8 +102,8 @@ export function openTermTable(sections, words) {
     },
     synonymCountOf: (first) => termSynonymCounts[first],
     synonymsOf: (first, limit = Infinity) => sliceOfList(first, 0, Math.min(limit, termSynonymCounts[first])),
-    /** For each synonym, the index of its sense among `sensesOf(first)`. */
-    synonymSensesOf: (first) => synonymSenses.subarray(synonymStartOf(first)),
+    /** For each synonym, the index of its sense among `sensesOf(first)` times GRADE_COUNT, plus its grade. */
+    synonymCodesOf: (first) => synonymCodes.subarray(synonymStartOf(first)),
     oppositesOf: (first) => sliceOfList(first, termSynonymCounts[first], oppositesEndOf(first)),
     associatesOf: (first, limit = Infinity) => sliceOfList(first, oppositesEndOf(first), oppositesEndOf(first) + limit),
   };

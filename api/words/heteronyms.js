@@ -23,7 +23,7 @@ const SOUNDS = new Map(
     excuse: BY_VOICING,
     house: BY_VOICING,
     invalid: { early: 'n v', late: 'a' },
-    lead: { IH: 'n v', EH: 'n14667645 n03656591 n03656410' },
+    lead: { IH: 'n v', EH: 'n14667645 n03656591 n03656410 n14820745' },
     live: { IH: 'v', AY: 'a r' },
     lives: { IH: 'live', AY: 'life' },
     minute: { early: 'n', late: 'a' },
@@ -32,10 +32,11 @@ const SOUNDS = new Map(
     mouth: BY_VOICING,
     primer: { AY: 'n', IH: 'n06426591' },
     putting: { UH: 'put', AH: 'putt putting' },
-    row: { OW: 'n v', AW: 'n07198809' },
+    row: { OW: 'n v', AW: 'n07198809 v00775477' },
     sewer: { UW: 'n', OW: 'n10603770' },
     sow: { OW: 'v', AW: 'n' },
     tear: { EH: 'n v', IH: 'n05412667 v00066748' },
+    tears: { EH: 'n v', IH: 'tears n05412667 v00066748' },
     use: BY_VOICING,
     wind: { IH: 'n v02129688', AY: 'v n00346467' },
     wound: { UW: 'wound', AW: 'wind' },
@@ -83,11 +84,14 @@ export function soundOfMeaning(word, { lemma, part, sense }) {
   return part === VERB ? 'late' : 'early';
 }
 
-/** The meanings of `word` that go with `phones`, one of its `pronunciations`. If none does, the sound tells nothing. */
+/**
+ * The meanings of `word` that go with `phones`, one of its `pronunciations`.
+ * Outside the table, a sound that no meaning has tells nothing.
+ */
 export function meaningsSaidAs(meanings, word, phones, pronunciations) {
   const kept = meanings.filter((meaning) => {
     const sound = soundOfMeaning(word, meaning);
     return !sound || isSaidWith(sound, phones) || !pronunciations.some((other) => isSaidWith(sound, other));
   });
-  return kept.length > 0 ? kept : meanings;
+  return kept.length > 0 || SOUNDS.has(word) ? kept : meanings;
 }

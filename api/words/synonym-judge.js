@@ -10,6 +10,7 @@ const SIBLING_VOTE = 2;
  * in the query's inflection. The source may add the word's `partOfSpeech` and the `siblings` that it listed beside it.
  */
 export function createSynonymJudge(terms, words, readingsOf, synonyms) {
+  const { keyOf } = synonyms;
   const firstsOf = (text) => readingsOf(text).map(({ first }) => first);
   const lists = (list, firsts) => list.some((term) => firsts.includes(terms.firstTermBeside(term)));
 
@@ -22,11 +23,6 @@ export function createSynonymJudge(terms, words, readingsOf, synonyms) {
     );
 
   const isRivalOfKind = ([ours], [theirs]) => terms.kinds[ours] > 0 && terms.kinds[ours] === terms.kinds[theirs];
-
-  function keyOf(text) {
-    const id = words.offeredIdOf(text);
-    return id < 0 ? text : id;
-  }
 
   /** A dictionary form in each inflection that the query may have, likeliest first. */
   function formsFor(query, first) {

@@ -1,6 +1,7 @@
 import { PARTS_OF_SPEECH, INFLECTIONS, NOUN, VERB } from '../lexicon/parts-of-speech.js';
-import { NO_LABEL } from '../lexicon/term-senses.js';
+import { GRADE, GRADE_COUNT, NO_LABEL, SCREENFUL } from '../lexicon/term-senses.js';
 import { meaningsSaidAs } from './heteronyms.js';
+import { plainWordOf } from './poetic-forms.js';
 import { PASTS_BY_SENSE, formTakesSense, pastsInSense } from './sense-forms.js';
 
 const MOST_CHIPS = 8;
@@ -8,6 +9,8 @@ const LEAST_CHIP_ROWS = 2;
 // So many of a sense's best synonyms may answer a plural without having one (leaves: foliage).
 const MASS_NOUNS_TRIED = 2;
 const PAST = INFLECTIONS[VERB].indexOf('past');
+
+const senseIndexOf = (code) => Math.floor(code / GRADE_COUNT);
 
 /** Deals from several ranked lists, each as often as its share. */
 function interleave(lists) {
@@ -33,10 +36,16 @@ function interleave(lists) {
 export function createSynonyms(terms, words, spellings, readingsOf) {
   const pastsBySense = new Set(PASTS_BY_SENSE.map(words.offeredIdOf).filter((id) => id >= 0));
 
+  /** A text as a row holds it: by its id, if it has one. */
+  function keyOf(text) {
+    const id = words.offeredIdOf(text);
+    return id < 0 ? text : id;
+  }
+
   /** The id of the sense in which a word lists `other` as a synonym. */
   function senseListing(first, other) {
     const at = terms.synonymsOf(first).findIndex((term) => terms.firstTermBeside(term) === other);
-    return terms.sensesOf(first)[terms.synonymSensesOf(first)[at]]?.id;
+    return terms.sensesOf(first)[senseIndexOf(terms.synonymCodesOf(first)[at])]?.id;
   }
 
   /** A term's word id or text in the inflection of a reading of the query, or -1. */
@@ -49,7 +58,7 @@ export function createSynonyms(terms, words, spellings, readingsOf) {
     return words.offeredIdOf(pasts[slot - PAST]);
   }
 
-  /** The senses of one reading of the query, each with its `rows` and `label`, and all those rows in order. */
+  /** The senses of one reading of the query, each with its sure `rows`, `spareRows` and `label`, and all those rows in order. */
   function listOf(query, reading) {
     const { first, part, slot } = reading;
     const lemma = terms.textOf(first);
@@ -61,34 +70,41 @@ export function createSynonyms(terms, words, spellings, readingsOf) {
       label: undefined,
       isWanted: slot === undefined || (part === reading.part && formTakesSense(query, lemma, id)),
       rows: [],
+      spareRows: [],
     }));
     const synonyms = terms.synonymsOf(first);
-    const senseIndexes = terms.synonymSensesOf(first);
-    const rows = [];
+    const codes = terms.synonymCodesOf(first);
+    const lastSureGrade = slot === undefined ? GRADE.sure : GRADE.sureIfInflected;
+    const [rows, spareRows] = [[], []];
     for (let at = 0; at < synonyms.length; at++) {
-      const meaning = meanings[senseIndexes[at]];
+      const meaning = meanings[senseIndexOf(codes[at])];
       if (!meaning.isWanted) continue;
       let word = inflectedAs(synonyms[at], reading);
       if (word === -1 && part === NOUN && meaning.rows.length < MASS_NOUNS_TRIED) word = terms.wordOf(synonyms[at]);
       if (word === -1) continue;
       const row = { word, sense: meaning.sense, partOfSpeech: PARTS_OF_SPEECH[meaning.part] };
       if (at === meaning.labelAt) meaning.label = word;
-      meaning.rows.push(row);
-      rows.push(row);
+      const isSure = codes[at] % GRADE_COUNT <= lastSureGrade;
+      (isSure ? meaning.rows : meaning.spareRows).push(row);
+      (isSure ? rows : spareRows).push(row);
     }
-    return { share: reading.share, rows, meanings: meanings.filter((meaning) => meaning.rows.length > 0) };
+    return { share: reading.share, rows, spareRows, meanings: meanings.filter((meaning) => meaning.rows.length > 0) };
   }
 
   // One search asks for the rows, the chips, and a verdict on each online word.
   let current;
   function lookUp(query) {
     if (current?.query !== query) {
-      const readings = readingsOf(query);
-      const lists = readings.map((reading) => listOf(query, reading));
+      const plain = plainWordOf(query, words);
+      const readings = readingsOf(plain ?? query);
+      const lists = readings.map((reading) => listOf(plain ?? query, reading));
+      const rows = interleave(lists.map(({ share, rows }) => ({ share, items: rows })));
+      const lemmas = plain ? [] : readings.map(({ first }) => terms.wordOf(first));
       current = {
         query,
-        ownForms: [query, words.offeredIdOf(query), ...readings.map(({ first }) => terms.wordOf(first))],
-        rows: interleave(lists.map(({ share, rows }) => ({ share, items: rows }))),
+        ownForms: [query, words.offeredIdOf(query), ...lemmas],
+        rows: plain ? [{ ...rows[0], word: keyOf(plain) }, ...rows] : rows,
+        spareRows: interleave(lists.map(({ share, spareRows }) => ({ share, items: spareRows }))),
         meanings: interleave(lists.map(({ share, meanings }) => ({ share, items: meanings }))),
       };
     }
@@ -109,11 +125,14 @@ export function createSynonyms(terms, words, spellings, readingsOf) {
   }
 
   function synonymsOf(query, choices = {}) {
-    const { rows, meanings, ownForms } = lookUp(query);
+    const { rows, spareRows, meanings, ownForms } = lookUp(query);
     const chosen = chosenMeaningsOf(query, choices);
-    const wanted = chosen.length < meanings.length && new Set(chosen.flatMap((meaning) => meaning.rows));
+    const wanted =
+      chosen.length < meanings.length && new Set(chosen.flatMap((meaning) => [...meaning.rows, ...meaning.spareRows]));
     const seen = new Set(ownForms);
-    return rows.filter((row) => (!wanted || wanted.has(row)) && !seen.has(row.word) && seen.add(row.word));
+    const isShown = (row) => (!wanted || wanted.has(row)) && !seen.has(row.word) && seen.add(row.word);
+    const sure = rows.filter(isShown);
+    return sure.length < SCREENFUL ? sure : sure.concat(spareRows.filter(isShown));
   }
 
   function sensesOf(query, { phones } = {}) {
@@ -135,5 +154,5 @@ export function createSynonyms(terms, words, spellings, readingsOf) {
     });
   }
 
-  return { synonymsOf, sensesOf, meaningsOf, chosenMeaningsOf, inflectedAs };
+  return { synonymsOf, sensesOf, meaningsOf, chosenMeaningsOf, inflectedAs, keyOf };
 }

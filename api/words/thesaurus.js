@@ -23,12 +23,13 @@ export function createThesaurus(sections, words) {
 
     judge: createSynonymJudge(terms, words, readingsOf, synonyms),
 
-    /** Those of a word's meanings, each `{ lemma, part, sense }`, that go with one of its pronunciations. */
+    /** Those of a word's meanings, each `{ lemma, part, sense }`, that go with one of its pronunciations, or else all. */
     meaningsSaidAs(word, variant, meanings) {
       const id = words.idOf(word);
       const pronunciations = id < 0 ? [] : words.pronunciationsOf(id);
       const phones = pronunciations[variant];
-      return phones ? meaningsSaidAs(meanings, word, phones, pronunciations) : meanings;
+      const said = phones ? meaningsSaidAs(meanings, word, phones, pronunciations) : [];
+      return said.length > 0 ? said : meanings;
     },
 
     /** `(word id or text) => 0..1`: how close each word is to a topic, or null for an unknown topic. */

@@ -4,6 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import round from 'lodash/round.js';
 import zipObject from 'lodash/zipObject.js';
 import { writeFileSync } from 'node:fs';
+import { GRADE, SCREENFUL } from '../../api/lexicon/term-senses.js';
 import { formatPercents, percentsShown, readPairs } from '../gold/pairs.js';
 import { AGREEMENT } from '../lexicon/meaning/agreement.js';
 import { chooseSynonyms } from '../lexicon/meaning/choose-synonyms.js';
@@ -76,6 +77,17 @@ function fitAgreementWeights(queries) {
   return zipObject(AGREEMENT, fitLogistic(examples, zerosFor(AGREEMENT), PULL.agreement).map(rounded));
 }
 
+/** What the app shows of a list for an uninflected query. */
+function wordsShownOf(rows) {
+  const textsOf = (some) => some.map(({ term }) => term.lemma.text);
+  const sure = new Set(textsOf(rows.filter(({ grade }) => grade === GRADE.sure)));
+  return sure.size < SCREENFUL ? sure : new Set([...sure, ...textsOf(rows)]);
+}
+
+/** A weight a line, as Prettier would leave it. */
+const toJson = (weights) =>
+  `${JSON.stringify(weights, null, 2).replace(/\[[^\]]*\]/g, (list) => `[${JSON.parse(list).join(', ')}]`)}\n`;
+
 /** `{ table, write }`: each set's cross-validated figures, and a call that saves the weights fitted on every pair. */
 export function fitSynonyms(goldFolder, vocabulary) {
   const graph = buildGraph(vocabulary);
@@ -92,8 +104,7 @@ export function fitSynonyms(goldFolder, vocabulary) {
     for (const { query } of queries.filter(isHeldOut)) {
       const lemma = graph.lemmas.get(graph.words.listedSpellingOf(query));
       const { rows } = lemma ? chooseSynonyms(lemma, rankedFor, limitsOf(lemma).synonyms) : { rows: [] };
-      const words = new Set(rows.map(({ term }) => term.lemma.text));
-      lists.set(query, [Array.from(words, (word) => ({ word }))]);
+      lists.set(query, [Array.from(wordsShownOf(rows), (word) => ({ word }))]);
     }
   }
   const figuresOf = (own) => ({
@@ -103,6 +114,6 @@ export function fitSynonyms(goldFolder, vocabulary) {
   const weights = { sourceWeights, agreementWeights: fitAgreementWeights(queries) };
   return {
     table: zipObject(sets, pairs.map(figuresOf)),
-    write: () => writeFileSync(SYNONYM_WEIGHTS_FILE, `${JSON.stringify(weights)}\n`),
+    write: () => writeFileSync(SYNONYM_WEIGHTS_FILE, toJson(weights)),
   };
 }

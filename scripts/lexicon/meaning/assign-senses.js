@@ -11,6 +11,8 @@ const HEARSAY_STRENGTH = 2;
 const USE_EXPONENT = 0.3;
 // The share of a term's uses that is assumed for a group's sense that WordNet lacks.
 const UNMATCHED_SHARE = { core: 0.1, loose: 0.02 };
+// A word that heads a group is the usual one for that sense, so the sense has at least this share.
+const HEAD_SHARE = 0.25;
 // Senses whose synonyms are this alike, by cosine, are one sense to a writer.
 const LEAST_LIKENESS = 0.5;
 
@@ -37,6 +39,7 @@ function meaningsOf(term) {
       meanings.push((meaning = { synset, share, groups: [] }));
     }
     meaning.groups.push(membership);
+    if (membership.isHead) meaning.share = Math.max(meaning.share, HEAD_SHARE);
   }
   return meanings.length > 0 ? meanings.sort((a, b) => b.share - a.share) : [{ share: 1, groups: [] }];
 }

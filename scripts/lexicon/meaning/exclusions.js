@@ -64,9 +64,9 @@ export function createExclusions({ lemmas, readingsOf, sensesIn, synsetsMentioni
 
 /** Pronouns and the like have no synonyms, though WordNet knows "it" as a science and "at" as a coin. */
 export function createFunctionWordTest(ownEntries) {
-  return ({ lemma, senses, weight }) => {
+  return ({ lemma, senses, groups, weight }) => {
     const part = ENTRY_PARTS[ownEntries.get(lemma.text)?.[0].part];
-    if (!part || weight >= LEAST_CONTENT_WEIGHT) return false;
+    if (!part || weight >= LEAST_CONTENT_WEIGHT || groups.some(({ isCore }) => isCore)) return false;
     if (part === 'preposition' && !senses.length) return true;
     return lemma.text.length <= 3 ? !OPEN_PARTS.includes(part) : GRAMMAR_PARTS.includes(part);
   };

@@ -88,7 +88,7 @@ export function buildGraph(vocabulary) {
   const headwords = new Set([...moby.keys()].filter((text) => /^[a-z' -]+$/.test(text)));
   const { lemmas, mobyOnly, termFor } = buildLemmas(words, wordNet, headwords);
   for (const synset of wordNet.synsets) markSense(synset);
-  const groups = joinGroups(words, termFor);
+  joinGroups(words, termFor);
   weighSenses(lemmas, moby);
   for (const text of mobyOnly) {
     if (lemmas.has(text) || words.listedSpellingOf(text) !== text || words.isProper(text)) continue;
@@ -127,7 +127,6 @@ export function buildGraph(vocabulary) {
     words,
     wordNet,
     ownEntries: readOwnEntries(),
-    groups,
     lemmas,
     terms,
     readingsOf,

@@ -1,8 +1,8 @@
 import { NOUN } from '../../../api/lexicon/parts-of-speech.js';
 import { linkedSynsets } from './wordnet.js';
 
-// WordNet's fields for animals, made things, the body, food, natural objects, people, plants and substances.
-const THING_FIELDS = [5, 6, 8, 13, 17, 18, 20, 27];
+// WordNet's fields for animals, made things, the body, food, natural objects, people, plants, amounts, substances and times.
+const THING_FIELDS = [5, 6, 8, 13, 17, 18, 20, 23, 27, 28];
 
 /** Kinds whose members are listed side by side, though one never stands for another: a lung is no heart. */
 const KINDS = Object.values({

@@ -1,5 +1,5 @@
 import { LISTS_PER_START } from '../../../api/lexicon/term-lists.js';
-import { NO_LABEL } from '../../../api/lexicon/term-senses.js';
+import { GRADE_COUNT, NO_LABEL } from '../../../api/lexicon/term-senses.js';
 
 const MAX_TERMS = 0xff00;
 const MAX_LENGTH = 0xff;
@@ -17,7 +17,7 @@ function startsOf(lengths) {
   return starts;
 }
 
-/** Packs each term's `{ rows, senses }` from chooseSynonyms: the senses, and which of them each row has. */
+/** Packs each term's `{ rows, senses }` from chooseSynonyms: the senses, and each row's sense and grade. */
 export function packTermSenses(lists) {
   const termSynonymCounts = Uint8Array.from(lists, ({ rows }) => rows.length);
   const senseCounts = Uint8Array.from(lists, ({ senses }) => senses.length);
@@ -26,8 +26,8 @@ export function packTermSenses(lists) {
   return {
     termSynonymCounts,
     synonymStarts: startsOf(termSynonymCounts),
-    synonymSenses: bytesOf(({ rows, senses }) =>
-      rows.map((row) => senses.findIndex(({ key }) => key === row.sense.key)),
+    synonymCodes: bytesOf(({ rows, senses }) =>
+      rows.map((row) => senses.findIndex(({ key }) => key === row.sense.key) * GRADE_COUNT + row.grade),
     ),
     senseCounts,
     senseStarts: startsOf(senseCounts),

@@ -4,7 +4,7 @@ import { createCandidateFinder, scoreCandidates } from './score-candidates.js';
 import { createTies } from './sense-ties.js';
 import { readSynonymWeights } from './synonym-weights.js';
 
-// No candidate below this is ever shown.
+// No candidate below this is shown on its score alone.
 export const LEAST_SHOWN_SCORE = -5;
 
 /**
@@ -25,7 +25,7 @@ export function createSynonymRanker(graph, { sourceWeights, agreementWeights } =
         let score = 0;
         for (let at = 0; at < row.length; at++) score += weights[at] * row[at];
         candidate.score = score;
-        if (score > LEAST_SHOWN_SCORE || candidate.mate) ranked.push(candidate);
+        if (score > LEAST_SHOWN_SCORE || candidate.isVouchedFor) ranked.push(candidate);
       });
       ranked.sort((a, b) => b.score - a.score);
       assignSenses(term, ranked);

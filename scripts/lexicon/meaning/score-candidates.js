@@ -1,5 +1,5 @@
 import { ADJECTIVE } from '../../../api/lexicon/parts-of-speech.js';
-import { isSlur } from '../../../api/text/offensive.js';
+import { isExplicit, isSlur } from '../../../api/text/offensive.js';
 import { createExclusions, createFunctionWordTest } from './exclusions.js';
 import { isDemeaning, isIdentity, isSexual } from './sensitive-terms.js';
 import { AT, EVIDENCE, createEvidence, phraseWordsOf } from './synonym-evidence.js';
@@ -8,6 +8,8 @@ const COMMON_RANK = 10000;
 const KEPT = { common: { limit: 120, leastScore: -5.5 }, rare: { limit: 24, leastScore: -4.5 } };
 // What a place in a group adds at this stage, where it only decides who gets a say. The second stage weighs it.
 const GROUP_BONUS = 3;
+// A broader word this close and this common is the everyday name for the kind of the query's main sense.
+const KIND_NAME = { leastTie: 0.5, rarestRank: 16000 };
 
 /** Nouns, verbs, and adjectives with adverbs each have their own weights. */
 export const weightColumnOf = (part) => Math.min(part, ADJECTIVE);
@@ -21,6 +23,7 @@ export function createCandidateFinder(graph, tiesOf) {
   const excludedFor = createExclusions(graph);
   const isFunctionWord = createFunctionWordTest(graph.ownEntries);
   const sexual = terms.map(isSexual);
+  const explicit = terms.map(({ lemma }) => isExplicit(lemma.text));
   const identities = terms.map(isIdentity);
   const canBeShown = Uint8Array.from(terms, (term) => {
     const wordCount = phraseWordsOf(term.lemma);
@@ -37,6 +40,7 @@ export function createCandidateFinder(graph, tiesOf) {
         if (!(mate || (isAlike && isSameSense)) || isDemeaning(other)) return false;
       }
       if (sexual[index] && !sexual[term.index] && !isSameSense && !mate) return false;
+      if (explicit[index] && !explicit[term.index] && !sexual[term.index] && !mate) return false;
       const repeatsQuery = other.lemma.id === undefined && other.lemma.text.split(/[ -]/).includes(term.lemma.text);
       return !repeatsQuery && !excluded.has(other.lemma);
     };
@@ -48,7 +52,8 @@ export function createCandidateFinder(graph, tiesOf) {
 /** Maps the indexes of the terms that share a group with a term to `{ membership, isCore, place }`, by the closest such group. */
 export function matesOf(term) {
   const mates = new Map();
-  const closenessOf = ({ membership, isCore }) => 2 * membership.isCore + isCore + (membership.sense?.share ?? 0);
+  const closenessOf = ({ membership, isCore }) =>
+    2 * membership.isCore + isCore + membership.isHead + (membership.sense?.share ?? 0);
   for (const membership of term.groups) {
     const { core, loose } = membership.group;
     (membership.isCore ? [...core, ...loose] : core).forEach(({ index }, place) => {
@@ -77,7 +82,9 @@ export function scoreCandidates({ terms }, { forEachCandidate, fitnessFor }, wei
       const isSameSense = row[AT.sharesSense] > 0;
       const broader = row[AT.broader] + row[AT.broaderThing];
       // A word for the whole kind can stand for one of its members, but no member for another.
-      if (!mate && !isSameSense && (sourceScore < leastScore || (row[AT.rivalOfKind] > 0 && broader === 0))) return;
+      const namesKind = broader >= KIND_NAME.leastTie && terms[index].lemma.rank <= KIND_NAME.rarestRank;
+      const isVouchedFor = Boolean(mate) || isSameSense || namesKind;
+      if (!isVouchedFor && (sourceScore < leastScore || (row[AT.rivalOfKind] > 0 && broader === 0))) return;
       found.push({
         term: terms[index],
         index,
@@ -85,13 +92,17 @@ export function scoreCandidates({ terms }, { forEachCandidate, fitnessFor }, wei
         score: sourceScore + (mate ? GROUP_BONUS * (mate.isCore && mate.membership.isCore ? 1 : 0.5) : 0),
         mate,
         isSameSense,
+        namesKind,
+        isVouchedFor,
         isTied: row[AT.untied] === 0,
         broader,
         sense: undefined,
         clarity: 0,
       });
     });
-    const best = found.sort((a, b) => b.score - a.score).filter(({ mate }, position) => position < limit || mate);
+    const best = found
+      .sort((a, b) => b.score - a.score)
+      .filter(({ mate, namesKind }, position) => position < limit || mate || namesKind);
     return best.length > 0 ? best.filter(fitnessFor(term)) : best;
   });
 }

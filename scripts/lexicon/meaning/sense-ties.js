@@ -25,6 +25,8 @@ const FEW_WORDS = 5;
 const FEW_KINDS = 6;
 const FEW_LINKS = 30;
 const MOST_SIBLINGS = 40;
+// An adjective with more only heads a category, as "cardinal" does the numbers.
+const MOST_LINKS = 100;
 
 /** `(part, lemma's index) => its term's index`, or -1. */
 export function createTermFinder({ lemmas, terms }) {
@@ -72,7 +74,8 @@ export function createTies(graph) {
     const kinds = linkedSynsets(synset, 'narrower');
     const parents = linkedSynsets(synset, 'broader');
     tie([synset], TIE.sameSense, 1);
-    tie(linkedSynsets(synset, 'similar'), TIE.similar, 1);
+    for (const similar of linkedSynsets(synset, 'similar'))
+      if (similar.links.length <= MOST_LINKS) tie([similar], TIE.similar, 1);
     tie(linkedSynsets(synset, 'seeAlso', 'verbGroup'), TIE.related, 1);
     tie(new Set(cousinsOf(synset)), TIE.derived, 1);
     tie(kinds, narrower, Math.min(1, FEW_KINDS / kinds.length));

@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy.js';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { PARTS_OF_SPEECH } from '../../../api/lexicon/parts-of-speech.js';
 import { isSlur } from '../../../api/text/offensive.js';
@@ -9,41 +10,58 @@ const LEAST_MATCH = 1;
 const LOOSE_MATCH = 0.5;
 // How far a sense's count in the corpus settles a close match.
 const COUNT_EXPONENT = 0.15;
+// Two groups are two senses, so a sense that one has taken counts for this much with the next.
+const TAKEN_SENSE = 0.3;
 
-/** The sense of a member that its group stands for, if WordNet has it. */
-function matchingSense(term, { core, loose }) {
-  function matchOf({ synset, weight }) {
-    const near = nearWordsOf(synset);
-    const nearnessOf = (other) => (other === term ? 0 : (near.get(other.lemma.text) ?? 0));
-    return (sumBy(core, nearnessOf) + LOOSE_MATCH * sumBy(loose, nearnessOf)) * weight ** COUNT_EXPONENT;
-  }
+function matchOf(term, { core, loose }, { synset, weight }) {
+  const near = nearWordsOf(synset);
+  const nearnessOf = (other) => (other === term ? 0 : (near.get(other.lemma.text) ?? 0));
+  const looseMatch = core.length > 1 ? LOOSE_MATCH : 1;
+  return (sumBy(core, nearnessOf) + looseMatch * sumBy(loose, nearnessOf)) * weight ** COUNT_EXPONENT;
+}
+
+/** Gives each of a term's memberships the `sense` that its group stands for, if WordNet has it. */
+function matchSenses(term) {
   const senses = term.senses.filter(({ synset }) => !synset.isOffensive);
-  const best = maxBy(senses, matchOf);
-  return senses.length === 1 || (best && matchOf(best) >= LEAST_MATCH) ? best : undefined;
+  const taken = new Set();
+  for (const membership of sortBy(term.groups, ({ isCore, isHead }) => -(isCore + isHead))) {
+    const { group, isCore } = membership;
+    const matches = senses
+      .map((sense) => ({ sense, match: matchOf(term, group, sense) }))
+      .filter(({ match }) => match >= LEAST_MATCH || (senses.length === 1 && !taken.has(senses[0])));
+    const best = maxBy(matches, ({ sense, match }) => match * (isCore && taken.has(sense) ? TAKEN_SENSE : 1));
+    membership.sense = best?.sense;
+    if (isCore) taken.add(best?.sense);
+  }
 }
 
 /**
  * Reads the model-written groups, a file per word class. A line is `core, words > looser, words`: the core words can
  * stand for each other, usual ones first, and the looser ones can stand for them but mostly mean something else.
+ * A lone core word is not offered for its looser words.
  *
- * Returns the groups, `{ core, loose, synset }`, and adds `{ group, isCore, sense }` to each member's `groups`.
+ * Adds `{ group, isCore, isHead, sense }` to each member's `groups`, where a group is `{ core, loose, synset }`.
  */
 export function joinGroups(words, termFor) {
   const canBeShown = (text) => !isSlur(text) && (words.isOffered(text) || text.split(/[ -]/).every(words.isOffered));
-  return PARTS_OF_SPEECH.flatMap((name, part) =>
+  const groups = PARTS_OF_SPEECH.flatMap((name, part) =>
     readDataLines(`groups/${name}s.txt`).map((line) => {
       const [core, loose = []] = line
         .split(' > ')
         .map((half) => [...new Set(half.split(', ').map(words.listedSpellingOf))].filter(canBeShown))
         .map((texts) => texts.map((text) => termFor(text, part)));
-      const group = { core, loose };
-      const senses = [...core, ...loose].map((term, at) => {
-        const sense = matchingSense(term, group);
-        term.groups.push({ group, isCore: at < core.length, sense });
-        return sense;
-      });
-      group.synset = senses.find(Boolean)?.synset;
-      return group;
+      return { core, loose };
     }),
   );
+  const membersOf = ({ core, loose }) => (core.length > 1 ? [...core, ...loose] : core);
+  const memberships = groups.flatMap((group) =>
+    membersOf(group).map((term, at) => {
+      const membership = { group, isCore: at < group.core.length, isHead: at === 0, sense: undefined };
+      term.groups.push(membership);
+      return membership;
+    }),
+  );
+  new Set(groups.flatMap(membersOf)).forEach(matchSenses);
+  for (const { group, sense } of memberships) group.synset ??= sense?.synset;
+  for (const group of groups) group.synset ??= group.loose[0]?.senses[0]?.synset;
 }

@@ -47,7 +47,7 @@ describe('synonymsOf', () => {
     ['dreamt', 'imagined', 'imagine'],
     ['meandered', 'wandered', 'wander'],
   ])('gives %s its own inflection: %s, not %s', (query, wanted, unwanted) => {
-    expect(synonymsOf(query, 18)).toContain(wanted);
+    expect(synonymsOf(query)).toContain(wanted);
     expect(synonymsOf(query)).not.toContain(unwanted);
   });
 
@@ -117,6 +117,115 @@ describe('synonymsOf', () => {
         expect(new Set(ids.map((id) => spellings.listedIdOf(id))).size).toBe(ids.length);
         expect(new Set(texts).size).toBe(texts.length);
         expect(texts.filter((text) => text === query || isSlur(text))).toEqual([]);
+      }),
+      { numRuns: 600 },
+    );
+  });
+});
+
+describe('which words stand in', () => {
+  test.each([
+    ['heart', 'core', ['lung', 'kidney']],
+    ['insomnia', 'sleeplessness', ['diarrhea']],
+    ['spring', 'springtime', ['summer', 'winter']],
+    ['decade', 'ten years', ['century', 'month']],
+    ['devil', 'demon', ['vampire', 'ogre', 'annoy']],
+    ['husband', 'spouse', ['chef', 'teacher']],
+    ['ocean', 'brine', ['mountain', 'barrels']],
+    ['house', 'home', ['stable', 'kennel']],
+    ['mistake', 'blunder', ['boner']],
+  ])('%s gives %s, and none of %j', (query, wanted, unwanted) => {
+    expect(synonymsOf(query, 18)).toContain(wanted);
+    expect(synonymsOf(query).filter((word) => unwanted.includes(word))).toEqual([]);
+  });
+
+  test.each([
+    ['strolled', 'sauntered', 'walked'],
+    ['sprinted', 'dashed', 'ran'],
+    ['hurled', 'flung', 'threw'],
+    ['devoured', 'gobbled', 'ate'],
+    ['run', 'dash', 'flee'],
+    ['hot', 'scorching', 'sexy'],
+    ['pot', 'pan', 'marijuana'],
+  ])('%s opens with %s, not %s', (query, wanted, later) => {
+    expect(synonymsOf(query, 3)).toContain(wanted);
+    expect(synonymsOf(query).indexOf(later)).toBeGreaterThan(2);
+  });
+
+  test.each([
+    ['sky', 'firmament'],
+    ['foliage', 'leaves'],
+    ['milk', 'drink'],
+  ])('%s is not left without %s', (query, wanted) => {
+    expect(synonymsOf(query, 18)).toContain(wanted);
+  });
+
+  test("a short list of verbs is not padded because the word's nouns fill a screen", () => {
+    expect(synonymsOf('giggled')).toContain('tittered');
+    expect(synonymsOf('giggled')).not.toContain('shouted');
+  });
+
+  test.each([
+    ["o'er", 'over', 'above'],
+    ['ere', 'before', 'earlier'],
+    ["ne'er", 'never', 'nevermore'],
+    ["'neath", 'beneath', 'under'],
+    ["heav'n", 'heaven', 'paradise'],
+    ["lov'd", 'loved', 'adored'],
+    ['walketh', 'walks', 'strolls'],
+  ])('the poetic %s gives %s, then words such as %s', (query, plain, other) => {
+    expect(synonymsOf(query)[0]).toBe(plain);
+    expect(synonymsOf(query, 18)).toContain(other);
+  });
+
+  test.each([
+    ['teeth', 'tees'],
+    ["we'd", 'weed'],
+  ])('%s is no poetic form of %s', (query, unwanted) => {
+    expect(synonymsOf(query)).not.toContain(unwanted);
+  });
+});
+
+describe('senses', () => {
+  const textsOf = (query, choices) => thesaurus.synonymsOf(query, choices).map(({ word }) => textOf(word));
+
+  test.each([
+    ['leaves', 'foliage', 'fronds', 'departs'],
+    ['leaves', 'departs', 'goes away', 'fronds'],
+    ['blue', 'sad', 'glum', 'azure'],
+    ['row', 'paddle', 'scull', 'quarrel'],
+  ])('%s has a chip "%s" that keeps %s and drops %s', (query, label, kept, dropped) => {
+    const { id } = thesaurus.sensesOf(query).find((chip) => chip.label === label);
+    expect(textsOf(query, { sense: id })).toContain(kept);
+    expect(textsOf(query, { sense: id })).not.toContain(dropped);
+  });
+
+  test.each([
+    ['wind', 'breeze', 'coil'],
+    ['tear', 'teardrop', 'rip'],
+    ['tears', 'weeping', 'rips'],
+    ['bow', 'ribbon', 'stoop'],
+    ['lead', 'graphite', 'guide'],
+    ['close', 'nearby', 'shut'],
+    ['row', 'paddle', 'bicker'],
+    ['wound', 'injury', 'coiled'],
+    ['refuse', 'garbage', 'decline'],
+  ])('one sound of %s means %s and another %s', (query, ...meanings) => {
+    const heard = words
+      .pronunciationsOf(words.idOf(query))
+      .map((phones) => meanings.filter((word) => textsOf(query, { phones }).includes(word)).join());
+    expect(new Set(heard)).toEqual(new Set(meanings));
+  });
+
+  test('every chip has its own label, and narrows the list to rows of its sense', () => {
+    assertProperty(
+      fc.property(listedWord, (query) => {
+        const chips = thesaurus.sensesOf(query);
+        expect(new Set(chips.map(({ label }) => label)).size).toBe(chips.length);
+        for (const { id } of chips) {
+          const senses = thesaurus.synonymsOf(query, { sense: id }).map(({ sense }) => sense);
+          expect([...new Set(senses)]).toEqual([id]);
+        }
       }),
       { numRuns: 600 },
     );
