@@ -48,7 +48,7 @@ const oneWayZones = Object.entries(LAYERS).flatMap(([root, layers]) =>
 );
 
 export default defineConfig([
-  globalIgnores(['dist', 'build', '.expo', 'test-results', 'ios', 'android']),
+  globalIgnores(['dist', 'build', 'bundle', '.expo', 'test-results', 'ios', 'android']),
   expo,
   {
     rules: {

@@ -1,4 +1,4 @@
-import { countSyllables, ipaSymbolsOf, stressPatternOf } from '../lexicon/phones.js';
+import { countSyllables, ipaSymbolsOf, stressPatternOf, toIpa } from '../lexicon/phones.js';
 import { bestOf } from '../order/best-of.js';
 import { isExplicit } from '../text/offensive.js';
 import { PhraseRow } from './phrases/phrase-row.js';
@@ -63,6 +63,12 @@ export function createDescriber(words, { pronounceAll, listenTo }) {
     return runsOf(said.flatMap(spaced), bestOf(alignments, ({ score }) => score)?.positions ?? []);
   }
 
+  /** One pronunciation of one word, for a caller that needs nothing else of it. */
+  function ipaOf(word, variant = 0) {
+    const phones = pronounceAll(word)[0]?.pronunciations[variant];
+    return phones && toIpa(phones, words.accent);
+  }
+
   /** A text's row and `ipa` for one `variant`. Given a `query`, `ipaParts` marks the sounds that match it. */
   function describe(text, { variant: wanted, query, reading } = {}) {
     const parts = pronounceAll(text);
@@ -71,7 +77,7 @@ export function createDescriber(words, { pronounceAll, listenTo }) {
     const said = parts.map(({ pronunciations }) => pronunciations[variant]);
     const description = {
       ...rowOf(text, variant),
-      ipa: said.map((phones) => ipaSymbolsOf(phones, words.accent).join('')).join(' ') || undefined,
+      ipa: said.map((phones) => toIpa(phones, words.accent)).join(' ') || undefined,
       variantCount: parts.length === 1 ? parts[0].pronunciations.length : 1,
       isGuess: parts.length === 0 || parts.some(({ isGuess }) => isGuess),
     };
@@ -79,5 +85,5 @@ export function createDescriber(words, { pronounceAll, listenTo }) {
     return { ...description, ipaParts: markMatches(text, variant, said, queryFor(listenTo(query), reading)) };
   }
 
-  return { rowOf, describe };
+  return { rowOf, ipaOf, describe };
 }

@@ -18,7 +18,7 @@ export function createEngine(...files) {
   const words = openWordTable(sections);
   const spellings = createSpellings(sections, words);
   const listener = createListener(words, createPronouncer(sections, words));
-  const { rowOf, describe } = createDescriber(words, listener);
+  const { rowOf, ipaOf, describe } = createDescriber(words, listener);
   const sounds = createSoundSearch(sections, words, listener);
   const phrases = createPhraseSearch(sections, words);
   const thesaurus = createThesaurus(sections, words);
@@ -38,7 +38,7 @@ export function createEngine(...files) {
         reading,
         query,
         said: { reading, variant: chosenWay?.variant, phones: chosenWay?.phones },
-        ownForms: new Set([text, query.lastWord].flatMap(spellings.formsOf)),
+        ownForms: new Set([...new Set([text, query.lastWord])].flatMap(spellings.formsOf)),
         variety: spellings.varietyOf(text),
       };
     }
@@ -65,6 +65,7 @@ export function createEngine(...files) {
     vet: (text, type, listed, options = {}) => vet(searchFor(text, options.reading), type, listed, options),
 
     describe,
+    ipaOf,
     relatedTo: thesaurus.relatedTo,
     senseOf: (word, synonym) => thesaurus.judge(word, synonym, {})?.sense,
     meaningsSaidAs: thesaurus.meaningsSaidAs,

@@ -109,7 +109,7 @@ export function readArguments(args) {
     isJson: values.json,
     isOnline: values.online,
     accent: oneOf('accent', values.accent, ACCENTS),
-    choices: { reading: ifGiven(values.reading, foldText), sense: ifGiven(values.sense, foldText) },
+    choices: { reading: values.reading ?? null, sense: values.sense ?? null },
     options: {
       cap: PLANS[oneOf('plan', values.plan, Object.keys(PLANS))].resultsPerType,
       sortMode: oneOf('sort', values.sort, ['best', 'alpha']),

@@ -1,4 +1,5 @@
 // A query's pronunciations and meanings, which --reading and --sense choose among.
+import { foldText } from '../../api/text/clean-query.js';
 
 const readingLabelOf = ({ hint }) => hint ?? 'its only one';
 const senseLabelOf = ({ label, partOfSpeech }) => `${label} (${partOfSpeech})`;
@@ -10,8 +11,11 @@ export const labelsOf = ({ readings, senses }) => ({
   senses: numbered(senses, senseLabelOf),
 });
 
-const pick = (choices, wanted, namesOf) =>
-  choices.find((choice, at) => [String(at + 1), ...namesOf(choice)].some((name) => name?.toLowerCase() === wanted));
+/** Capitals count only where they tell two choices apart: COMbat, comBAT. */
+function pick(choices, typed, namesOf) {
+  const named = (isWanted) => choices.find((choice, at) => [String(at + 1), ...namesOf(choice)].some(isWanted));
+  return named((name) => name === typed) ?? named((name) => name?.toLowerCase() === foldText(typed));
+}
 
 const refusal = (flag, labels) => ({
   error: labels.length > 0 ? `--${flag} takes one of: ${labels.join(', ')}` : `It has no choice of --${flag}`,

@@ -59,8 +59,13 @@ export function createJsonWriter(engine) {
   // A word comes up again and again in a long run of queries, and writing its IPA costs more than finding it.
   const known = new Map();
   function ipaOf({ word, variant }) {
+    if (word.includes(' '))
+      return word
+        .split(' ')
+        .map((part) => ipaOf({ word: part }))
+        .join(' ');
     const key = variant ? `${word} ${variant}` : word;
-    if (!known.has(key)) known.set(key, engine.describe(word, { variant }).ipa);
+    if (!known.has(key)) known.set(key, engine.ipaOf(word, variant));
     return known.get(key);
   }
 

@@ -4,7 +4,7 @@ import { posix } from 'node:path';
 
 const { bin, dependencies, scripts } = JSON.parse(readFileSync('package.json', 'utf8'));
 
-const IMPORT = /(?:^(?:import|export|\}).*\bfrom |^import |\bimport\()'([^']+)'/gm;
+const IMPORT = /(?:^(?:import|export|\}).*\bfrom |^import |\bimport\()['"]([^'"]+)['"]/gm;
 
 /** The files and packages that `entry` can load, lazily or not. */
 function followImports(entry) {
@@ -28,7 +28,7 @@ test('the package holds every file that the command loads, and the lexicon with 
     (name) => `assets/lexicon/${name}`,
   );
 
-  expect(loaded.files).toEqual(expect.arrayContaining(['api/words/engine.js', 'api/providers/index.js']));
+  expect(loaded.files).toEqual(expect.arrayContaining(['bundle/main.js', expect.stringMatching(/^bundle\/online/)]));
   expect([...loaded.files, ...lexicon].filter((file) => !packed.includes(file))).toEqual([]);
 });
 
@@ -37,6 +37,7 @@ test('the command loads no package that an install leaves out', () => {
   expect(loaded.packages.filter((name) => !(name in dependencies))).toEqual([]);
 });
 
-test('an install from git, and EAS, build the lexicon', () => {
+test('an install from git, and EAS, build the lexicon and the command', () => {
   expect(scripts.prepare).toBe(scripts.lexicon);
+  expect(scripts.prepare).toContain(scripts.bundle);
 });

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync, mkdirSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -8,7 +8,20 @@ import { RESULT_TYPES } from '../../api/words/result-types.js';
 import { ONLINE_ONLY_WORD, RAIN_EXTRAS } from '../support/stand-in/index.js';
 import { standIn } from '../support/stand-in/jest.js';
 
-const SCRIPT = resolve('scripts/search.js');
+const installed = mkdtempSync(join(tmpdir(), 'rhyme-search-'));
+const SCRIPT = join(installed, 'scripts/search.js');
+
+/** Lays the command out in a folder as an install does, freshly bundled, without its lexicon or packages. */
+function installIn(folder) {
+  for (const path of ['package.json', 'scripts/search.js']) cpSync(path, join(folder, path));
+  execFileSync(process.execPath, ['scripts/bundle-search.js', folder]);
+}
+
+beforeAll(() => {
+  installIn(installed);
+  for (const path of ['assets', 'node_modules']) symlinkSync(resolve(path), join(installed, path));
+});
+afterAll(() => rmSync(installed, { recursive: true }));
 
 const start = (args, script = SCRIPT) =>
   spawn(process.execPath, [script, ...args], { cwd: tmpdir(), env: process.env });
@@ -45,6 +58,12 @@ test.each([
   expect(results.perfect).toContainEqual(
     expect.objectContaining({ word: 'night', type: 'perfect', sources: ['device'] }),
   );
+});
+
+test('the source answers as its bundle does', async () => {
+  const args = ['hold me', '--json'];
+  const [bundled, source] = await Promise.all([run(args), run(args, { script: resolve('scripts/search/main.js') })]);
+  expect(source).toEqual({ stdout: bundled.stdout, stderr: '', code: 0 });
 });
 
 test('several words are one phrase', async () => {
@@ -228,7 +247,7 @@ describe('in a copy with no packages installed', () => {
   let script;
   beforeEach(() => {
     folder = mkdtempSync(join(tmpdir(), 'rhyme-search-'));
-    for (const path of ['package.json', 'api', 'scripts']) cpSync(path, join(folder, path), { recursive: true });
+    installIn(folder);
     mkdirSync(join(folder, 'assets/lexicon'), { recursive: true });
     script = join(folder, 'scripts/search.js');
   });
