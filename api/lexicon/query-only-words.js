@@ -26,9 +26,15 @@ const itemAt = (bytes, starts, index) =>
 export function openQueryOnlyWords({ queryTexts, queryTextStarts, querySounds, querySoundStarts }) {
   const textAt = (index) => itemAt(queryTexts, queryTextStarts, index);
 
+  const firstTexts = new Array(queryTextStarts.length);
+  const firstTextOf = (block) => (firstTexts[block] ??= textAt(block * BLOCK_SIZE));
+  // An unknown word is looked for many times over in one search, and its stems are in the same block.
+  let open;
+
   function indexOf(text) {
-    const block = firstIndexWhere(1, queryTextStarts.length, (next) => text < textAt(next * BLOCK_SIZE)) - 1;
-    const place = readBlock(queryTexts, queryTextStarts[block], BLOCK_SIZE - 1).indexOf(text);
+    const block = firstIndexWhere(1, queryTextStarts.length, (next) => text < firstTextOf(next)) - 1;
+    if (open?.block !== block) open = { block, texts: readBlock(queryTexts, queryTextStarts[block], BLOCK_SIZE - 1) };
+    const place = open.texts.indexOf(text);
     return place < 0 ? -1 : block * BLOCK_SIZE + place;
   }
 

@@ -118,7 +118,7 @@ export function openWordTable(sections) {
   function displayOf(id) {
     const capitals = wordCapitals[id];
     if (!capitals) return undefined;
-    return Array.from(textOf(id), (letter, at) => ((capitals >> at) & 1 ? letter.toUpperCase() : letter)).join('');
+    return textOf(id).replace(/./g, (letter, at) => ((capitals >> at) & 1 ? letter.toUpperCase() : letter));
   }
 
   /** The usual pronunciation first. Each has exactly one primary stress. */

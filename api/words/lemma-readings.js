@@ -38,8 +38,10 @@ export function createLemmaReader(terms, spellings) {
     return readings.sort((a, b) => b.share - a.share);
   }
 
-  function firstFound(texts) {
+  function firstFound(texts, tried) {
     for (const text of texts) {
+      if (tried.has(text)) continue;
+      tried.add(text);
       const readings = readingsOfSpelling(text);
       if (readings.length) return readings;
     }
@@ -49,8 +51,12 @@ export function createLemmaReader(terms, spellings) {
   /** People join, hyphenate and space the same compound. */
   const compoundsOf = (text) => (/[ -]/.test(text) ? [' ', '-', ''].map((joint) => text.replace(/[ -]/g, joint)) : []);
 
-  return (text) =>
-    firstFound([spellings.listedSpellingOf(text), text]) ??
-    firstFound([...spellings.formsOf(text), ...compoundsOf(text)]) ??
-    [];
+  return function readingsOf(text) {
+    const tried = new Set();
+    return (
+      firstFound([spellings.listedSpellingOf(text), text], tried) ??
+      firstFound([...spellings.formsOf(text), ...compoundsOf(text)], tried) ??
+      []
+    );
+  };
 }

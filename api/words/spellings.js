@@ -16,6 +16,7 @@ export function createSpellings(sections, words) {
 
   /** The id of the word that a text stands for, seeing through accents, a dropped g and stretched letters; or -1. */
   function standardIdOf(text) {
+    if (text.includes(' ')) return -1;
     const plain = withoutAccents(text);
     const full = withFinalG(plain);
     const fullId = full ? words.offeredIdOf(full) : -1;
