@@ -1,8 +1,19 @@
 // Turns what the finders give into the rows of one group.
 import { GROUP_LIMIT } from './result-types.js';
-import { lastVowelsMatch } from './sound/vowel-classes.js';
+import { createEndingTest } from './sound/vowel-classes.js';
 
 const acceptsAll = () => true;
+
+/** Gives matches one shape, since the loop that they all pass through slows down with each further one. */
+const matchOf = ({ id, variant, text, kind, place, synonym, row }) => ({
+  id,
+  variant,
+  text,
+  kind,
+  place,
+  synonym,
+  row,
+});
 
 /** Words and phrases in one list. Each phrase knows the `place`, from 0, that it deserves. */
 function interleave(wordMatches, phraseMatches) {
@@ -59,9 +70,9 @@ export function createLister({ words, spellings, listener, sounds, phrases, thes
   }
 
   function listSynonyms(search, { sense, accepts, limit }) {
-    const matches = thesaurus.synonymsOf(search.text, { ...search.said, sense }).map((synonym) => {
+    const matches = thesaurus.synonymsOf(search.text, { sense, ...search.said }).map((synonym) => {
       const { word } = synonym;
-      return typeof word === 'number' ? { id: word, synonym, row: undefined } : { text: word, synonym, row: undefined };
+      return typeof word === 'number' ? matchOf({ id: word, synonym }) : matchOf({ text: word, synonym });
     });
     const kept = withRows(matches, search, accepts, limit);
     for (const { row, synonym } of kept) {
@@ -71,17 +82,25 @@ export function createLister({ words, spellings, listener, sounds, phrases, thes
     return kept;
   }
 
-  const sharesLastVowels = ({ mainWays }, id, variant, count) =>
-    mainWays.some(({ phones }) => lastVowelsMatch(phones, listener.heardAs(id, variant), count, words.accent));
+  /** Whether one pronunciation of a word ends in the query's last `count` vowels. */
+  function createVowelTest({ mainWays }, count) {
+    const endsAlike = createEndingTest(
+      mainWays.flatMap(({ phones, spoken }) => spoken?.map((way) => way.flat()) ?? [phones]),
+      count,
+      words.accent,
+    );
+    return (id, variant) => endsAlike(listener.heardAs(id, variant));
+  }
 
   function listRhymingWords(search, type, { kinds, match, accepts, isStrict }, limit) {
     const { query } = search;
     if (kinds && !kinds.some((kind) => kind !== 'phrase' && (kind === 'exact') === (type === 'perfect'))) return [];
+    const sharesLastVowels = match && createVowelTest(query, match);
     const admits =
       (isStrict || match) &&
-      ((id, variant) => accepts(words.rowOf(id, variant)) && (!match || sharesLastVowels(query, id, variant, match)));
+      ((id, variant) => accepts(words.rowOf(id, variant)) && (!match || sharesLastVowels(id, variant)));
     // A few matches are always dropped. If too many are, the search is widened.
-    for (let size = Math.ceil(limit * 1.2) + 30; ; size *= 3) {
+    for (let size = Math.ceil(limit * 1.15) + 15; ; size *= 3) {
       const { matches, hasMore } = sounds.find(query, type, { size, admits, kinds });
       const seated = sounds.seat(withRows(matches, search, accepts, Infinity), { kinds, isFiltered: isStrict });
       if (seated.length >= limit || !hasMore) return seated;
@@ -96,14 +115,14 @@ export function createLister({ words, spellings, listener, sounds, phrases, thes
       accepts: isStrict ? accepts : undefined,
       isAlone: kinds?.length === 1,
     });
-    const matches = found.map(({ text, place, row }) => ({ text, place, row, kind: 'phrase' }));
+    const matches = found.map(({ text, place, row }) => matchOf({ text, place, row, kind: 'phrase' }));
     return withRows(matches, search, accepts, limit);
   }
 
   return function list(search, type, { accepts = acceptsAll, limit = GROUP_LIMIT, sense, kinds, match, isStrict }) {
     if (type === 'synonym') return listSynonyms(search, { sense, accepts, limit });
     if (type !== 'perfect' && type !== 'near')
-      return withRows(sounds.find(search.query, type).matches, search, accepts, limit);
+      return withRows(sounds.find(search.query, type).matches.map(matchOf), search, accepts, limit);
     const options = { kinds: kinds?.length ? kinds : undefined, match, accepts, isStrict, limit };
     const phraseMatches = listRhymingPhrases(search, type, options);
     const wordLimit = limit - phraseMatches.filter(({ place }) => place < limit).length;

@@ -71,7 +71,10 @@ export function createComparer(sections) {
     return onsetOf(run, coda) === onsetOf(spanRuns[syllable], spanCodas[syllable]);
   }
 
-  /** `compare(shelf, found)` adds `{ phrase, cost, isWhole }` to the shortlist `found.perfect` or `found.near`. */
+  /**
+   * `compare(shelf, found)` adds `{ phrase, cost, rhymedSyllables }` to the shortlist `found.perfect` or `found.near`.
+   * The last is the span's length if all of it rhymes, and otherwise 0.
+   */
   return function comparerFor({ syllables: span, cost: spanCost }) {
     const last = span.length - 1;
     const lastBeat = Math.max(0, span.map(({ vowel }) => isStressed(vowel)).lastIndexOf(true));
@@ -95,7 +98,8 @@ export function createComparer(sections) {
         const { ceiling } = list;
         for (let at = last; at >= 0 && cost <= ceiling; at--) {
           cost += costers[at](phraseSyllables[start + at]);
-          if (at === 0 && cost <= ceiling) list.add({ phrase, cost: cost | 0, isWhole });
+          if (at === 0 && cost <= ceiling)
+            list.add({ phrase, cost: cost | 0, rhymedSyllables: isWhole ? span.length : 0 });
         }
       }
     };

@@ -34,8 +34,8 @@ export const SPAN_COSTS = {
   longerPhrase: 150,
 };
 
-/** What each further phrase costs that starts or ends with the same word, or does both. */
-export const CROWDING_COSTS = { firstWord: 45, lastWord: 40, bothWords: 120, mostUses: 4 };
+/** What each further phrase costs that starts or ends with the same word, or does both, or ends in a pronoun. */
+export const CROWDING_COSTS = { firstWord: 45, lastWord: 40, bothWords: 120, leaningEnd: 45, mostUses: 7 };
 
 /**
  * How phrases share a list with single words. The first may stand at `firstPlace`, each further one at least `gap`
@@ -53,7 +53,7 @@ export const SHARES = {
     near: { firstPlace: 1, gap: 5, freeCost: 300, pointsPerPlace: 4, ceiling: 550 },
   },
   word: {
-    perfect: { firstPlace: 3, gap: 3, freeCost: 150, pointsPerPlace: 8, ceiling: 500 },
-    near: { firstPlace: 8, gap: 7, freeCost: 300, pointsPerPlace: 4, ceiling: 550 },
+    perfect: { firstPlace: 3, gap: 5, freeCost: 150, pointsPerPlace: 8, ceiling: 500 },
+    near: { firstPlace: 8, gap: 9, freeCost: 300, pointsPerPlace: 8, ceiling: 550 },
   },
 };

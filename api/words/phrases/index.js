@@ -9,8 +9,8 @@ import { spansOfQuery } from './query-spans.js';
 import { keyAfter, keyOf } from './spans.js';
 import { createVarier } from './variety.js';
 
-// Many are lost as repeats or pushed down for variety, so this many more are kept at first.
-const SPARE = 40;
+// Many are lost as repeats or pushed down for variety, so more are kept at first.
+const withSpare = (count) => 1.3 * count + 20;
 
 function sharesFor({ isPhrase, beatWord, lastWord }) {
   if (!isPhrase) return SHARES.word;
@@ -22,11 +22,11 @@ const withoutBreaks = (text) => text.replace(/[ -]/g, '');
 export function createPhraseSearch(sections, words) {
   const table = openPhraseTable(sections, words);
   const comparerFor = createComparer(sections);
-  const vary = createVarier(table, openRhymeIndex(sections));
+  const vary = createVarier(table, words, openRhymeIndex(sections));
 
   /** A shortlist of the phrases that `accepts` passes, if that is given. */
   function shortlistFor({ gap, ceiling }, { isWide, limit, accepts }) {
-    const list = createShortlist(SPARE + (isWide ? Math.max(limit, GROUP_LIMIT) : SHOWN_DEPTH / gap), ceiling);
+    const list = createShortlist(withSpare(isWide ? Math.max(limit, GROUP_LIMIT) : SHOWN_DEPTH / gap), ceiling);
     const { add } = list;
     if (accepts) list.add = (match) => accepts(table.rowOf(table.wordsOf(match.phrase))) && add(match);
     return list;

@@ -21,7 +21,7 @@ export class PhraseRow {
     return this.rows.map((row, at) => (isUnstressed(row.word, at) ? '0' : row.stress)).join('') || undefined;
   }
   get frequency() {
-    return Math.min(...this.rows.map((row) => row.frequency)) || undefined;
+    return this.rows.reduce((least, row) => Math.min(least, row.frequency), Infinity) || undefined;
   }
   get isCommon() {
     return this.rows.every((row) => row.isCommon);

@@ -15,23 +15,22 @@ function pricedWaysOf(parts, accent, cost) {
   ];
 }
 
-function openerCostOf(word, rest) {
-  if (rest.length === 0) return SPAN_COSTS.lastWordOnly;
+function openerCostOf(word, isLast) {
+  if (isLast) return SPAN_COSTS.lastWordOnly;
   return isWeakWord(word) ? SPAN_COSTS.weakOpener : 0;
 }
 
 /** From each beat of each word, up to its main one: UNderSTAND gives two spans, and TOMBstone one. */
-function ownSpansOf(parts, accent) {
+function ownSpansOf(parts, accent, shortest) {
   const spans = [];
-  for (let first = parts.length - 1; first >= 0; first--) {
-    const { word } = parts[first];
-    const rest = parts.slice(first + 1);
-    if (rest.reduce((sum, { phones }) => sum + countSyllables(phones), 0) >= LONGEST_SPAN) break;
-    if (first > 0 ? isNeverOnBeat(word) : isArticle(word)) continue;
-    const openerCost = first > 0 ? openerCostOf(word, rest) : 0;
+  for (let first = parts.length - 1, length = 0; first >= 0 && length < LONGEST_SPAN; first--) {
+    const { word, phones } = parts[first];
+    length += countSyllables(phones);
+    if (length < shortest || (first > 0 ? isNeverOnBeat(word) : isArticle(word))) continue;
+    const openerCost = first > 0 ? openerCostOf(word, first === parts.length - 1) : 0;
     for (const { syllables, cost } of pricedWaysOf(parts.slice(first), accent, openerCost)) {
       const main = syllables.findIndex(({ vowel }) => isPrimary(vowel));
-      for (let at = 0; at <= main; at++)
+      for (let at = 0; at <= Math.min(main, syllables.length - shortest); at++)
         if (isStressed(syllables[at].vowel)) spans.push({ syllables: syllables.slice(at), cost, isOpen: false });
     }
   }
@@ -51,7 +50,7 @@ const openSpansOf = (parts, accent, count) =>
  */
 export function spansOfQuery({ mainWays }, accent, { match, isWide }) {
   return mainWays.flatMap(({ parts }, reading) => {
-    const own = ownSpansOf(parts, accent).filter(({ syllables }) => syllables.length >= (match || SHORTEST_SPAN));
+    const own = ownSpansOf(parts, accent, match || SHORTEST_SPAN);
     const readingCost = reading > 0 ? SPAN_COSTS.otherReading : 0;
     return [...own, ...(isWide ? openSpansOf(parts, accent, match) : [])]
       .filter(({ syllables }) => syllables.length <= LONGEST_SPAN)

@@ -27,8 +27,14 @@ const packRun = (consonants) =>
  * the next vowel, `coda` those that close this syllable, and `word` the place of the word that it is in.
  */
 function syllablesOf(sounds, accent) {
-  const phones = sounds.flat();
-  const owners = sounds.flatMap((sound, word) => sound.map(() => word));
+  const phones = [];
+  const owners = [];
+  sounds.forEach((sound, word) =>
+    sound.forEach((code) => {
+      phones.push(code);
+      owners.push(word);
+    }),
+  );
   const classes = vowelClassesOf(phones, accent);
   return vowelsIn(phones).map((at, place, positions) => {
     const next = positions[place + 1];

@@ -129,17 +129,20 @@ function tailsFromEarlierBeat(opening, whole) {
 /**
  * A phrase's tails, from one heard pronunciation of each word: `short` are the last word's own, and `long` start in
  * an earlier word (aBOUT it, TOP spot). A last word that leans has no stressed tail: "got it" does not rhyme with "sit".
+ * `spoken` has each way to say it, with its weak words weakened.
  */
 export function phraseTailsOf(words, sounds, accent) {
   const last = words.length - 1;
   const { onBeat, leaning } = runTogether(words, sounds, accent);
   const whole = withBeatOn(onBeat[0] ?? sounds, last);
   const short = onBeat.length > 0 ? tailsOf(whole) : drawnOutTailsOf(words[last], whole);
-  if (leaning.length === 0) return { short, long: tailsFromEarlierBeat(onBeat[0].slice(0, last).flat(), whole) };
+  const spoken = [...onBeat, ...leaning];
+  if (leaning.length === 0)
+    return { spoken, short, long: tailsFromEarlierBeat(onBeat[0].slice(0, last).flat(), whole) };
   const beatWord = beatWordOf(words);
   // A word that is weak elsewhere takes the beat before one that leans on it: stand BY me.
   const stressed = (way) =>
     way[beatWord].some(isPrimary) ? way : way.map((own, at) => (at === beatWord ? sounds[at] : own));
   const long = leaning.flatMap((way) => tailsOf(withBeatOn(stressed(way), beatWord)));
-  return { short, long: long.filter((tail) => tail.syllables.length > 1) };
+  return { spoken, short, long: long.filter((tail) => tail.syllables.length > 1) };
 }

@@ -9,10 +9,18 @@ export const WORD_END = 255;
 
 // Any one change costs less than ONE_CHANGE, and any two more. A swap costs more the further apart its sounds are.
 const ONE_CHANGE = 180;
-const CHANGE_COSTS = { swap: 100, furthestSwap: 160, vowel: 115, weakVowel: 95, mergedVowel: 20, gap: 170 };
+const CHANGE_COSTS = {
+  swap: 100,
+  furthestSwap: 160,
+  vowel: 115,
+  weakVowel: 95,
+  mergedVowel: 25,
+  vowelAndR: 200,
+  gap: 170,
+};
 const CONSONANT_COSTS = { voicing: 15, place: 15, nasalPlace: 10, manner: 20, sonority: 20 };
 // How far a word may stray, by how many sounds the query has. A short word with two changes is just another word.
-const REACH_BY_LENGTH = [0, 180, 180, 180, 180, 215, 250, 280, 300, 340];
+const REACH_BY_LENGTH = [0, 180, 180, 180, 180, 215, 240, 280, 300, 340];
 // What ranks the words within reach. A second change outweighs all the rest, and the query's own stem comes after that.
 const RANK_COSTS = { change: 2.5, rarity: 100, usability: 0.2, secondChange: 1500, ownStem: 600 };
 const FAMILIAR_WORDS = 1000;
@@ -23,20 +31,26 @@ const COT_CAUGHT = [PHONE.AA, PHONE.AO].map(soundOf);
 export function createSoundAlikeFinder(sections, { accent }) {
   const { treeSounds, treeNumbers, wordCosts, wordFullForms, stemOf } = openRhymeIndex(sections);
   const distance = createDistance(CONSONANT_COSTS);
-  const swapRows = [];
+  const [plainRows, mergingRows] = [[], []];
   // A full vowel more or less is another syllable, and no longer the same shape.
   const gaps = costsBySound((sound) =>
     isVowelSound(sound) && sound !== SCHWA_SOUND ? OUT_OF_REACH : CHANGE_COSTS.gap,
   );
 
-  function swapCost(a, b) {
+  function swapCost(a, b, isMerging) {
     if (a === b) return 0;
     if (isVowelSound(a) !== isVowelSound(b)) return OUT_OF_REACH;
-    if (accent !== 'gb' && COT_CAUGHT.includes(a) && COT_CAUGHT.includes(b)) return CHANGE_COSTS.mergedVowel;
+    if (isMerging && COT_CAUGHT.includes(a) && COT_CAUGHT.includes(b)) return CHANGE_COSTS.mergedVowel;
     if (isVowelSound(a)) return a === SCHWA_SOUND || b === SCHWA_SOUND ? CHANGE_COSTS.weakVowel : CHANGE_COSTS.vowel;
     return Math.min(CHANGE_COSTS.swap + distance.swapsFor(a)[b], CHANGE_COSTS.furthestSwap);
   }
-  const swapsFor = (sound) => (swapRows[sound] ??= costsBySound((other) => swapCost(sound, other)));
+
+  function swapsAt(sound, at, sounds) {
+    // America has one vowel in cot and caught, but two in card and cord.
+    const isMerging = accent !== 'gb' && sounds[at + 1] !== R;
+    const rows = isMerging ? mergingRows : plainRows;
+    return (rows[sound] ??= costsBySound((other) => swapCost(sound, other, isMerging)));
+  }
 
   const sizeOf = (node) => (treeSounds[node] === WORD_END ? 1 : treeNumbers[node]);
 
@@ -44,14 +58,14 @@ export function createSoundAlikeFinder(sections, { accent }) {
   function walk(sounds, changes) {
     const { length } = sounds;
     const reach = REACH_BY_LENGTH[Math.min(length, REACH_BY_LENGTH.length - 1)];
-    const swaps = sounds.map(swapsFor);
+    const swaps = sounds.map(swapsAt);
 
     // The nodes from `node` up to `end` are the ways to go on, after `at` of the query's sounds.
     function visit(node, end, at, cost) {
       const room = reach - cost;
       const own = sounds[at];
-      // A word that opens with another consonant is heard as a rhyme instead.
-      const mayChange = room >= CHANGE_COSTS.weakVowel && (at > 0 || isVowelSound(own));
+      // A word that opens with another consonant is heard as a rhyme instead, and a word's only sound has to stay.
+      const mayChange = room >= CHANGE_COSTS.weakVowel && (at > 0 || (isVowelSound(own) && length > 1));
       const mayGap = mayChange && at > 0;
       if (mayGap && at < length && gaps[own] <= room) visit(node, end, at + 1, cost + gaps[own]);
       while (node < end) {
@@ -67,12 +81,14 @@ export function createSoundAlikeFinder(sections, { accent }) {
           if (at < length && swaps[at][sound] <= room) visit(node + 1, next, at + 1, cost + swaps[at][sound]);
           if (mayGap && gaps[sound] <= room) visit(node + 1, next, at, cost + gaps[sound]);
           if (own === ER || sound === ER) visitWithR(node, at, cost + CHANGE_COSTS.vowel);
+          else if (sounds[at + 1] === R) visitWithR(node, at, cost + CHANGE_COSTS.vowelAndR);
         }
         node = next;
       }
     }
 
     // A vowel and the R after it are one sound, to be swapped with that of "her": heart, hurt.
+    // Any other vowel is a step further: morning, moaning.
     function visitWithR(node, at, cost) {
       if (cost > reach || !isVowelSound(sounds[at]) || !isVowelSound(treeSounds[node])) return;
       const end = node + treeNumbers[node];

@@ -22,8 +22,12 @@ export function vowelClassesOf(phones, accent) {
   });
 }
 
-/** Whether `other` ends in the query's last `count` vowels, or in all of them if it has fewer. */
-export function lastVowelsMatch(query, other, count, accent) {
-  const own = vowelClassesOf(query, accent).slice(-count);
-  return own.join() === vowelClassesOf(other, accent).slice(-own.length).join();
+/** A test for whether phones end in the last `count` vowels of one of the query's `ways`, or in all if it has fewer. */
+export function createEndingTest(ways, count, accent) {
+  const vowelsOf = (phones) => String.fromCharCode(...vowelClassesOf(phones, accent));
+  const endings = ways.map((phones) => vowelsOf(phones).slice(-count));
+  return (phones) => {
+    const vowels = vowelsOf(phones);
+    return endings.some((ending) => vowels.endsWith(ending));
+  };
 }

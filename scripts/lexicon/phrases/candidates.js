@@ -10,7 +10,7 @@ import { IDIOM_PATTERN, canBeIdiom, patternsFor } from './patterns.js';
 import { measureHabits, withHabits } from './word-habits.js';
 import { tagWords } from './word-tags.js';
 
-const LEAST_PATTERN_CHANCE = 0.2;
+const LEAST_PATTERN_CHANCE = 0.3;
 // Shares of a word's uses beside a name: `mostly` makes it one (smith), and `often` lets it be part of one (bill).
 const NAME_SHARES = { mostly: 0.3, often: 0.045 };
 

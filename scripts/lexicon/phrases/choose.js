@@ -5,18 +5,19 @@ import { ODDNESS_STEP } from '../../../api/words/phrases/phrase-table.js';
 import { isUnfit } from './unfit.js';
 
 const BASE_ODDNESS = 300;
-const MOST_ODDNESS = 335;
+const MOST_ODDNESS = 345;
 
 /** Points for each unit of a trait. */
 const TRAIT_COSTS = {
   shape: 1,
-  doubt: 35,
+  doubt: 45,
   use: -40,
   cohesion: -20,
-  ending: -50,
+  ending: -60,
   rarity: 35,
   newsiness: 50,
   isIdiom: -70,
+  opensIdiom: 110,
 };
 
 const USES = { least: 0.02, usual: 0.05, ofWholePhrase: 0.5, plenty: 3 };
@@ -32,7 +33,7 @@ const logUsesOf = ({ perMillion }) => Math.log(Math.min(perMillion, USES.plenty)
 const spareCohesionOf = (candidate) =>
   candidate.cohesion - candidate.pattern.leastCohesion + COHESION_PER_USE * (logUsesOf(candidate) - 1);
 
-function traitsOf(candidate, { filmRankOf, speechRankOf, idioms }) {
+function traitsOf(candidate, { filmRankOf, speechRankOf, idioms }, opensIdiom) {
   const { text, pattern, endShare } = candidate;
   const words = text.split(' ');
   return {
@@ -45,11 +46,12 @@ function traitsOf(candidate, { filmRankOf, speechRankOf, idioms }) {
     // The model has heard much news and many lectures. Their words rank higher in it than in films: fiscal, software.
     newsiness: sumBy(words, (word) => Math.max(0, Math.log((filmRankOf(word) + 300) / (speechRankOf(word) + 300)))),
     isIdiom: idioms.has(text),
+    opensIdiom: opensIdiom(text),
   };
 }
 
-const oddnessOf = (candidate, evidence) =>
-  BASE_ODDNESS + sumBy(Object.entries(traitsOf(candidate, evidence)), ([name, amount]) => TRAIT_COSTS[name] * amount);
+const oddnessOf = (traits) =>
+  BASE_ODDNESS + sumBy(Object.entries(traits), ([name, amount]) => TRAIT_COSTS[name] * amount);
 
 // Lyrics write "told ya" for any common "told you".
 const SUNG_YOU = { pattern: /^\w+ you$/, mostOddness: 280, cost: 70 };
@@ -62,21 +64,39 @@ const withSungForm = ({ text, oddness }) =>
       ]
     : [{ text, oddness }];
 
-/** A test for a stammer (hello hello) or an idiom that is cut short (take the bull). */
-function createBrokenTest({ idioms }) {
+// Speech is full of these, and no line ends in them.
+const CHATTER = [
+  /^(?:said|says|thanks) (?!it$|\w+ )/, // The start of a quotation
+  /^(?:kind|sort|type|lot|bit|worth|number|amount|ounce|pound)s? of /, // A measure that has lost its start
+  /\b(?:and|or) (?:stuff|things|something|anything|everything)$/,
+  / (?:like|another)$/,
+];
+const STAMMER = /^(\w+) (?:and )?\1$/;
+
+/** A test for the start of a longer idiom: take the bull, keep your eyes. */
+function createOpeningTest(idioms) {
   const openings = new Set(Array.from(idioms, (idiom) => idiom.match(/^\S+ \S+ \S+(?= )/)?.[0]));
-  return ({ text, perMillion }) =>
-    !idioms.has(text) && perMillion < USES.ofWholePhrase && (/^(\w+) \1$/.test(text) || openings.has(text));
+  return (text) =>
+    !idioms.has(text) &&
+    [text, text.replace(/ (?:my|your|his|her|our) /, " one's ")].some(
+      (form) => openings.has(form) && !idioms.has(form),
+    );
 }
 
 /** The rows of the `phrases` table: `[text, oddness in steps]`. */
 export function choosePhrases(candidates, evidence) {
-  const isBroken = createBrokenTest(evidence);
+  const opensIdiom = createOpeningTest(evidence.idioms);
+  const isBroken = ({ text, perMillion }) =>
+    CHATTER.some((pattern) => pattern.test(text)) ||
+    (perMillion < USES.ofWholePhrase && (STAMMER.test(text) || opensIdiom(text)));
+  // A dictionary's word that a phrase is whole counts for more than the model's.
+  const canEnd = ({ text, endShare, pattern }) =>
+    endShare >= pattern.leastEndShare / (evidence.idioms.has(text) ? 2 : 1);
   const scored = candidates
     .filter((candidate) => candidate.perMillion >= USES.least || evidence.idioms.has(candidate.text))
-    .filter(({ endShare, pattern }) => endShare >= pattern.leastEndShare)
+    .filter(canEnd)
     .filter((candidate) => spareCohesionOf(candidate) >= 0 && !isUnfit(candidate.text) && !isBroken(candidate))
-    .map((candidate) => ({ text: candidate.text, oddness: oddnessOf(candidate, evidence) }))
+    .map((candidate) => ({ text: candidate.text, oddness: oddnessOf(traitsOf(candidate, evidence, opensIdiom)) }))
     .filter(({ oddness }) => oddness <= MOST_ODDNESS)
     .flatMap(withSungForm)
     .sort((a, b) => b.oddness - a.oddness);

@@ -10,14 +10,14 @@ const GROUPS = {
   THE: 'article owner otherOwner pointer',
 };
 
-// A shape, its cost in points, the least cohesion at which such words belong together and, where it is more than
+// A shape, its cost in points, the least cohesion at which such words belong together and, where it is not
 // LEAST_END_SHARE, the least share of their uses that must end a sentence.
-const LEAST_END_SHARE = 0.025;
+const LEAST_END_SHARE = 0.06;
 const SHAPES = [
   ['takesObject object', -20, -1.5, 0.008], // hold me
-  ['takesObject pointer', 90, 0],
-  ['LINK object', 60, -1], // without you
-  ['VERB particle', 20, 0.7], // break down
+  ['takesObject pointer', 90, 0, 0.04],
+  ['LINK object', 150, -1], // without you
+  ['VERB particle', 20, 0.7, 0.04], // break down
   ['VERB looseParticle', 50, 0.7, 0.07], // hold on
   ['VERB place', 60, 1.2], // come home
   ['VERB BARE', 20, 2.2], // lose sleep
@@ -30,10 +30,12 @@ const SHAPES = [
   ['noun verbS', 70, 4], // time flies
   ['noun verbIng', 60, 4], // name dropping
   ['noun adjective', 70, 4.5], // stone cold
-  ['degree adjective', 60, 1], // so long
-  ['frequency VERB', 80, 1.5, 0.01], // never mind
-  ['owner thing', 50, 1], // my way
+  ['degree adjective', 70, 1], // so long
+  ['flatDegree adjective', 170, 1], // very nice
+  ['frequency VERB', 80, 1.5, 0.02], // never mind
+  ['owner thing', 60, 1], // my way
   ['chooser noun', 50, 1.2], // every night
+  ['flatChooser noun', 130, 1.2], // any day
   ['number plural', 110, 2],
   ['preposition BARE', 80, 1.8], // in love
   ['action THE thing', 0, 2], // pop the hood
@@ -42,7 +44,7 @@ const SHAPES = [
   ['takesObject object place', 30, 1.2], // take me home
   ['takesObject object adjective', 20, 2.5], // set me free
   ['takesObject object adverb', 40, 2.5], // hold me tight
-  ['lets object verb', 0, -1, 0.06], // let it go
+  ['lets object verb', 0, -1, 0.07], // let it go
   ['VERB LINK object', 20, 0.5], // speak to me
   ['NOUN of object', 70, 1.2], // part of me
   ['amount of object', 40, 0], // all of it
@@ -54,9 +56,9 @@ const SHAPES = [
   ['particle LINK NOUN', 40, 2.2], // out of sight
   ['preposition THE thing', 85, 1.2], // in the dark
   ['to THE thing', 95, 1.2], // to the beat
-  ['VERB to verb', 50, 1.5, 0.06], // learn to fly
-  ['NOUN to verb', 50, 1.5, 0.06], // time to go
-  ['adjective to verb', 40, 1.5, 0.06], // safe to say
+  ['VERB to verb', 60, 1.5], // learn to fly
+  ['NOUN to verb', 60, 1.5], // time to go
+  ['adjective to verb', 40, 1.5], // safe to say
   ['NOUN AND NOUN', 20, 3.5], // pen and paper
   ['VERB AND VERB', 20, 3.5], // wine and dine
   ['adjective AND adjective', 20, 3.5], // tried and true

@@ -8,7 +8,8 @@ const GRIM_WORDS = anyOf(`sex\\w* rap(?:e[sd]?|ing|ists?) molest\\w* abus\\w+ in
   genital\\w* testic\\w+ an(?:al|us) oral rect(?:al|um) pubic breasts? nipples? sperm semen condoms? tampons? menstrua\\w+
   virgin\\w* nude naked hookers? strippers? erotic \\w*sexual\\w* gays? lesbians? queers? transgender \\w*cancers? tumors?
   urin\\w+ f[ae]+c(?:es|al) diarrhea bowels? poop\\w* poo pee[ds]? peeing fart\\w* butts? balls panties midgets? cripple[sd]?
-  handicapped illegals? blacks whites behead\\w* massacr\\w+ underage`);
+  handicapped illegals? blacks whites behead\\w* massacr\\w+ underage porn\\w* retard\\w* supremac\\w+ mutilat\\w+ intercourse
+  threesomes? fetish\\w* kinky crotch groin tits dick cock bras? herpes venereal syndromes? groom(?:ed|ing) slit\\w*`);
 
 const PEOPLE =
   anyOf(`people persons? folks? m[ae]n wom[ae]n guys? girls? boys? kids? child(?:ren)? bab(?:y|ies) lad(?:y|ies)
@@ -31,7 +32,10 @@ const UNFIT = new RegExp(
     `^${VIOLENCE} (?:\\w+ )?(?:her|${PEOPLE})$`,
     `^(?:kill|murder|stab|strangl)\\w* (?:\\w+ )?(?:him|them|you|ya)$`,
     `^${INNUENDO} (?:me|you|ya|him|her|us)(?: off| out)?$`,
-    '(?:concentration|labor|death|internment) camps?|lap danc|strip club|gas chamber|unborn|mass grave|my pants$',
+    '(?:concentration|labor|death|internment) camps?|lap danc|strip club|gas chamber|unborn|mass grave|final solution|master race|white (?:power|pride|trash)|my pants$',
+    '^(?:mass|school) (?:shoot|kill|murder)|^child (?:brides?|deaths?|dies|murder)|glory hole|(?<!hearing |band )\\baids$',
+    '^(?:kill|hang|hung|shoot|shot|cut)\\w* \\w+sel(?:f|ves)$|spade a spade|calling a spade',
+    `^(?:hat(?:e[sd]?|ing)|inferior) ${PEOPLE}$`,
     `^(?:touch\\w*|hot|young|little) ${anyOf('kids children girls boys')}$`,
   ].join('|'),
 );

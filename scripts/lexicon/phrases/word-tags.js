@@ -10,10 +10,13 @@ const CLOSED_CLASSES = {
   article: 'a an the',
   owner: 'my your',
   otherOwner: 'his her our',
-  chooser: 'no every one all this that last next same some any each',
+  chooser: 'no every one all last next',
+  // The flat ones go with any word, and add nothing to it.
+  flatChooser: 'this that same some any each',
   amount: 'all some one any each none half both most',
   number: 'two three four five six seven eight nine ten',
-  degree: 'so too very not',
+  degree: 'so too',
+  flatDegree: 'very not',
   frequency: 'never always still',
   particle: 'up down out off over away back through around along apart aside behind ahead',
   // These open a longer phrase more often than they close one: believe in, fed by.
@@ -30,7 +33,7 @@ const CLOSED_CLASSES = {
     could may might must but nor if as than then because while when where why how what who whom which these those such
     just also quite rather even only ever yet else other others own more most much many few less least both either
     neither several per via yeah yes oh okay ok um uh huh hey well really actually probably basically maybe
-    though although however therefore anyway anyways pretty darn hello hi`,
+    though although however therefore anyway anyways pretty darn hello hi till whatever`,
 };
 
 // Each inflection's tag, and roughly what share of the word's uses it takes.

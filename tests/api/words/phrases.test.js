@@ -2,7 +2,7 @@ import { constantFrom, property } from 'fast-check';
 import { parsePhones } from '../../../api/lexicon/phones.js';
 import { isExplicit } from '../../../api/text/offensive.js';
 import { createEngine } from '../../../api/words/engine.js';
-import { lastVowelsMatch } from '../../../api/words/sound/vowel-classes.js';
+import { createEndingTest } from '../../../api/words/sound/vowel-classes.js';
 import { readEngineFilesSync } from '../../support/lexicon.js';
 import { readListedPhrases } from '../../support/phrases.js';
 import { assertProperty } from '../../support/property.js';
@@ -51,6 +51,16 @@ describe('multi-word rhymes', () => {
     expect(find('trust me', 'near', { kinds: ['phrase'] }).filter((text) => /^trust/.test(text))).toEqual([]);
   });
 
+  test.each(['soldier', 'relationship', 'energy'])('no phrase for %s ends in that word', (query) => {
+    const phrases = find(query, 'perfect', { kinds: ['phrase'] }).concat(find(query, 'near', { match: 2 }));
+    expect(phrases.filter((text) => text.endsWith(` ${query}`))).toEqual([]);
+  });
+
+  test('loose rhymes that end in a pronoun do not take over a list', () => {
+    const phrases = find('passion', 'near', { kinds: ['phrase'] }).slice(0, 18);
+    expect(phrases.filter((text) => / (?:it|him|her|them|us|you|ya)$/.test(text)).length).toBeLessThan(9);
+  });
+
   test('a strict filter chooses among all the phrases, not only the best', () => {
     const accepts = ({ syllables }) => syllables === 4;
     const rows = phrasesOf('pay the price', 'near', { accepts, isStrict: true });
@@ -60,7 +70,7 @@ describe('multi-word rhymes', () => {
 
   test('a longer match keeps only the rhymes that reach that far back', () => {
     const [two, three] = [2, 3].map((match) => find('pay the price', 'perfect', { match }));
-    expect(two).toEqual(expect.arrayContaining(['break the ice', 'roll the dice']));
+    expect(two).toEqual(expect.arrayContaining(['break the ice', 'roll the dice', 'device']));
     expect(three).toContain('break the ice');
     expect(three).not.toContain('roll the dice');
   });
@@ -93,7 +103,7 @@ test.each([
   ['HH AA1 R T', 'HH AA1 T', 2, false],
   ['L AY1 T', 'T AH0 N AY1 T', 4, true],
 ])('%s and %s share their last %i vowels: %s', (query, other, count, expected) => {
-  expect(lastVowelsMatch(parsePhones(query), parsePhones(other), count, 'us')).toBe(expected);
+  expect(createEndingTest([parsePhones(query)], count, 'us')(parsePhones(other))).toBe(expected);
 });
 
 describe('sound-alikes', () => {
@@ -106,6 +116,10 @@ describe('sound-alikes', () => {
     ['the consonant before a beat', 'elect', 'eject'],
     ['the first consonant', 'light', 'night', false],
     ['two sounds of a short word', 'cat', 'kid', false],
+    ['cot and caught as one vowel', 'knock', 'naught'],
+    ['but not before R', 'park', 'port', false],
+    ['no sound in common', 'owe', 'eye', false],
+    ['a dropped g', 'listen', "lickin'", false],
     ['two distant sounds', 'window', 'widely', false],
   ])('%s: %s and %s', (...[, query, word, isAlike = true]) => {
     expect(find(query, 'soundAlike').includes(word)).toBe(isAlike);
