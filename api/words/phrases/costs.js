@@ -39,13 +39,14 @@ export const CROWDING_COSTS = { firstWord: 45, lastWord: 40, bothWords: 120, lea
 
 /**
  * How phrases share a list with single words. The first may stand at `firstPlace`, each further one at least `gap`
- * later, and none before its cost has fallen due at `pointsPerPlace` past `freeCost`. None costs more than `ceiling`.
+ * later (or `laterGap`, past the first screen), and none before its cost has fallen due at `pointsPerPlace` past
+ * `freeCost`. None costs more than `ceiling`.
  */
 export const SHARES = {
   // Few single words answer both beats of "top spot".
   endsOnBeat: {
     perfect: { firstPlace: 0, gap: 2, freeCost: 250, pointsPerPlace: 6, ceiling: 600 },
-    near: { firstPlace: 0, gap: 1.2, freeCost: 450, pointsPerPlace: 6, ceiling: 700 },
+    near: { firstPlace: 0, gap: 1.2, laterGap: 2, freeCost: 450, pointsPerPlace: 6, ceiling: 620 },
   },
   // Many answer "check it".
   leans: {
@@ -54,6 +55,6 @@ export const SHARES = {
   },
   word: {
     perfect: { firstPlace: 3, gap: 5, freeCost: 150, pointsPerPlace: 8, ceiling: 500 },
-    near: { firstPlace: 8, gap: 9, freeCost: 300, pointsPerPlace: 8, ceiling: 550 },
+    near: { firstPlace: 8, gap: 9, laterGap: 18, freeCost: 300, pointsPerPlace: 8, ceiling: 550 },
   },
 };

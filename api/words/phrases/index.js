@@ -1,6 +1,7 @@
 // Multi-word rhymes: the listed phrases whose vowels follow the query's from one of its beats to the end.
 import { GROUP_LIMIT, SHOWN_DEPTH } from '../result-types.js';
 import { openRhymeIndex } from '../sound/rhyme-index.js';
+import { FIRST_SCREEN } from '../sound/seating.js';
 import { createShortlist } from '../sound/shortlist.js';
 import { createComparer } from './compare.js';
 import { SHARES } from './costs.js';
@@ -25,8 +26,9 @@ export function createPhraseSearch(sections, words) {
   const vary = createVarier(table, words, openRhymeIndex(sections));
 
   /** A shortlist of the phrases that `accepts` passes, if that is given. */
-  function shortlistFor({ gap, ceiling }, { isWide, limit, accepts }) {
-    const list = createShortlist(withSpare(isWide ? Math.max(limit, GROUP_LIMIT) : SHOWN_DEPTH / gap), ceiling);
+  function shortlistFor({ gap, laterGap = gap, ceiling }, { isWide, limit, accepts }) {
+    const mixedCount = FIRST_SCREEN / gap + (SHOWN_DEPTH - FIRST_SCREEN) / laterGap;
+    const list = createShortlist(withSpare(isWide ? Math.max(limit, GROUP_LIMIT) : mixedCount), ceiling);
     const { add } = list;
     if (accepts) list.add = (match) => accepts(table.rowOf(table.wordsOf(match.phrase))) && add(match);
     return list;
@@ -45,12 +47,12 @@ export function createPhraseSearch(sections, words) {
   }
 
   /** Gives each match its row and its place. One that spells the query's own end is left out: "high way". */
-  function placed(matches, query, { firstPlace, gap, freeCost, pointsPerPlace }, isWide) {
+  function placed(matches, query, { firstPlace, gap, laterGap = gap, freeCost, pointsPerPlace }, isWide) {
     const ownLetters = withoutBreaks(query.sound.text);
     const listed = [];
     let place = firstPlace - gap;
     for (const { ids, cost } of matches) {
-      const next = Math.max(place + gap, (cost - freeCost) / pointsPerPlace);
+      const next = Math.max(place + (place + gap < FIRST_SCREEN ? gap : laterGap), (cost - freeCost) / pointsPerPlace);
       if (next > SHOWN_DEPTH && !isWide) break;
       const row = table.rowOf(ids);
       if (ownLetters.endsWith(withoutBreaks(row.word))) continue;

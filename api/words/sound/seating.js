@@ -3,7 +3,7 @@ import { isOffBeat } from './kinds.js';
 import { WORD_TRAITS } from './rhyme-index.js';
 import { BEAT } from './tails.js';
 
-const FIRST_SCREEN = 18;
+export const FIRST_SCREEN = 18;
 
 /** Of the first screen, each sort of row may take only `most` places, and none of the first `after`. */
 export const SEATS = {
