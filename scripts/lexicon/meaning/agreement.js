@@ -22,15 +22,17 @@ export const AGREEMENT = [
 ];
 
 const WITNESSES = 16;
-export const WITNESS_DEPTH = 30;
+const WITNESS_DEPTH = 30;
 const UNTIED_VOTE = 0.3;
 const UNMATCHED_FOCUS = 0.3;
 
 export const depthWeight = (position) => 1 / (position + 4);
 
+/** The indexes of the candidates that a term vouches for when it is called as a witness. */
+export const leadersOf = (list) => list.slice(0, WITNESS_DEPTH).map(({ index }) => index);
+
 /** `forEachAgreement(term, visit)` calls `visit(candidate, row)` for each of the term's candidates in `lists`. */
-export function createAgreement({ lemmas, terms }, lists) {
-  const leaders = lists.map((list) => Int32Array.from(list.slice(0, WITNESS_DEPTH), ({ index }) => index));
+export function createAgreement({ lemmas, terms }, lists, leaders) {
   const rarities = Float32Array.from(terms, rarityOf);
   const tallies = Array.from({ length: 3 }, () => createTally(terms.length));
   const [votes, groupVotes, oppositeVotes] = tallies;

@@ -1,7 +1,7 @@
 import { senseKeyOf } from '../../../api/lexicon/term-senses.js';
 import { soundOfMeaning } from '../../../api/words/heteronyms.js';
 import { formTakesSense, PASTS_BY_SENSE } from '../../../api/words/sense-forms.js';
-import { WITNESS_DEPTH, depthWeight } from './agreement.js';
+import { depthWeight } from './agreement.js';
 import { TIES } from './sense-ties.js';
 
 const TIE_STRENGTHS = TIES.map((name) => ({ sameSense: 3, sibling: 0.6, siblingThing: 0.3 })[name] ?? 1.5);
@@ -60,7 +60,7 @@ function canMerge({ lemma: { text }, part }, ...meanings) {
  * `assignSenses(term, candidates)` sets each candidate's `sense` to `{ key, synset, share, groups }`, and its `clarity`
  * (0..1): how far it belongs to that sense alone. A word with no tie of its own follows the tied words that list it.
  */
-export function createSenseAssigner({ terms }, tiesOf, lists) {
+export function createSenseAssigner({ terms }, tiesOf, leaders) {
   const positions = new Int16Array(terms.length).fill(-1);
 
   function directAffinities({ synset, groups }, candidates) {
@@ -85,9 +85,9 @@ export function createSenseAssigner({ terms }, tiesOf, lists) {
       const scale = HEARSAY_STRENGTH / Math.sqrt(votes.reduce((sum, vote) => sum + vote, 1));
       votes.forEach((vote, witness) => {
         if (vote === 0) return;
-        const listed = lists[candidates[witness].index];
-        for (let depth = 0; depth < Math.min(listed.length, WITNESS_DEPTH); depth++) {
-          const position = positions[listed[depth].index];
+        const listed = leaders[candidates[witness].index];
+        for (let depth = 0; depth < listed.length; depth++) {
+          const position = positions[listed[depth]];
           if (position >= 0) affinities[position] += scale * vote * Math.sqrt(depthWeight(depth));
         }
       });

@@ -1,4 +1,4 @@
-import { AGREEMENT, createAgreement } from './agreement.js';
+import { AGREEMENT, createAgreement, leadersOf } from './agreement.js';
 import { createSenseAssigner } from './assign-senses.js';
 import { createCandidateFinder, scoreCandidates } from './score-candidates.js';
 import { createTies } from './sense-ties.js';
@@ -14,8 +14,9 @@ export const LEAST_SHOWN_SCORE = -5;
 export function createSynonymRanker(graph, { sourceWeights, agreementWeights } = readSynonymWeights()) {
   const tiesOf = createTies(graph);
   const lists = scoreCandidates(graph, createCandidateFinder(graph, tiesOf), sourceWeights);
-  const forEachAgreement = createAgreement(graph, lists);
-  const assignSenses = createSenseAssigner(graph, tiesOf, lists);
+  const leaders = lists.map(leadersOf);
+  const forEachAgreement = createAgreement(graph, lists, leaders);
+  const assignSenses = createSenseAssigner(graph, tiesOf, leaders);
 
   function withWeights(weightsByName) {
     const weights = Float32Array.from(AGREEMENT, (name) => weightsByName[name]);
