@@ -55,6 +55,6 @@ export const SHARES = {
   },
   word: {
     perfect: { firstPlace: 3, gap: 5, freeCost: 150, pointsPerPlace: 8, ceiling: 500 },
-    near: { firstPlace: 8, gap: 9, laterGap: 18, freeCost: 300, pointsPerPlace: 8, ceiling: 550 },
+    near: { firstPlace: 8, gap: 9, laterGap: 14, freeCost: 300, pointsPerPlace: 8, ceiling: 550 },
   },
 };

@@ -52,10 +52,16 @@ export function findCandidates(model, wordNet, { isWord, canBeName, isOnlyName, 
     );
   }
 
+  /** Whether two words are more often written as one: room mate, worm hole. */
+  function isSplitWord(run, text) {
+    const joined = idOf.get(text.replace(' ', ''));
+    return joined !== undefined && run.every(isOpen) && model.logChance(joined) > measures.logChanceOf(run);
+  }
+
   const candidates = new Map();
   function add(run, pattern) {
     const text = run.map((id) => words[id]).join(' ');
-    if (candidates.has(text) || isNamed(run, text) || isCutShort(run)) return;
+    if (candidates.has(text) || isNamed(run, text) || isCutShort(run) || isSplitWord(run, text)) return;
     candidates.set(text, {
       text,
       pattern,

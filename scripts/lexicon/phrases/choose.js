@@ -69,7 +69,7 @@ const CHATTER = [
   /^(?:said|says|thanks) (?!it$|\w+ )/, // The start of a quotation
   /^(?:kind|sort|type|lot|bit|worth|number|amount|ounce|pound)s? of /, // A measure that has lost its start
   /\b(?:and|or) (?:stuff|things|something|anything|everything)$/,
-  / (?:like|another)$/,
+  / (?:like|another|whole|folks)$/,
 ];
 const STAMMER = /^(\w+) (?:and )?\1$/;
 

@@ -18,7 +18,7 @@ const SHAPES = [
   ['takesObject pointer', 90, 0, 0.04],
   ['LINK object', 150, -1], // without you
   ['VERB particle', 20, 0.7, 0.04], // break down
-  ['VERB looseParticle', 50, 0.7, 0.07], // hold on
+  ['VERB looseParticle', 60, 0.7, 0.1], // hold on
   ['VERB place', 60, 1.2], // come home
   ['VERB BARE', 20, 2.2], // lose sleep
   ['VERB adjective', 40, 2.8], // lay low
@@ -57,7 +57,7 @@ const SHAPES = [
   ['preposition THE thing', 85, 1.2], // in the dark
   ['to THE thing', 95, 1.2], // to the beat
   ['VERB to verb', 60, 1.5], // learn to fly
-  ['NOUN to verb', 60, 1.5], // time to go
+  ['NOUN to verb', 60, 1.5, 0.075], // time to go
   ['adjective to verb', 40, 1.5], // safe to say
   ['NOUN AND NOUN', 20, 3.5], // pen and paper
   ['VERB AND VERB', 20, 3.5], // wine and dine

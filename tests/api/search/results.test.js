@@ -58,7 +58,6 @@ describe('the lexicon alone', () => {
 
   test.each([
     [{ syllables: 3 }, (row) => row.syllables === 3],
-    [{ syllables: 5 }, (row) => row.syllables >= 5],
     [{ stress: '01' }, (row) => row.stress === '01'],
     [{ commonOnly: true, syllables: 2 }, (row) => row.isCommon && row.syllables === 2],
   ])('the filter %j reaches past the unfiltered 300', (filters, isWanted) => {
@@ -66,6 +65,12 @@ describe('the lexicon alone', () => {
     const filtered = search('light', { filters }).near.rows;
     expect(filtered.filter(({ word, variant }) => !isWanted(engine.describe(word, { variant })))).toEqual([]);
     expect(filtered.some(({ word }) => !unfiltered.includes(word))).toBe(true);
+  });
+
+  test('the filter for five syllables takes longer rows too', () => {
+    const counts = search('nation', { filters: { syllables: 5 } }).perfect.rows.map(({ syllables }) => syllables);
+    expect(Math.min(...counts)).toBe(5);
+    expect(counts).toContain(6);
   });
 
   test('"about" lifts a related rhyme from past the 300th place, and keeps the rest in order', () => {

@@ -78,6 +78,9 @@ describe('the table of phrases', () => {
   test.each([
     ['whole phrases', true, ['oak tree', 'pop the question', 'tried and true', 'lay it down', 'so long', 'told ya']],
     ['fragments', false, ['of the', 'said he', 'care of it', 'lot of sense', 'feet tall', 'sick of']],
+    ['halves of compounds', false, ['make a phone', 'fly zone', 'worm hole', 'child hood']],
+    ['chatter', false, ['kind of guy', 'said honey', 'look like']],
+    ['grim subjects', false, ['final solution', 'school shooting', 'mental retardation', 'slit my wrists']],
     ['names', false, ['bill gates', 'new york', 'like john', 'george bush']],
     ['inventions', false, ['treatment cure', 'bedroom bed', 'fell you']],
   ])('%s are listed: %s', (_, isListed, texts) => {
