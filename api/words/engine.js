@@ -25,7 +25,7 @@ export function createEngine(...files) {
   const parts = { words, spellings, listener, sounds, phrases, thesaurus, rowOf };
   const list = createLister(parts);
   const vet = createVetter(parts, list);
-  const readingsOf = createReadingLabeller(parts);
+  const readingsOf = createReadingLabeller(parts, sections);
 
   // One search asks about the same query for each type and for each online row.
   let current;

@@ -5,9 +5,9 @@ const NAMES = `EY1,B IY1,S IY1,D IY1,IY1,EH1 F,JH IY1,EY1 CH,AY1,JH EY1,K EY1,EH
 EH1 S,T IY1,Y UW1,V IY1,D AH1 B AH0 L Y UW0,EH1 K S,W AY1,Z IY1`.split(/,\n?/);
 
 /** The names of the letters a to z, with the main stress on the last. */
-export const sayLetters = (letters) =>
+export const sayLetters = (letters, accent) =>
   [...letters].flatMap((letter, at) => {
-    const name = parsePhones(NAMES[letter.charCodeAt(0) - 97]);
+    const name = parsePhones(letter === 'z' && accent === 'gb' ? 'Z EH1 D' : NAMES[letter.charCodeAt(0) - 97]);
     return at < letters.length - 1 ? demoted(name) : name;
   });
 

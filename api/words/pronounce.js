@@ -3,6 +3,7 @@ import { createLetterModel } from './letter-model.js';
 import { isSayable, sayLetters } from './letter-names.js';
 import { intendedSpellingsOf, withFinalG, withoutAccents } from '../text/letters.js';
 import { demoted, isVowel, parsePhones, PHONE, PRIMARY, withStress } from '../lexicon/phones.js';
+import { unelidedSpellingsOf } from './poetic-forms.js';
 import { createWordSplitter } from './word-parts.js';
 
 const UNSAYABLE = { pronunciations: [], isGuess: true };
@@ -31,7 +32,7 @@ function joined(parts) {
  * Pronounces any word: as a known word however it is typed, else from the known words in it, else from its letters.
  * `lookUp` is as for createWordSplitter, and `guess` a letter model.
  */
-export function createPronouncerFrom(lookUp, guess) {
+export function createPronouncerFrom(lookUp, guess, accent) {
   const split = createWordSplitter(lookUp);
 
   function asTypedLoosely(word) {
@@ -47,9 +48,8 @@ export function createPronouncerFrom(lookUp, guess) {
   }
 
   function asElision(word) {
-    if (!/[a-z]'[a-z]/.test(word) || word.endsWith("'s")) return undefined;
-    const found = [...'eioauv']
-      .map((letter) => lookUp(word.replace("'", letter)))
+    const found = unelidedSpellingsOf(word)
+      .map(lookUp)
       .find((full) => full?.rank < Infinity);
     if (!found) return undefined;
     const [usual] = found.pronunciations;
@@ -73,7 +73,7 @@ export function createPronouncerFrom(lookUp, guess) {
       .replace(/^([^aeiouy]+)(rr[^aeiouy]*)$/, '$1u$2'); // In 'grr' and 'skrrt' the r is the vowel.
     if (!/^[a-z]+$/.test(letters)) return UNSAYABLE;
     const isWord = letters.length > LONGEST_INITIALISM ? /[aeiouy]/.test(letters) : isSayable(letters);
-    return { pronunciations: [(isWord && guess(letters)) || sayLetters(letters)], isGuess: true };
+    return { pronunciations: [(isWord && guess(letters)) || sayLetters(letters, accent)], isGuess: true };
   }
 
   function pronounce(word) {
@@ -111,7 +111,7 @@ function createBritishPronouncer(lookUp, guess, toBritish) {
     const american = guess(letters);
     return american && toBritish(letters, american)[0];
   }
-  const pronounce = createPronouncerFrom(lookUpStem, guessInBritish);
+  const pronounce = createPronouncerFrom(lookUpStem, guessInBritish, 'gb');
   return (word) => changing(pronounce(word), joinedInBritish);
 }
 

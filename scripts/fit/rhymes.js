@@ -16,7 +16,7 @@ export const FOLDS = 4;
 const foldOf = (query) => firstSlotOf(query, FOLDS);
 
 // How many pairs each set counts as, whatever its size. Poems are many, and mostly perfect rhymes.
-const SET_SIZES = { poems: 3000, pop: 2500, rap: 2500, multis: 2000, phrases: 500 };
+const SET_SIZES = { poems: 3000, pop: 2500, rap: 3000, multis: 3000, phrases: 500 };
 
 function answersIn(sets) {
   const answers = new Map();

@@ -18,13 +18,15 @@ import { LATE_ATE } from './word-sets.js';
 
 const { AA, AH, AR, AW, AY, ER, IA, IY, OH, OY, R } = PHONE;
 
-// Endings that Britain stresses otherwise: [spelling, American sounds, British sounds].
+// Endings that Britain says otherwise: [spelling, American sounds, British sounds].
 const ENDINGS = [
   [/[ae]r(?:y|ies)$/, /(?<=1.*)EH[02] R IY[02]( Z)?$/, 'AH0 R IY0$1'],
   [/(?<!st)or(?:y|ies)$/, /(?<=1.*)AO[02] R IY[02]( Z)?$/, 'AH0 R IY0$1'],
   [/mon(?:y|ies)$/, /(?<=1.*)OW2 N IY0/, 'AH0 N IY0'],
   [/ative/, /(?<=1.*)EY2 T IH0 V/, 'AH0 T IH0 V'],
   [/i[sz]ation/, /[AI]H0 Z EY1/, 'AY0 Z EY1'],
+  // The letter's name, in an initialism: zed.
+  [/z(?![aeiouyz])/, /Z IY([12])/g, 'Z EH$1 D'],
   [LATE_ATE, /1((?: [A-Z]+)*) EY[02] T/, '0$1 EY1 T'],
 ];
 

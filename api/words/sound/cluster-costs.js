@@ -6,7 +6,18 @@ import { createDistance, soundOf } from './distance.js';
 /** In `known`, a cluster that has not been worked out yet. */
 export const UNKNOWN = -1;
 
-const [L, R] = [PHONE.L, PHONE.R].map(soundOf);
+const soundsNamed = (names) => names.split(' ').map((name) => soundOf(PHONE[name]));
+const [L, R] = soundsNamed('L R');
+const NASALS = soundsNamed('M N NG');
+const HISSES = soundsNamed('S Z SH ZH CH JH');
+// Lone sounds that pass for each other more easily than their voicing suggests, by the weight that prices them.
+const CLOSE_PAIRS = [
+  ['tAndD', 'T D'],
+  ['softVoicing', 'F V'],
+  ['softVoicing', 'TH DH'],
+].map(([weight, names]) => ({ weight, sounds: soundsNamed(names) }));
+const isNasal = (sound) => NASALS.includes(sound);
+const isHiss = (sound) => HISSES.includes(sound);
 // Consonants that are far apart are simply different, so points past the knee count for less.
 const KNEE = 200;
 const SHARE_PAST_KNEE = 0.6;
@@ -19,14 +30,25 @@ function soundsOf({ clusterParents, clusterSounds }, cluster) {
   return sounds;
 }
 
+const shapeOf = (sounds) => ({
+  size: sounds.length,
+  first: sounds[0],
+  hasNasal: sounds.some(isNasal),
+  hasHiss: sounds.some(isHiss),
+  pair: sounds.length === 1 ? CLOSE_PAIRS.find((pair) => pair.sounds.includes(sounds[0])) : undefined,
+});
+
 /** What a change costs beyond the sounds that it swaps, adds and drops. */
 function shapeCost(own, other, costs) {
-  const size =
-    own.length === other.length ? costs.sameCount : own.length < other.length ? costs.moreSounds : costs.fewerSounds;
-  if (own[0] === other[0]) return size;
-  const opensEither = (sound) => own[0] === sound || other[0] === sound;
-  const colouring = (opensEither(L) ? costs.colouringL : 0) + (opensEither(R) ? costs.colouringR : 0);
-  return size + colouring + (own.length === 0 || other.length === 0 ? costs.openSyllable : costs.firstSound);
+  const overall =
+    (own.size === other.size ? costs.sameCount : own.size < other.size ? costs.moreSounds : costs.fewerSounds) +
+    (own.hasNasal === other.hasNasal ? 0 : costs.loneNasal) +
+    (own.hasHiss === other.hasHiss ? 0 : costs.loneHiss);
+  if (own.first === other.first) return overall;
+  const colouring =
+    (own.first === L || other.first === L ? costs.colouringL : 0) +
+    (own.first === R || other.first === R ? costs.colouringR : 0);
+  return overall + colouring + (own.size === 0 || other.size === 0 ? costs.openSyllable : costs.firstSound);
 }
 
 /**
@@ -36,10 +58,11 @@ function shapeCost(own, other, costs) {
 export function createClusterCosts(index, costs, share = 1) {
   const { clusterParents, clusterSounds, clusterCount } = index;
   const { swapsFor, gaps } = createDistance(costs);
-  const soundsByCluster = new Array(clusterCount);
+  const shapes = new Array(clusterCount);
   const kept = new Map();
 
   function startCostsFor(consonants) {
+    const own = shapeOf(consonants);
     const known = new Int16Array(clusterCount).fill(UNKNOWN);
     const alignment = createAlignment(consonants, consonants.map(swapsFor), gaps, clusterCount);
 
@@ -51,8 +74,10 @@ export function createClusterCosts(index, costs, share = 1) {
       }
       const changes = costOfRow(alignment, cluster);
       const softened = changes > KNEE ? KNEE + (changes - KNEE) * SHARE_PAST_KNEE : changes;
-      const sounds = (soundsByCluster[cluster] ??= soundsOf(index, cluster));
-      known[cluster] = changes === 0 ? 0 : share * (softened + shapeCost(consonants, sounds, costs));
+      const other = (shapes[cluster] ??= shapeOf(soundsOf(index, cluster)));
+      const cost =
+        own.pair && own.pair === other.pair ? costs[own.pair.weight] : softened + shapeCost(own, other, costs);
+      known[cluster] = changes === 0 ? 0 : share * cost;
       return known[cluster];
     }
     return { known, workOut };

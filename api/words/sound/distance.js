@@ -6,6 +6,7 @@ import {
   KINDRED_VOWELS,
   MERGED_VOWELS,
   SONORANTS,
+  VOICING_PAIRS,
   VOWEL_PATHS,
 } from './features.js';
 import { CODA_COSTS, VOWEL_COSTS } from './weights.js';
@@ -38,6 +39,12 @@ function consonantCost(a, b, costs) {
   const isAcrossSonority = SONORANTS.includes(manner) !== SONORANTS.includes(otherManner);
   const sonority = isAcrossSonority || (manner === 'nasal') !== (otherManner === 'nasal') ? costs.sonority : 0;
   return costs.manner * mannerShare + sonority + (voicing + (place === otherPlace ? 0 : costs.place)) * 0.7;
+}
+
+/** The consonant that differs from `sound` only in voice (G, K), or else itself. */
+export function withOtherVoicing(sound) {
+  const pair = VOICING_PAIRS.find((names) => names.includes(PHONES[sound]));
+  return pair ? PHONES.indexOf(pair[0] === PHONES[sound] ? pair[1] : pair[0]) : sound;
 }
 
 /** Whether two vowels are the same, or whole regions say them alike. */

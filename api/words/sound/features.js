@@ -27,6 +27,9 @@ export const CONSONANT_FEATURES = {
   W: ['lips', 'glide', true],
   Y: ['palate', 'glide', true],
 };
+export const VOICING_PAIRS = ['P B', 'T D', 'K G', 'CH JH', 'F V', 'TH DH', 'S Z', 'SH ZH'].map((pair) =>
+  pair.split(' '),
+);
 export const SONORANTS = ['nasal', 'liquid', 'glide'];
 export const HALF_ALIKE_MANNERS = ['affricate stop', 'affricate fricative', 'glide liquid'];
 

@@ -4,7 +4,7 @@
 /** Where a list of near rhymes ends. Three values are for tails of one, two, and three or more syllables. */
 export const LIMITS = {
   /** The greatest distance between tails. */
-  furthest: [520, 600, 600],
+  furthest: [520, 660, 600],
   furthestConsonant: 620,
   /** Past this distance, rhymes share only their vowels. */
   close: [300, 300, 150],
@@ -12,29 +12,42 @@ export const LIMITS = {
   obscure: 800,
   /** Past these costs a near rhyme is both remote and rare. */
   ceiling: [900, 1020, 1020],
+  /** A filter leaves so few words that rarer ones are welcome. */
+  filterAllowance: 150,
 };
 
 /** The one of three values that is for a tail. */
 export const limitFor = (values, { syllables }) => values[Math.min(syllables.length, values.length) - 1];
 
+/** How much the consonants between vowels count in a tail of three syllables or two beats, where vowels carry the rhyme. */
+export const LONG_TAIL_SHARE = 0.25;
+
 /** What keeps a weaker reason for a rhyme behind a stronger one. */
 export const HANDICAPS = {
   otherReading: 60,
   rarerPronunciation: 200,
+  // A word is common in its usual reading, which says little for another: youth, miNUTE.
+  looseOtherReading: [80, 0],
   laterStress: 500,
-  inflectedPerfect: 70,
+  // A query with two beats wants both answered (sunrise, sunshine).
+  bothBeats: -120,
+  inflectedPerfect: [70, 0],
   droppedSyllable: 80,
   // For a query that keeps its own g.
   droppedG: 200,
-  // A word that differs by one close sound (bug, buck) is the first that a writer thinks of.
-  minimalPair: -100,
+  // A word that differs by one close sound (sun, some) comes to mind first, and most of all if only in voice (bug, buck).
+  minimalPair: -50,
+  voicingTwin: -270,
   sameStem: 150,
 };
 
-/** What each further row from one stem, or of one kind, costs, so that none crowds out the rest. */
+/**
+ * What each further row from one stem, or of one kind, costs, so that none crowds out the rest. Poets leave the beat
+ * for one syllable (love, prove) or a light ending (memory, free), but hardly ever for two (fashion, station).
+ */
 export const CROWDING_COSTS = {
-  stem: 15,
-  consonant: 3,
-  weakEnding: 3,
-  otherAccent: 10,
+  stem: 5,
+  consonant: [3, 30, 30],
+  weakEnding: [3, 100, 12],
+  otherAccent: [10],
 };

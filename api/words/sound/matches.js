@@ -23,7 +23,7 @@ export const matchInOtherAccent = (id, cost) => ({
   variant: 0,
   kind: 'otherAccent',
   cost,
-  beat: BEAT.primary,
+  beat: BEAT.accent,
   own: undefined,
   near: undefined,
   listing: -1,

@@ -2,7 +2,7 @@
 import { SCHWA_SOUND } from './distance.js';
 import { HANDICAPS } from './limits.js';
 import { USABILITY_STEP } from './rhyme-index.js';
-import { BEAT, NO_LEAD, spellingOfEnding, spellingOfTail } from './tails.js';
+import { BEAT, NO_LEAD, hasTwoBeats, spellingOfEnding, spellingOfTail } from './tails.js';
 import { PAIR_COSTS } from './weights.js';
 
 /** The cost of rhyming on one of the query's tails at all. */
@@ -10,6 +10,11 @@ function costOfOwnTail({ tail, isLong, handicap }) {
   const { ownSecondaryStress, otherAccent, ownLightEnding, ownWeakEnding, ownFaintEnding, longerMatch } = PAIR_COSTS;
   const byBeat = [0, ownSecondaryStress, otherAccent, ownLightEnding, ownWeakEnding, ownFaintEnding];
   return handicap + byBeat[tail.beat] + (isLong ? longerMatch : 0);
+}
+
+function costOfAnyChange(tail) {
+  if (tail.syllables.length === 1) return 0;
+  return hasTwoBeats(tail) ? PAIR_COSTS.looseTwoBeats : PAIR_COSTS.looseLongTail;
 }
 
 /** By a word's lead vowel, what it costs against the query's. */
@@ -51,10 +56,17 @@ export function createPricer(index, query, own) {
   const spelling = spellingOfTail(query.lastWord, own.tail);
   const ending = spellingOfEnding(query.lastWord);
 
-  const pricesWith = ({ usability, beatCosts = exactBeatCosts, sameOnset = 0, sameSpelling = 0, sameEnding = 0 }) => ({
-    least: ownCost + Math.min(0, leadCosts[lead], sameOnset, sameSpelling, sameEnding),
+  const pricesWith = ({
+    usability,
+    base = ownCost,
+    beatCosts = exactBeatCosts,
+    sameOnset = 0,
+    sameSpelling = 0,
+    sameEnding = 0,
+  }) => ({
+    least: base + Math.min(0, leadCosts[lead], sameOnset, sameSpelling, sameEnding),
     costOf: (listing) =>
-      ownCost +
+      base +
       usability[listingIds[listing]] * USABILITY_STEP +
       beatCosts[listingBeats[listing]] +
       leadCosts[listingLeads[listing]] +
@@ -66,14 +78,17 @@ export function createPricer(index, query, own) {
 
   const { repeatedOnset, sameSpelling, eyeRhyme, speltEnding, alliteration, sameLastLetters } = PAIR_COSTS;
   // Verse favours the first three kinds and song the rest, and each has its own stock of words.
-  const sung = { usability: wordCosts, sameOnset: alliteration, sameEnding: sameLastLetters };
+  const sung = (base, beatCosts, sameOnset) =>
+    pricesWith({ usability: wordCosts, base, beatCosts, sameOnset, sameEnding: sameLastLetters });
+  const looseCost = ownCost + costOfAnyChange(own.tail);
+  const loose = sung(looseCost, looseBeatCosts, alliteration);
+  const isShort = own.tail.syllables.length === 1;
   const byKind = {
     exact: pricesWith({ usability: wordVerseCosts, sameOnset: repeatedOnset, sameSpelling }),
     consonant: pricesWith({ usability: wordVerseCosts, sameSpelling: eyeRhyme }),
     weakEnding: pricesWith({ usability: wordVerseCosts, sameSpelling: speltEnding }),
-    otherAccent: pricesWith(sung),
+    otherAccent: sung(ownCost, exactBeatCosts, alliteration),
+    close: isShort ? sung(looseCost, looseBeatCosts, alliteration + HANDICAPS.minimalPair) : loose,
   };
-  byKind.close = pricesWith({ ...sung, beatCosts: looseBeatCosts, sameOnset: alliteration + HANDICAPS.minimalPair });
-  const loose = pricesWith({ ...sung, beatCosts: looseBeatCosts });
   return { ownCost, pricesFor: (kind) => byKind[kind] ?? loose };
 }

@@ -89,12 +89,15 @@ export function createListener(words, pronounce) {
   return { listenTo, pronounceAll, heardAs };
 }
 
+const tailLengthOf = ({ short }) => short[0]?.syllables.length;
+const isSameShape = (a, b) => a.reading === b.reading && tailLengthOf(a) === tailLengthOf(b);
+
 const DROPPED_G = /in'$/;
 
 /**
  * What is searched for: the text as heard in one reading, or in all of them if `reading` names none. `tails` lists its
- * distinct tails, each with the `handicap` of its pronunciation. Only the first variant of each reading `isMain`:
- * the others differ too little to have near rhymes or sound-alikes of their own.
+ * distinct tails, each with the `handicap` of its pronunciation. Only the first variant of each reading and length
+ * (different, diff'rent) `isMain`: the others differ too little to have near rhymes of their own.
  */
 export function queryFor(sound, reading) {
   const chosen = sound.ways.filter((way) => way.reading === reading);
@@ -102,7 +105,7 @@ export function queryFor(sound, reading) {
   const mainWays = ways.filter((way) => way === ways.find((other) => other.reading === way.reading));
   const tails = [];
   for (const way of ways) {
-    const isMain = mainWays.some(({ variant }) => variant === way.variant);
+    const isMain = ways.find((other) => isSameShape(other, way)).variant === way.variant;
     const rarity = isMain ? HANDICAPS.otherReading : HANDICAPS.rarerPronunciation;
     const handicap = way.variant === ways[0].variant ? 0 : rarity;
     const add = (tail, isLong) => {

@@ -1,12 +1,13 @@
 // Puts matches in the order that a writer wants them: by cost, but varied, and with the query's own root last.
 import { OUT_OF_REACH } from './distance.js';
-import { CROWDING_COSTS, HANDICAPS } from './limits.js';
+import { CROWDING_COSTS, HANDICAPS, limitFor } from './limits.js';
 import { sortByCost } from './shortlist.js';
 
 // Past this many of one stem or kind, a further one costs no more.
 const FULL_CROWD = 16;
 // These have fused with their root, so that away and way, or tonight and night, are heard as two words.
 const FUSED_PREFIX = /^(?:a|be|de|to)$/;
+const isBuiltOn = (word, root) => word.endsWith(root) && !FUSED_PREFIX.test(word.slice(0, -root.length));
 
 export function createRanking(index, words) {
   const { stemOf, fullFormOf, listingOnsets, wordCosts } = index;
@@ -16,12 +17,13 @@ export function createRanking(index, words) {
 
   /** What a word from the query's own stem costs, or undefined if it only repeats the query: "times" for time. */
   function ownStemCost({ id, kind, own, listing }, { beatWord }) {
-    // Sunday and Monday rhyme from before their stem.
-    if (kind === 'exact' && listingOnsets[listing] !== own.tail.onset) return 0;
     const text = words.textOf(id);
     if (kind !== 'exact' && text[0] === beatWord[0]) return undefined;
-    const isRoot = beatWord.endsWith(text) && !FUSED_PREFIX.test(beatWord.slice(0, -text.length));
-    return isRoot ? OUT_OF_REACH : HANDICAPS.sameStem;
+    if (isBuiltOn(beatWord, text)) return OUT_OF_REACH;
+    // Sunday and Monday rhyme from before their stem.
+    if (kind === 'exact' && listingOnsets[listing] !== own.tail.onset) return 0;
+    // Understand does rhyme with stand, but relocated only repeats located.
+    return own?.tail.syllables.length > 1 && isBuiltOn(text, beatWord) ? OUT_OF_REACH : HANDICAPS.sameStem;
   }
 
   /** Each word's cheapest match, best first. Each further word from one stem costs more (mind, minds, minded). */
@@ -42,7 +44,8 @@ export function createRanking(index, words) {
       match.cost += handicap + stemCounts[stem] * CROWDING_COSTS.stem;
       if (stemCounts[stem] < FULL_CROWD) stemCounts[stem]++;
       if (match.kind in kindCounts)
-        match.cost += Math.min(kindCounts[match.kind]++, FULL_CROWD) * CROWDING_COSTS[match.kind];
+        match.cost +=
+          Math.min(kindCounts[match.kind]++, FULL_CROWD) * limitFor(CROWDING_COSTS[match.kind], query.tails[0].tail);
       return true;
     });
     return sortByCost(ranked);

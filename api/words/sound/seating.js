@@ -10,6 +10,7 @@ export const SEATS = {
   offBeat: { after: 3, most: 2 },
   // These keep the stressed vowel only as some accents say it.
   accent: { after: 3, most: 3 },
+  // A line can hardly lean on these endings: hunGRY, sea; happiNESS, guess.
   faint: { after: FIRST_SCREEN, most: 0 },
   filler: { after: FIRST_SCREEN, most: 0 },
   clinical: { after: 3, most: 2 },
@@ -20,12 +21,14 @@ export const SEATS = {
  * since they would only pad a short list, unless a filter has picked them out. A kind that was asked for never waits.
  * `mayWait(match)` says whether SEATS bears on one.
  */
-export function createSeating({ wordTraits, isFiller }) {
+export function createSeating({ wordTraits, listingOnsets, isFiller }) {
+  const soundsSame = (a, b) => a.near?.tail === b.near?.tail && listingOnsets[a.listing] === listingOnsets[b.listing];
+
   function sortOf({ id, kind, beat }, kinds) {
     if (isFiller(id) && kind !== 'exact') return 'filler';
     if (wordTraits[id] & WORD_TRAITS.clinical) return 'clinical';
     if (kinds) return undefined;
-    if (isOffBeat(kind)) return beat === BEAT.faint ? 'faint' : 'offBeat';
+    if (isOffBeat(kind)) return beat >= BEAT.weak ? 'faint' : 'offBeat';
     return beat === BEAT.accent ? 'accent' : undefined;
   }
 
@@ -33,9 +36,12 @@ export function createSeating({ wordTraits, isFiller }) {
     const seated = [];
     const waiting = [];
     const taken = { offBeat: 0, accent: 0, faint: 0, filler: 0, clinical: 0 };
+    let lastOffBeat;
 
     function maySit(match) {
       const sort = sortOf(match, kinds);
+      // Sea and see would spend both places on one sound.
+      if (sort === 'offBeat' && lastOffBeat && soundsSame(match, lastOffBeat)) return false;
       return !sort || (seated.length >= SEATS[sort].after && taken[sort] < SEATS[sort].most);
     }
 
@@ -48,6 +54,7 @@ export function createSeating({ wordTraits, isFiller }) {
       seated.push(match);
       const sort = sortOf(match, kinds);
       if (sort) taken[sort]++;
+      if (sort === 'offBeat') lastOffBeat = match;
     }
     return seated.concat(waiting, matches.slice(next));
   }

@@ -11,33 +11,24 @@ import {
   soundOf,
   vowelCost,
   weakVowelCost,
+  withOtherVoicing,
 } from './distance.js';
-import { LIMITS, limitFor } from './limits.js';
-import {
-  CODA_COSTS,
-  INNER_COSTS,
-  LEANING_COSTS,
-  LONG_TAIL_SHARES,
-  SYLLABLE_COSTS,
-  VOWEL_COSTS,
-  WEAK_CODA_COSTS,
-} from './weights.js';
+import { LIMITS, LONG_TAIL_SHARE, limitFor } from './limits.js';
+import { CODA_COSTS, INNER_COSTS, LEANING_COSTS, SYLLABLE_COSTS, VOWEL_COSTS, WEAK_CODA_COSTS } from './weights.js';
 
-const [D, ER, R] = [PHONE.D, PHONE.ER + PRIMARY, PHONE.R].map(soundOf);
+const [D, ER, R, Z] = [PHONE.D, PHONE.ER + PRIMARY, PHONE.R, PHONE.Z].map(soundOf);
 const IS_WEAK = costsBySound(canBeWeak);
 
 /** By its role in the query's tail, what it costs to hear `other` in place of a `vowel`. */
 const VOWEL_RULES = {
   first: vowelCost,
   weak: weakVowelCost,
-  stressed: (vowel, other) => (isSameVowel(vowel, other) ? vowelCost(vowel, other) : VOWEL_COSTS.weakAndFull),
-  lastBeat: (vowel, other) => (isSameVowel(vowel, other) ? vowelCost(vowel, other) : OUT_OF_REACH),
+  stressed: (vowel, other) => (isSameVowel(vowel, other) ? vowelCost(vowel, other) : OUT_OF_REACH),
 };
 
 function vowelRoleAt({ syllables, endsOnBeat }, at) {
   if (at === 0) return 'first';
-  if (endsOnBeat && at === syllables.length - 1) return 'lastBeat';
-  return syllables[at].isStressed ? 'stressed' : 'weak';
+  return syllables[at].isStressed || (endsOnBeat && at === syllables.length - 1) ? 'stressed' : 'weak';
 }
 
 /** The cost of a tail's having `length` syllables. Only the second may be added or dropped, and only if it is weak. */
@@ -55,7 +46,7 @@ export function createTailMeters(index) {
   const weakCodaCosts = createClusterCosts(index, WEAK_CODA_COSTS);
   const leaningCosts = createClusterCosts(index, LEANING_COSTS);
   const innerCosts = createClusterCosts(index, INNER_COSTS);
-  const longInnerCosts = createClusterCosts(index, INNER_COSTS, LONG_TAIL_SHARES.inner / 100);
+  const longInnerCosts = createClusterCosts(index, INNER_COSTS, LONG_TAIL_SHARE);
   const vowelRows = {};
   const vowelCostsFor = (role, vowel) =>
     (vowelRows[role + vowel] ??= costsBySound((other) =>
@@ -63,7 +54,8 @@ export function createTailMeters(index) {
     ));
 
   function consonantCostsAt({ syllables }, at, isPhrase) {
-    if (at < syllables.length - 1) return syllables.length > 2 ? longInnerCosts : innerCosts;
+    if (at < syllables.length - 1)
+      return syllables.length > 2 || (syllables[1].isStressed && !isPhrase) ? longInnerCosts : innerCosts;
     if (at === 0 || syllables[at].isStressed) return codaCosts;
     return isPhrase ? leaningCosts : weakCodaCosts;
   }
@@ -77,6 +69,9 @@ export function createTailMeters(index) {
 
   // Whether this accent says the R of "hard".
   const soundsR = index.clusterOf([R, D]) >= 0;
+  // The index has no stress past a tail's first, but a weak last vowel is open or a plural's: heartbeat, party, parties.
+  const pluralCluster = index.clusterOf([Z]);
+  const isWeakEnd = (cluster) => cluster === 0 || cluster === pluralCluster;
   const isOneSoundMore = (a, b) => index.clusterParents[a] === b || index.clusterParents[b] === a;
 
   return function meterFor({ tail, isLong }) {
@@ -85,6 +80,9 @@ export function createTailMeters(index) {
     const last = own.length - 1;
     const { consonants } = tail.syllables[0];
     const close = limitFor(LIMITS.close, tail);
+    const refusesWeakEnd =
+      last > 0 && tail.syllables[last].isStressed && IS_WEAK[own[last].vowel] && !isWeakEnd(own[last].cluster);
+    const twinCluster = last === 0 ? index.clusterOf(consonants.map(withOtherVoicing)) : -1;
     let withR;
     // Accents that merge two vowels (cot, caught) keep them apart before R (heart, short).
     const isBeforeR = consonants[0] === R;
@@ -119,8 +117,9 @@ export function createTailMeters(index) {
      * The distance to the tail at `start`, or any number past `limit` once it is known to be that far. The first
      * syllables are compared with each other and the rest from the end, so that a dropped middle one (ev'ry) is cheap.
      */
-    function distanceTo({ length, least, cluster }, vowels, clusters, start, limit) {
+    function distanceTo({ length, least, cluster, isOnBeat }, vowels, clusters, start, limit) {
       if (length > own.length && !IS_WEAK[vowels[start + 1]]) return OUT_OF_REACH;
+      if (refusesWeakEnd && isWeakEnd(clusters[start + length - 1])) return OUT_OF_REACH;
       let distance = least;
       for (let at = last, other = start + length - 1; at > 0 && other > start; at--, other--) {
         const syllable = own[at];
@@ -130,6 +129,8 @@ export function createTailMeters(index) {
         distance += cost === UNKNOWN ? syllable.workOut(clusters[other]) : cost;
         if (distance > limit) return distance;
       }
+      // A rhyme that changes the stressed vowel has to keep everything else.
+      if (!isOnBeat && distance > least) return OUT_OF_REACH;
       if (cluster !== undefined) return clusters[start] === cluster ? distance : OUT_OF_REACH;
       const cost = first.known[clusters[start]];
       return distance + (cost === UNKNOWN ? first.workOut(clusters[start]) : cost);
@@ -145,15 +146,15 @@ export function createTailMeters(index) {
         same++;
       const differsOnlyAtEnd = same === last && vowels[start + last] === own[last].vowel;
       if (differsOnlyAtEnd && isOneSoundMore(clusters[start + last], own[last].cluster)) return 'ending';
-      return distance <= close ? 'close' : 'sameVowels';
+      return distance <= close || clusters[start] === twinCluster ? 'close' : 'sameVowels';
     }
 
     const furthest = limitFor(LIMITS.furthest, tail);
     return {
       vowel: first.vowel,
       length: own.length,
-
       furthest,
+      twinCluster,
       shapeOf,
       distanceTo,
       kindOf,

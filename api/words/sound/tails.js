@@ -56,6 +56,13 @@ export function vowelsIn(phones) {
   return positions;
 }
 
+/** Where each syllable starts. It takes the consonant before its vowel, or two that can open a word. */
+export const syllableStartsIn = (phones) =>
+  vowelsIn(phones).map((at, syllable) => {
+    const onset = onsetBefore(phones, at);
+    return syllable === 0 ? 0 : at - (onset > CONSONANTS.length ? 2 : Math.sign(onset));
+  });
+
 /**
  * The tail from syllable number `first` on: `{ beat, syllables: [{ vowel, isStressed, consonants }], key, onset, lead }`.
  * A syllable's consonants are all those up to the next vowel, `key` is equal for tails that rhyme perfectly, and
@@ -78,6 +85,9 @@ export function tailFrom(phones, first, beat, endsOnBeat = false) {
     lead: first === 0 ? NO_LEAD : soundOf(phones[vowels[first - 1]]),
   };
 }
+
+/** Whether a tail has a stress after its first: SUNRISE. */
+export const hasTwoBeats = ({ syllables }) => syllables.some(({ isStressed }, at) => at > 0 && isStressed);
 
 // A line that leans on a schwa sings it as a short vowel (happiNESS: guess, miss), and before an L as a dark one.
 const sungVowelsBefore = (consonant) => (consonant === L ? [AH, UH] : consonant === undefined ? [] : [AH, IH, EH]);

@@ -4,7 +4,7 @@ import { soundOf } from '../../../api/words/sound/distance.js';
 import { WORD_END } from '../../../api/words/sound/sound-alikes.js';
 
 // A sound-alike is only of use if it is a word that people know: a usable one, or failing that a very common one.
-const MOST_COST = 640;
+const MOST_COST = 680;
 const COMMONEST_WORDS = 5000;
 
 /**

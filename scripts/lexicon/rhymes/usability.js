@@ -49,9 +49,15 @@ export function traitsOf({ word, id, stem, pronunciations }, { lemmaOf, wordNet,
   const { perMillion, endShare } = wordUse.get(word) ?? UNHEARD;
   const { pop, rap, verse } = evidence.stocks;
   const rank = pop.has(word) || rap.has(word) ? Math.min(id, RAREST_SONG_WORD) : id;
+  // The commonest words are about equally familiar, so rarity only starts to tell past them.
+  const rarity = Math.log1p(rank / FAMILIAR_WORDS);
+  // Fewer words rhyme over several syllables, so writers reach further for them.
+  const hasLongTail = !stressPatternOf(pronunciations[0]).endsWith('1');
   return {
-    // The commonest words are about equally familiar, so rarity only starts to tell past them.
-    rarity: Math.log1p(rank / FAMILIAR_WORDS),
+    rarity,
+    longTailRarity: hasLongTail ? rarity : 0,
+    isLongSongWord: hasLongTail && (pop.has(word) || rap.has(word)),
+    isLongInflection: hasLongTail && lemma !== word,
     rank: Math.log1p(rank / 100),
     spokenRarity: -Math.log(Math.min(perMillion, 300) + 0.3),
     midSentence: -Math.log(endShare + 0.01),

@@ -36,6 +36,7 @@ const MENDS = [
   [/(?<!ke)(?:y|ie|i)s?$/, /IY2( Z)?$/, 'IY0$1'],
   [/(?:o|(?:rr|ll|nn|d)ow|rough)s?$/, /OW2( Z)?$/, 'OW0$1'],
   [/(?<!grand[mp])as?$/, /(?<=1.*)A[AH][02]( Z)?$/, 'AH0$1'],
+  [/ous$|(?:[^lw]|al|ul)ists?$/, /(?<=1.*)([AI]H)2(?= S(?: T)?(?: S)?$)/, '$10'],
   [/[^r]as?$/, /ER0( Z)?$/, 'AH0$1'],
   [/./, /(?<=1.*)(IY|UW)2(?= (?:AH|ER|IH|OW)0)/, '$10'],
   [/./, /(?<=1.*)ER2(?= (?:AH|IH|IY)0)/, 'ER0'],
@@ -46,6 +47,9 @@ const MENDS = [
   [/men$/, /M EH0 N$/, 'M AH0 N'],
   // No stress on a full one: combat, ally, produce.
   [/./, /(?<=1.*)(AA|AE|AO|AW|AY|EH|EY|OY)0(?=\D*$)/, '$12'],
+  // The same before a weak ending: library, globetrotter.
+  [/[ae]r+(?:y|ies)$/, /(?<=1.*)EH0(?= R IY0)/, 'EH2'],
+  [/(?:er|or|ing|ed)s?$/, /(?<=1.*)(AA|AE|AO|AW|AY|EY|OY)0(?=\D*0\D*$)/, '$12'],
   [/[^s]$|ss$/, /(?<=1.*)(OW|UW|IY)0(?=\D+$)/, '$12'],
   // The vowel of lot where the spelling shows that of thought: falling, bought.
   [/^[^ao]*(?:a[uw](?!nt)|al[dkt]|all(?:$|s|e[dnrs]|ing)|ought)/, /(?<!A[OW].*)AA([12])/, 'AO$1'],
@@ -69,6 +73,8 @@ const DOUBTFUL = [
   [/ow?s?$/, /AH0(?: Z)?$/],
   // A consonant with no vowel to lean on: didn't.
   [/n't$|'ll$|sm$/, /[DTZ] [NLM](?: T)?$/],
+  // A past with a syllable missing: located.
+  [/[td]ed$/, /(?<!0) [TD]$/],
   // A stress on a prefix that never takes it: emerge, akin.
   [/^[ae]/, /^(?:IY|EY)1 \D+(?:AA|AE|AH|EH|ER|IH|OW)\d/],
 ];

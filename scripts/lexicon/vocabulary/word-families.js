@@ -20,7 +20,7 @@ const PLAIN_SUFFIXES = /^(?:er|est|ly|y|ie|ness|less|ful|ish|ment|able|en)$/;
 const PREFIXES = /^(?:un|re|dis|mis|non|pre|out|over|under|inter|super|fore|up|mid|anti|semi|sub|in|en|be|de|a)$/;
 // These lose their vowel at the end of a longer word: postman, island, napkin.
 const WEAKENING_ENDS =
-  /^(?:m[ae]n|land|some|wards?|kin|tin|din|sin|fin|bin|gin|her|per|term|tern|son|ton|let|less|the|mit|wick|wich)$/;
+  /^(?:m[ae]n|land|some|wards?|kin|tin|din|sin|fin|bin|gin|her|per|term|tern|son|ton|let|less|the|mit|wick|wich|pus|tins)$/;
 const PARTICLES = /^(?:up|out|off|over)$/;
 const COMMON_SIZE = 35;
 const ORDINARY_SIZE = 50;

@@ -70,7 +70,7 @@ describe.each(['us', 'gb'])('over the whole lexicon in %s', (accent) => {
     return ways.map(({ phones }) => toArpabet(phones.slice(phones.findIndex(isPrimary))));
   }
 
-  // A stem with one reading, whose past shows that it is a regular verb. House changes its s: housing.
+  // A stem with one reading, whose past shows that it is a regular verb. Housing and crooked go their own way.
   const formsByStem = new Map();
   for (let id = 0; id < words.offeredCount; id++) {
     const word = words.textOf(id);
@@ -83,7 +83,7 @@ describe.each(['us', 'gb'])('over the whole lexicon in %s', (accent) => {
   }
   const verbs = [...formsByStem.keys()].filter((stem) => {
     const { ed, ing } = formsByStem.get(stem);
-    return ed && ing && tailsOf(stem).length === 1 && stem !== 'house';
+    return ed && ing && tailsOf(stem).length === 1 && !['house', 'crook'].includes(stem);
   });
   const rhymingVerbs = Object.values(groupBy(verbs, tailsOf)).filter((group) => group.length > 1);
 
