@@ -3,7 +3,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import memoize from 'lodash/memoize.js';
 import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
-import uniqBy from 'lodash/uniqBy.js';
 
 import { titleOf } from './draft/draft.js';
 import { drafts } from './drafts.js';
@@ -130,6 +129,7 @@ export const writeLines = (lines, nameOf) =>
 
 /** The starred words to offer beside a draft, each once: `[those filed under it, the others]`. */
 export function starredFor(starred, draftId) {
-  const isFiled = ({ draftIds }) => Boolean(draftIds?.includes(draftId));
-  return partition(uniqBy(partition(starred, isFiled).flat(), 'word'), isFiled);
+  const offered = new Set();
+  const isNew = ({ word }) => !offered.has(word) && offered.add(word);
+  return partition(starred, ({ draftIds }) => draftIds?.includes(draftId)).map((group) => group.filter(isNew));
 }

@@ -18,14 +18,19 @@ export const findKeyOf = (text) =>
 /** The key of several texts, which no match can straddle. */
 export const findKeyOfAll = (texts) => texts.map((text) => ` ${findKeyOf(text)} `).join('\n');
 
-// Best first. `name` is the key of what a record is called, and `rest` that of its other texts.
-const MATCHES = [
-  ({ name }, wanted) => name === wanted,
-  ({ name }, wanted) => name.startsWith(wanted),
-  ({ name, rest }, wanted) => ` ${name} ${rest}`.includes(` ${wanted} `),
-  ({ name }, wanted) => name.includes(wanted),
-  ({ rest }, wanted) => rest.includes(wanted),
-];
+const RANKS = { exact: 0, start: 1, wholeWord: 2, inName: 3, inRest: 4 };
+
+/** Gives `rankOf({ name, rest })`, for the keys of what a record is called and of its other texts. */
+function rankerFor(wanted) {
+  const word = ` ${wanted} `;
+  return ({ name, rest }) => {
+    const at = name.indexOf(wanted);
+    if (at === 0) return name === wanted ? RANKS.exact : RANKS.start;
+    if (at < 0 && !rest.includes(wanted)) return undefined;
+    if (rest.includes(word) || (name.includes(' ') && `${name} `.includes(word))) return RANKS.wholeWord;
+    return at > 0 ? RANKS.inName : RANKS.inRest;
+  };
+}
 
 /**
  * Gives `find(typed)`: the exact match, then the records that start with the text, then the others that hold it, each
@@ -36,11 +41,14 @@ export function createFinder(records, keysOf) {
   return (typed) => {
     if (typed.trim() === '') return records;
     const wanted = findKeyOf(typed);
-    const ranks = MATCHES.map(() => []);
+    if (wanted === '') return [];
+    const rankOf = rankerFor(wanted);
+    const ranks = Object.values(RANKS).map(() => []);
     allKeys().forEach((keys, index) => {
-      if (wanted === '' || !(keys.name.includes(wanted) || keys.rest.includes(wanted))) return;
-      ranks[MATCHES.findIndex((matches) => matches(keys, wanted))].push(records[index]);
+      const rank = rankOf(keys);
+      if (rank !== undefined) ranks[rank].push(records[index]);
     });
-    return ranks.flat();
+    // Many times quicker than `flat`.
+    return [].concat(...ranks);
   };
 }
