@@ -1,4 +1,5 @@
 // Packs the on-device lexicon from npm packages into assets/lexicon/. The same packages give the same bytes.
+// It makes a great many short-lived objects, so package.json gives it a larger young heap.
 import { mkdirSync, writeFileSync } from 'node:fs';
 
 import isEqual from 'lodash/isEqual.js';
