@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize.js';
 import { MAX_INFLECTIONS, VERB } from './parts-of-speech.js';
 import { firstIndexWhere } from '../order/first-index-where.js';
 import { openStarts, openTermLists } from './term-lists.js';
@@ -40,16 +39,21 @@ export function openTermTable(sections, words) {
     return term < count && textOf(term) === text ? term : -1;
   }
 
+  const searched = new Map();
+
   /** Rare regular inflections have no stored readings. */
-  const searchForms = memoize((id) => {
+  function searchForms(id) {
+    if (searched.has(id)) return searched.get(id);
     const readings = [];
     for (let at = termForms.indexOf(id + 1); at >= 0; at = termForms.indexOf(id + 1, at + 1)) {
       const term = at % count;
       if (term < wordTermCount && !readings.some((reading) => reading.term === term))
         readings.push({ term, slot: Math.floor(at / count) });
     }
-    return readings.map((reading) => ({ ...reading, share: 1 / readings.length }));
-  });
+    const shared = readings.map(({ term, slot }) => ({ term, slot, share: 1 / readings.length }));
+    searched.set(id, shared);
+    return shared;
+  }
 
   /** The ways to read a word as an inflection: `{ term, slot, share }`. */
   function readingsOf(text) {
