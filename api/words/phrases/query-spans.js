@@ -5,6 +5,8 @@ import { SPAN_COSTS } from './costs.js';
 import { LONGEST_SPAN, isStressed, waysOfSaying } from './spans.js';
 
 const SHORTEST_SPAN = 2;
+// These can end a line on a beat, but take none inside it: born to run.
+const LINKS = /^(?:to|of)$/;
 
 /** Each way to say `parts`, as `{ syllables, cost }`. */
 function pricedWaysOf(parts, accent, cost) {
@@ -26,7 +28,7 @@ function ownSpansOf(parts, accent, shortest) {
   for (let first = parts.length - 1, length = 0; first >= 0 && length < LONGEST_SPAN; first--) {
     const { word, phones } = parts[first];
     length += countSyllables(phones);
-    if (length < shortest || (first > 0 ? isNeverOnBeat(word) : isArticle(word))) continue;
+    if (length < shortest || (first > 0 ? isNeverOnBeat(word) || LINKS.test(word) : isArticle(word))) continue;
     const openerCost = first > 0 ? openerCostOf(word, first === parts.length - 1) : 0;
     for (const { syllables, cost } of pricedWaysOf(parts.slice(first), accent, openerCost)) {
       const main = syllables.findIndex(({ vowel }) => isPrimary(vowel));

@@ -61,6 +61,11 @@ describe('multi-word rhymes', () => {
     expect(phrases.filter((text) => / (?:it|him|her|them|us|you|ya)$/.test(text)).length).toBeLessThan(9);
   });
 
+  test('"to" starts no rhyme from inside a phrase', () => {
+    expect(find('new sun', 'near')).toContain('true love');
+    expect(find('back to one', 'near')).not.toContain('true love');
+  });
+
   test('a strict filter chooses among all the phrases, not only the best', () => {
     const accepts = ({ syllables }) => syllables === 4;
     const rows = phrasesOf('pay the price', 'near', { accepts, isStrict: true });
