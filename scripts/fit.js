@@ -1,5 +1,6 @@
 // Fits the ranking's weights to real writers' choices, which are not part of the project.
 import mapValues from 'lodash/mapValues.js';
+import mean from 'lodash/mean.js';
 import { parseArgs } from 'node:util';
 import { readSections } from '../api/lexicon/sections.js';
 import { writeWeights } from './fit/rhyme-weights.js';
@@ -24,11 +25,14 @@ const rhymes = createRhymeFitter(options.gold, sections, describeRhymeWords(amer
 
 console.log(`Percent of writers' rhymes shown within ${CAPS.join(' / ')} rows, cross-validated in ${FOLDS} folds`);
 console.table(mapValues(rhymes.crossValidate(), ({ pairs, percents }) => ({ pairs, shown: formatPercents(percents) })));
+const moves = rhymes.fit();
+console.log(
+  `Fitted on every pair, the ${moves.length} weights move ${mean(moves).toFixed(1)} points on average, and ${Math.max(...moves)} at most.`,
+);
 const synonyms = fitSynonyms(options.gold, vocabulary);
 console.table(synonyms.table);
 
 if (options.write) {
-  rhymes.fit();
   writeWeights();
   synonyms.write();
   console.log('Wrote the weights fitted on every pair. Run `npm run lexicon` to use them.');

@@ -32,6 +32,7 @@ const SOUNDS = new Map(
     mouth: BY_VOICING,
     primer: { AY: 'n', IH: 'n06426591' },
     putting: { UH: 'put', AH: 'putt putting' },
+    read: { IH: 'n' },
     row: { OW: 'n v', AW: 'n07198809 v00775477' },
     sewer: { UW: 'n', OW: 'n10603770' },
     sow: { OW: 'v', AW: 'n' },

@@ -31,7 +31,8 @@ function answersIn(sets) {
 
 /**
  * `sections` are the built lexicon's and `rhymeWords` are from describeRhymeWords. `fit()` sets the weights to the best
- * for every pair. `crossValidate()` gives each set's percents, with each query's from a fit on the other folds.
+ * for every pair, and gives how far each moved. `crossValidate()` gives each set's percents, with each query's from a
+ * fit on the other folds.
  */
 export function createRhymeFitter(folder, sections, rhymeWords) {
   const rebuilt = () => ({ ...sections, ...buildWordRhymeSections(priceWords(rhymeWords)) });
@@ -41,7 +42,9 @@ export function createRhymeFitter(folder, sections, rhymeWords) {
 
   function fit(isSeen = () => true) {
     const seen = choices.filter(({ text }) => isSeen(text)).map(({ options }) => options);
-    setWeights(fitChoices(seen, weights));
+    const values = fitChoices(seen, weights);
+    setWeights(values);
+    return values.map((value, at) => Math.abs(Math.round(value) - weights[at].value));
   }
 
   function listsInFold(fold) {

@@ -9,6 +9,7 @@ import {
   VOICING_PAIRS,
   VOWEL_PATHS,
 } from './features.js';
+import { UNLIKE_VOWEL_COSTS } from './limits.js';
 import { CODA_COSTS, VOWEL_COSTS } from './weights.js';
 
 /** The weak vowel of "about" has a row of its own, after the phones. */
@@ -59,8 +60,8 @@ export const canBeWeak = (sound) => WEAK_VOWELS.includes(nameOfSound(sound));
 /** The cost of hearing vowel `b` in place of the unstressed `a`. */
 export function weakVowelCost(a, b) {
   if (a === b) return 0;
-  if (!canBeWeak(a) || !canBeWeak(b)) return VOWEL_COSTS.weakAndFull;
-  return VOWEL_COSTS[WEAK_PAIRS[pairName(nameOfSound(a), nameOfSound(b))] ?? 'otherWeak'];
+  if (!canBeWeak(a) || !canBeWeak(b)) return UNLIKE_VOWEL_COSTS.full;
+  return VOWEL_COSTS[WEAK_PAIRS[pairName(nameOfSound(a), nameOfSound(b))]] ?? UNLIKE_VOWEL_COSTS.weak;
 }
 
 /** The cost of hearing vowel `b` in place of the stressed `a`. */

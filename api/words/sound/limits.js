@@ -4,7 +4,7 @@
 /** Where a list of near rhymes ends. Three values are for tails of one, two, and three or more syllables. */
 export const LIMITS = {
   /** The greatest distance between tails. */
-  furthest: [520, 660, 600],
+  furthest: [520, 600, 700],
   furthestConsonant: 620,
   /** Past this distance, rhymes share only their vowels. */
   close: [300, 300, 150],
@@ -21,6 +21,9 @@ export const limitFor = (values, { syllables }) => values[Math.min(syllables.len
 
 /** How much the consonants between vowels count in a tail of three syllables or two beats, where vowels carry the rhyme. */
 export const LONG_TAIL_SHARE = 0.25;
+
+/** An unlike vowel after the stress, weak (echo, better) or full (echo, decade). Singers bend these, but a list cannot. */
+export const UNLIKE_VOWEL_COSTS = { weak: 470, full: 300 };
 
 /** What keeps a weaker reason for a rhyme behind a stronger one. */
 export const HANDICAPS = {
@@ -42,11 +45,10 @@ export const HANDICAPS = {
 };
 
 /**
- * What each further row from one stem, or of one kind, costs, so that none crowds out the rest. Poets leave the beat
+ * What each further row of one kind costs, so that none crowds out the rest. Poets leave the beat
  * for one syllable (love, prove) or a light ending (memory, free), but hardly ever for two (fashion, station).
  */
 export const CROWDING_COSTS = {
-  stem: 5,
   consonant: [3, 30, 30],
   weakEnding: [3, 100, 12],
   otherAccent: [10],

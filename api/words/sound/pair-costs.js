@@ -77,12 +77,20 @@ export function createPricer(index, query, own) {
   });
 
   const { repeatedOnset, sameSpelling, eyeRhyme, speltEnding, alliteration, sameLastLetters } = PAIR_COSTS;
+  const { longAlliteration, looseSpelling } = PAIR_COSTS;
   // Verse favours the first three kinds and song the rest, and each has its own stock of words.
   const sung = (base, beatCosts, sameOnset) =>
-    pricesWith({ usability: wordCosts, base, beatCosts, sameOnset, sameEnding: sameLastLetters });
+    pricesWith({
+      usability: wordCosts,
+      base,
+      beatCosts,
+      sameOnset,
+      sameSpelling: looseSpelling,
+      sameEnding: sameLastLetters,
+    });
   const looseCost = ownCost + costOfAnyChange(own.tail);
-  const loose = sung(looseCost, looseBeatCosts, alliteration);
   const isShort = own.tail.syllables.length === 1;
+  const loose = sung(looseCost, looseBeatCosts, isShort ? alliteration : longAlliteration);
   const byKind = {
     exact: pricesWith({ usability: wordVerseCosts, sameOnset: repeatedOnset, sameSpelling }),
     consonant: pricesWith({ usability: wordVerseCosts, sameSpelling: eyeRhyme }),

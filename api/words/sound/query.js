@@ -1,5 +1,5 @@
 // Works out once how a word or phrase sounds, for every kind of search.
-import { PHONE, demoted, isPrimary, isVowel, withoutStress } from '../../lexicon/phones.js';
+import { PHONE, demoted, isPrimary, isVowel, toArpabet, withoutStress } from '../../lexicon/phones.js';
 import { SCHWA, asHeard } from './as-heard.js';
 import { HANDICAPS } from './limits.js';
 import { beatWordOf, phraseTailsOf } from './phrases.js';
@@ -15,14 +15,16 @@ function broadVowelOf(vowel, next, accent) {
   return vowel === AO && accent !== 'gb' ? AA : vowel;
 }
 
+const endsInFullAte = (phones) => /EY2 T(?: S)?$/.test(toArpabet(phones.slice(-3)));
+
 /**
  * Equal for pronunciations that a writer would call the same. It keeps the stressed vowel (tear), its place (record)
- * and a voiced ending (use), and ignores weak syllables, even one that only trails the stress (trial, cruel).
+ * and a verb's ending (use, separate), and ignores weak syllables, even one that only trails the stress (trial, cruel).
  */
 function readingKeyOf(phones, accent) {
   const main = phones.findIndex(isPrimary);
   const isLast = !phones.slice(main + (phones[main + 1] === SCHWA ? 2 : 1)).some(isVowel);
-  const ending = isLast ? (VOICING_PAIRS[phones[phones.length - 1]] ?? '') : 'more';
+  const ending = isLast ? (VOICING_PAIRS[phones[phones.length - 1]] ?? '') : `more ${endsInFullAte(phones)}`;
   return `${broadVowelOf(withoutStress(phones[main]), phones[main + 1], accent)} ${ending}`;
 }
 

@@ -3,7 +3,7 @@ import { OUT_OF_REACH } from './distance.js';
 import { CROWDING_COSTS, HANDICAPS, limitFor } from './limits.js';
 import { sortByCost } from './shortlist.js';
 
-// Past this many of one stem or kind, a further one costs no more.
+// Past this many of one kind, a further one costs no more.
 const FULL_CROWD = 16;
 // These have fused with their root, so that away and way, or tonight and night, are heard as two words.
 const FUSED_PREFIX = /^(?:a|be|de|to)$/;
@@ -11,9 +11,8 @@ const isBuiltOn = (word, root) => word.endsWith(root) && !FUSED_PREFIX.test(word
 
 export function createRanking(index, words) {
   const { stemOf, fullFormOf, listingOnsets, wordCosts } = index;
-  // By word id, and kept from search to search, since clearing them is quicker than making them.
+  // By word id, and kept from search to search, since clearing it is quicker than making it.
   const isListed = new Uint8Array(wordCosts.length);
-  const stemCounts = new Uint8Array(wordCosts.length);
 
   /** What a word from the query's own stem costs, or undefined if it only repeats the query: "times" for time. */
   function ownStemCost({ id, kind, own, listing }, { beatWord }) {
@@ -26,11 +25,10 @@ export function createRanking(index, words) {
     return own?.tail.syllables.length > 1 && isBuiltOn(text, beatWord) ? OUT_OF_REACH : HANDICAPS.sameStem;
   }
 
-  /** Each word's cheapest match, best first. Each further word from one stem costs more (mind, minds, minded). */
+  /** Each word's cheapest match, best first. */
   return function rank(matches, query) {
     const ownStem = query.beatId < 0 ? -1 : stemOf(query.beatId);
     isListed.fill(0);
-    stemCounts.fill(0);
     const kindCounts = { consonant: 0, weakEnding: 0, otherAccent: 0 };
     for (const { id } of query.homophones) isListed[id] = 1;
 
@@ -38,11 +36,9 @@ export function createRanking(index, words) {
       const word = fullFormOf(match.id);
       if (isListed[word] || isListed[match.id]) return false;
       isListed[word] = 1;
-      const stem = stemOf(word);
-      const handicap = stem === ownStem ? ownStemCost(match, query) : 0;
+      const handicap = stemOf(word) === ownStem ? ownStemCost(match, query) : 0;
       if (handicap === undefined) return false;
-      match.cost += handicap + stemCounts[stem] * CROWDING_COSTS.stem;
-      if (stemCounts[stem] < FULL_CROWD) stemCounts[stem]++;
+      match.cost += handicap;
       if (match.kind in kindCounts)
         match.cost +=
           Math.min(kindCounts[match.kind]++, FULL_CROWD) * limitFor(CROWDING_COSTS[match.kind], query.tails[0].tail);

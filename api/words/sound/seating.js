@@ -18,8 +18,8 @@ export const SEATS = {
 
 /**
  * `seat(matches, choices)` reorders ranked matches by SEATS. Those still waiting when the others run out are left off,
- * since they would only pad a short list, unless a filter has picked them out. A kind that was asked for never waits.
- * `mayWait(match)` says whether SEATS bears on one.
+ * since they would only pad a short list, unless they rhyme in some accent or a filter has picked them out. A kind that
+ * was asked for never waits. `mayWait(match)` says whether SEATS bears on one.
  */
 export function createSeating({ wordTraits, listingOnsets, isFiller }) {
   const soundsSame = (a, b) => a.near?.tail === b.near?.tail && listingOnsets[a.listing] === listingOnsets[b.listing];
@@ -45,12 +45,14 @@ export function createSeating({ wordTraits, listingOnsets, isFiller }) {
       return !sort || (seated.length >= SEATS[sort].after && taken[sort] < SEATS[sort].most);
     }
 
+    const mayEndList = (match) => (isOffBeat(match.kind) ? isFiltered : sortOf(match, kinds) === 'accent');
+
     let next = 0;
     while (seated.length < FIRST_SCREEN) {
       const ready = waiting.findIndex(maySit);
       while (ready < 0 && next < matches.length && !maySit(matches[next])) waiting.push(matches[next++]);
       const match = ready < 0 ? matches[next++] : waiting.splice(ready, 1)[0];
-      if (!match) return isFiltered ? [...seated, ...waiting.filter(({ kind }) => isOffBeat(kind))] : seated;
+      if (!match) return seated.concat(waiting.filter(mayEndList));
       seated.push(match);
       const sort = sortOf(match, kinds);
       if (sort) taken[sort]++;

@@ -22,6 +22,8 @@ test.each([
   ['a weak ending does not answer a second beat', 'heartbeat', 'near', 18, [], ['party', 'parties']],
   ['a line cannot lean on the syllable after the stress', 'hungry', 'near', 18, ['country'], ['sea', 'free']],
   ['a consonant rhyme changes nothing but the vowel', 'curtain', 'near', 96, ['person'], ['starting']],
+  ['the last vowel counts too', 'echo', 'near', 18, ['ghetto', 'yellow'], ['never', 'weather']],
+  ['a short list keeps its rhymes in another accent', 'radio', 'near', 18, ['stereo'], []],
   ['a change of voice alone', 'cap', 'near', 18, ['cab'], []],
   ['a t for a d between vowels', 'metal', 'near', 18, ['pedal'], []],
   ['a slang word’s own plural', 'homie', 'near', 96, ['lonely'], ['homies']],
@@ -78,6 +80,11 @@ test('readings that differ in their stress are named by it', () => {
     ['upSET', 'UPset'],
     ['COMbat', 'comBAT'],
   ]);
+});
+
+test.each(['separate', 'moderate', 'graduate'])('only the verb %s rhymes with late', (query) => {
+  const rhymesWithLate = ({ id }) => found(query, 'perfect', { reading: id }).includes('late');
+  expect(engine.analyse(query).readings.map(rhymesWithLate).sort()).toEqual([false, true]);
 });
 
 test('no two readings of a common word share a name', () => {
