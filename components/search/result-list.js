@@ -3,6 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { List } from '../ui/list';
 import { endOf, indexAt } from './lay-out-lines';
 
+// Lines drawn ahead keep a fling from outrunning the list, but slow the next search, which must take them all down.
+// So a list draws this far ahead only once it has been scrolled.
+const FAR_AHEAD = { windowSize: 13, updateCellsBatchingPeriod: 0 };
+
 const keyOf = (line, index) => (line.rows ? String(index) : `${line.kind}:${line.type}`);
 
 const layoutOf = (lines, index) => ({ index, length: lines[index].height, offset: lines[index].offset });
@@ -12,6 +16,7 @@ export function ResultList({ lines, startOffset, height, greatestHeight, renderL
   const list = useRef(null);
   const [start] = useState({ offset: startOffset, index: indexAt(lines, startOffset) });
   const [hasSeenTop, setHasSeenTop] = useState(start.offset === 0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const lastGroupStart = lines.findLast(({ kind }) => kind === 'heading').offset;
   const lastGroupHeight = endOf(lines.at(-1)) - lastGroupStart;
 
@@ -23,6 +28,7 @@ export function ResultList({ lines, startOffset, height, greatestHeight, renderL
   function follow({ nativeEvent: { contentOffset } }) {
     // react-native-web draws nothing new at the very top for as long as it has an initial index.
     if (contentOffset.y <= 0) setHasSeenTop(true);
+    if (Math.abs(contentOffset.y - start.offset) >= 1) setIsScrolled(true);
     onScrolledTo(contentOffset.y);
   }
 
@@ -36,6 +42,9 @@ export function ResultList({ lines, startOffset, height, greatestHeight, renderL
       renderItem={({ item }) => renderLine(item)}
       initialScrollIndex={hasSeenTop ? undefined : start.index}
       initialNumToRender={Math.floor(indexAt(lines, start.offset + greatestHeight)) - Math.floor(start.index) + 1}
+      {...(isScrolled && FAR_AHEAD)}
+      // Without it, every line is rendered again whenever one is added.
+      strictMode
       onScroll={follow}
       scrollEventThrottle={16}
       keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
