@@ -18,5 +18,5 @@ export function useListSize() {
     setSize({ width, height, greatestHeight: Math.max(height, before) });
   }
 
-  return { greatestHeight: size.height, ...size, measure };
+  return { ...size, greatestHeight: Math.min(size.greatestHeight ?? Infinity, window.height), measure };
 }
