@@ -3,6 +3,7 @@ import { GROUP_LIMIT } from './result-types.js';
 import { createEndingTest } from './sound/vowel-classes.js';
 
 const acceptsAll = () => true;
+const NO_WORDS = { found: [], seated: [] };
 
 /** Gives matches one shape, since the loop that they all pass through slows down with each further one. */
 const matchOf = ({ id, variant, text, kind, place, synonym, row }) => ({
@@ -94,7 +95,8 @@ export function createLister({ words, spellings, listener, sounds, phrases, thes
 
   function listRhymingWords(search, type, { kinds, match, accepts, isStrict }, limit) {
     const { query } = search;
-    if (kinds && !kinds.some((kind) => kind !== 'phrase' && (kind === 'exact') === (type === 'perfect'))) return [];
+    if (kinds && !kinds.some((kind) => kind !== 'phrase' && (kind === 'exact') === (type === 'perfect')))
+      return NO_WORDS;
     const sharesLastVowels = match && createVowelTest(query, match);
     const admits =
       (isStrict || match) &&
@@ -102,8 +104,9 @@ export function createLister({ words, spellings, listener, sounds, phrases, thes
     // A few matches are always dropped. If too many are, the search is widened.
     for (let size = Math.ceil(limit * 1.15) + 15; ; size *= 3) {
       const { matches, hasMore } = sounds.find(query, type, { size, admits, kinds });
-      const seated = sounds.seat(withRows(matches, search, accepts, Infinity), { kinds, isFiltered: isStrict });
-      if (seated.length >= limit || !hasMore) return seated;
+      const found = withRows(matches, search, accepts, Infinity);
+      const seated = sounds.seat(found, { kinds, isFiltered: isStrict });
+      if (seated.length >= limit || !hasMore) return { found, seated };
     }
   }
 
@@ -126,7 +129,11 @@ export function createLister({ words, spellings, listener, sounds, phrases, thes
     const options = { kinds: kinds?.length ? kinds : undefined, match, accepts, isStrict, limit };
     const phraseMatches = listRhymingPhrases(search, type, options);
     const wordLimit = limit - phraseMatches.filter(({ place }) => place < limit).length;
-    const wordMatches = listRhymingWords(search, type, options, wordLimit);
-    return interleave(wordMatches, phraseMatches).slice(0, limit);
+    const { found, seated } = listRhymingWords(search, type, options, wordLimit);
+    const listed = interleave(seated, phraseMatches);
+    if (seated.length === found.length) return listed.slice(0, limit);
+    // A word that was left waiting for others to go first can sit behind phrases too.
+    const all = [...new Set([...listed, ...found])];
+    return sounds.seat(all, { kinds: options.kinds, isFiltered: isStrict }).slice(0, limit);
   };
 }

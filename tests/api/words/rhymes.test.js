@@ -24,6 +24,8 @@ test.each([
   ['a consonant rhyme changes nothing but the vowel', 'curtain', 'near', 96, ['person'], ['starting']],
   ['the last vowel counts too', 'echo', 'near', 18, ['ghetto', 'yellow'], ['never', 'weather']],
   ['a short list keeps its rhymes in another accent', 'radio', 'near', 18, ['stereo'], []],
+  ['a light ending sits behind phrases where no word rhymes', 'studio', 'near', 18, ['know'], []],
+  ['a weak middle syllable starts no rhyme', 'hospital', 'near', 18, ['possible'], ['middle']],
   ['a change of voice alone', 'cap', 'near', 18, ['cab'], []],
   ['a t for a d between vowels', 'metal', 'near', 18, ['pedal'], []],
   ['a slang word’s own plural', 'homie', 'near', 96, ['lonely'], ['homies']],
