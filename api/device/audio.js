@@ -1,5 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import { startPlayer } from './start-player';
 
 const RECORDING_WAIT_MS = 3000;
 const LANGUAGES = { us: 'en-US', gb: 'en-GB' };
@@ -49,7 +50,7 @@ function playRecording(url, onFailure) {
     else if (didJustFinish) release();
     else if (currentTime > 0) clearTimeout(deadline);
   });
-  player.play();
+  startPlayer(player);
 
   function release() {
     clearTimeout(deadline);

@@ -3,8 +3,8 @@ import { isNameOrJunk, isSlur } from '../text/offensive.js';
 import { isOffBeat } from './sound/kinds.js';
 import { ceilingFor } from './sound/near-rhymes.js';
 
-// The usability of a word that only a service knows: a rare word's, less so much for each e times that it is used more.
-const UNKNOWN_COSTS = { word: 700, perUse: -100, ordinaryPhrase: 350 };
+// The usability of a word that only a service knows: worse than any of ours, less so much for each e times its use.
+const UNKNOWN_COSTS = { word: 1000, perUse: -320, ordinaryPhrase: 350 };
 const RARE_FREQUENCY = 0.3;
 
 function usabilityOf({ word, isCommon }, frequency = 0) {

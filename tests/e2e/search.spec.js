@@ -242,6 +242,19 @@ test('the field takes typing before the lexicon has loaded, and definitions load
 test.describe('on Pro', () => {
   test.use({ plan: 'pro' });
 
+  test('closing Word Detail before its recording starts raises no error', async ({ app, page, errors }) => {
+    await page.route('**/media/**', () => {});
+    await app.search('light');
+    await app.result('night').click();
+    // The device's voice stands in until the recording's address has come.
+    await expect(() =>
+      Promise.all([page.waitForRequest('**/media/**', { timeout: 1000 }), app.button('Listen').click()]),
+    ).toPass();
+    await app.button('Close').click();
+    await expect(app.sheet).toBeHidden();
+    expect(errors).toEqual([]);
+  });
+
   test('acceptance 2: Pro shows more than 18 rows and at most 96', async ({ app }) => {
     await app.search('light');
     const largest = Math.max(...sizesOf(await app.readGroups()));

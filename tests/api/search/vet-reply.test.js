@@ -54,6 +54,11 @@ test('a name in common use is shown with its capital, and a rare one is not show
   expect(listedIn(search('rain', 'perfect', names).perfect)).toMatchObject([{ word: 'zorblane', display: 'Zorblane' }]);
 });
 
+test('an unknown word with no sign of use goes after the lexicon’s own', () => {
+  const { rows } = search('soil', 'perfect', ['scroyle']).perfect;
+  expect(rows.at(-1).word).toBe('scroyle');
+});
+
 test('rows obey the chosen pronunciation', () => {
   const perfectFor = (reading) => wordsIn(search('tear', 'perfect', ['care', 'fear'], { reading }).perfect);
   expect([perfectFor(0), perfectFor(1)].sort()).toEqual([['care'], ['fear']]);

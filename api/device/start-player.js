@@ -1,0 +1,1 @@
+export const startPlayer = (player) => player.play();
