@@ -9,9 +9,23 @@ const PERFECT_SCORE = 300;
 const LOWEST_USEFUL_SCORE = 228;
 const OFFENSIVE_FLAG = 'a';
 
-// Its frequency is left out: the scale is logarithmic and converts to no other source's.
+// In recorded replies, each step of its frequency about doubles the lexicon's uses per million words.
+const ONCE_PER_MILLION = 19;
+const HIGHEST_STEP = 34;
+const usesPerMillion = optional(
+  number.pipe(z.number().max(HIGHEST_STEP)).transform((step) => 2 ** (step - ONCE_PER_MILLION)),
+);
+
+// Its documentation says `frequency`, and its replies `freq`.
 const schema = listOf(
-  z.object({ word: text, score: number, syllables: optional(syllableCount), flags: z.string().catch('') }),
+  z.object({
+    word: text,
+    score: number,
+    freq: usesPerMillion,
+    frequency: usesPerMillion,
+    syllables: optional(syllableCount),
+    flags: z.string().catch(''),
+  }),
 );
 
 const fetchRhymes = oncePerSearch((query, signal) =>
@@ -36,6 +50,8 @@ export const rhymeBrain = {
     const rhymes = await fetchRhymes(query, signal);
     // The flag does not tell a slur from swearing, so both go. The lexicon supplies swearing to those who ask.
     const rows = rhymes.filter((rhyme) => typeOf(rhyme) === type && !rhyme.flags.includes(OFFENSIVE_FLAG));
-    return scoredByPosition(rows.map(({ word, syllables }) => ({ word, syllables })));
+    return scoredByPosition(
+      rows.map(({ word, syllables, freq, frequency = freq }) => ({ word, syllables, frequency })),
+    );
   },
 };

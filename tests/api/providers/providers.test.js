@@ -190,6 +190,17 @@ test.each([
   ]);
 });
 
+test("RhymeBrain's frequency, under either name, becomes uses per million", async () => {
+  const body = [{ freq: 19 }, { frequency: '22' }, { freq: 5000 }, {}].map((row) => ({
+    word: 'pain',
+    score: 300,
+    ...row,
+  }));
+  standIn.behave('rhymebrain', { body });
+  const { perfect } = (await ask('rhymebrain')).reply;
+  expect(perfect.map(({ frequency }) => frequency)).toEqual([1, 8, undefined, undefined]);
+});
+
 test("RhymeBrain's rows are split by score, less the weak and the offensive", async () => {
   const row = (word, score, flags = 'bc') => ({ word, score, flags, syllables: '1' });
   const body = [row('pain', '300'), row('rude', 300, 'abc'), row('same', 228), row('run', 227), row('odd', 'high')];
