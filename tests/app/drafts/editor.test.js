@@ -51,6 +51,14 @@ describe('the Workspace', () => {
     await expectPath('/upgrade');
   });
 
+  test('tells a paused subscriber why their drafts are read-only', async () => {
+    await launchWithDrafts([SONG]);
+    await findText('Song');
+    await setPlan('paused');
+    expect(await findText(/^Your subscription is paused/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('New draft')).toBeNull();
+  });
+
   test('keeps no draft that was left empty', async () => {
     await launchApp({ plan: 'pro', url: '/workspace' });
     await press('New draft');
