@@ -26,6 +26,8 @@ export function ResultList({ lines, startOffset, height, greatestHeight, renderL
   }, [start]);
 
   function follow({ nativeEvent: { contentOffset } }) {
+    // react-native-web repeats a scroll 100 ms later, and a list that has gone by then reads as being at its top.
+    if (!list.current) return;
     // react-native-web draws nothing new at the very top for as long as it has an initial index.
     if (contentOffset.y <= 0) setHasSeenTop(true);
     if (Math.abs(contentOffset.y - start.offset) >= 1) setIsScrolled(true);

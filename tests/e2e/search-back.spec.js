@@ -55,6 +55,19 @@ test('the browser’s Back and Forward do the same, with no query in an address'
   await expectPlace(app, second);
 });
 
+test('a hop made while the list is still moving keeps the place', async ({ app, page }) => {
+  await app.search('light');
+  const words = await app.scrollInto('Near rhymes');
+  await app.list.evaluate((list, label) => {
+    list.dispatchEvent(new Event('scroll'));
+    list.querySelector(`[aria-label="${label}"]`).click();
+  }, `Search ${words[2].word}`);
+  await expect(app.field).toHaveValue(words[2].word.toLowerCase());
+  await page.waitForTimeout(300);
+  await app.button('Back to light').click();
+  await expectPlace(app, { query: 'light', words });
+});
+
 test('a search from History is a step too, after visits to other tabs', async ({ app, page }) => {
   await app.search('rain');
   await app.search('light');
