@@ -16,11 +16,11 @@ const LEXICON_FLOOR = (SERVICE_FLOOR + MOST_LIFT) * LEAST_SHARE;
  */
 export const CURVES = {
   [DEVICE_SOURCE_ID]: {
-    perfect: { halfway: 80, steep: 1 },
+    perfect: { halfway: 40, steep: 1 },
     near: { halfway: 160, steep: 1.5 },
     synonym: { halfway: 80, steep: 1.5 },
   },
-  datamuse: { perfect: { halfway: 100, lift: 0.02 }, near: { halfway: 3, lift: 0.00125 } },
+  datamuse: { perfect: { halfway: 30, lift: 0.02 }, near: { halfway: 3, lift: 0.00125 } },
   rhymebrain: { perfect: { halfway: 3, lift: 0.02 }, near: { halfway: 30, lift: 0.02 } },
   dictionaryapi: { synonym: { halfway: 10, lift: 0.00125 } },
 };
