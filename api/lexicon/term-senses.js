@@ -9,7 +9,6 @@ export const NO_LABEL = 0xff;
  */
 export const GRADE = { sure: 0, sureIfInflected: 1, fair: 2 };
 export const GRADE_COUNT = 3;
-export const SCREENFUL = 18;
 
 /** A sense is stored as its WordNet offset and its class. Offset 0 is for the words and senses that WordNet lacks. */
 export const senseKeyOf = (part, offset) => offset * 4 + part;

@@ -6,6 +6,9 @@ export const RESULT_TYPES = ['perfect', 'near', 'synonym', 'soundAlike', 'homoph
 /** A group is its best rows only, so that A–Z never draws on thousands of weak matches. */
 export const GROUP_LIMIT = 300;
 
+/** The rows that a writer judges a list by. */
+export const FIRST_SCREEN = 18;
+
 /** A little past the most rows that any plan shows. */
 export const SHOWN_DEPTH = 100;
 

@@ -1,5 +1,6 @@
 import { PARTS_OF_SPEECH, INFLECTIONS, NOUN, VERB } from '../lexicon/parts-of-speech.js';
-import { GRADE, GRADE_COUNT, NO_LABEL, SCREENFUL } from '../lexicon/term-senses.js';
+import { GRADE, GRADE_COUNT, NO_LABEL } from '../lexicon/term-senses.js';
+import { FIRST_SCREEN } from './result-types.js';
 import { meaningsSaidAs } from './heteronyms.js';
 import { plainWordOf } from './poetic-forms.js';
 import { PASTS_BY_SENSE, formTakesSense, pastsInSense } from './sense-forms.js';
@@ -132,7 +133,7 @@ export function createSynonyms(terms, words, spellings, readingsOf) {
     const seen = new Set(ownForms);
     const isShown = (row) => (!wanted || wanted.has(row)) && !seen.has(row.word) && seen.add(row.word);
     const sure = rows.filter(isShown);
-    return sure.length < SCREENFUL ? sure : sure.concat(spareRows.filter(isShown));
+    return sure.length < FIRST_SCREEN ? sure : sure.concat(spareRows.filter(isShown));
   }
 
   function sensesOf(query, { phones } = {}) {

@@ -4,7 +4,8 @@ import groupBy from 'lodash/groupBy.js';
 import round from 'lodash/round.js';
 import zipObject from 'lodash/zipObject.js';
 import { writeFileSync } from 'node:fs';
-import { GRADE, SCREENFUL } from '../../api/lexicon/term-senses.js';
+import { GRADE } from '../../api/lexicon/term-senses.js';
+import { FIRST_SCREEN } from '../../api/words/result-types.js';
 import { formatPercents, percentsShown, readPairs } from '../gold/pairs.js';
 import { AGREEMENT } from '../lexicon/meaning/agreement.js';
 import { chooseSynonyms } from '../lexicon/meaning/choose-synonyms.js';
@@ -81,7 +82,7 @@ function fitAgreementWeights(queries) {
 function wordsShownOf(rows) {
   const textsOf = (some) => some.map(({ term }) => term.lemma.text);
   const sure = new Set(textsOf(rows.filter(({ grade }) => grade === GRADE.sure)));
-  return sure.size < SCREENFUL ? sure : new Set([...sure, ...textsOf(rows)]);
+  return sure.size < FIRST_SCREEN ? sure : new Set([...sure, ...textsOf(rows)]);
 }
 
 /** A weight a line, as Prettier would leave it. */

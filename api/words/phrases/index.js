@@ -1,7 +1,6 @@
 // Multi-word rhymes: the listed phrases whose vowels follow the query's from one of its beats to the end.
-import { GROUP_LIMIT, SHOWN_DEPTH } from '../result-types.js';
+import { FIRST_SCREEN, GROUP_LIMIT, SHOWN_DEPTH } from '../result-types.js';
 import { openRhymeIndex } from '../sound/rhyme-index.js';
-import { FIRST_SCREEN } from '../sound/seating.js';
 import { createShortlist } from '../sound/shortlist.js';
 import { createComparer } from './compare.js';
 import { SHARES } from './costs.js';

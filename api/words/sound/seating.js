@@ -1,9 +1,8 @@
 // The first screenful of a list is what a writer judges it by, so some rows have to wait however well they score.
+import { FIRST_SCREEN } from '../result-types.js';
 import { isOffBeat } from './kinds.js';
 import { WORD_TRAITS } from './rhyme-index.js';
 import { BEAT } from './tails.js';
-
-export const FIRST_SCREEN = 18;
 
 /** Of the first screen, each sort of row may take only `most` places, and none of the first `after`. */
 export const SEATS = {

@@ -4,7 +4,8 @@ import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 import partition from 'lodash/partition.js';
 import { NOUN } from '../../../api/lexicon/parts-of-speech.js';
-import { GRADE, SCREENFUL } from '../../../api/lexicon/term-senses.js';
+import { GRADE } from '../../../api/lexicon/term-senses.js';
+import { FIRST_SCREEN } from '../../../api/words/result-types.js';
 import { isExplicit } from '../../../api/text/offensive.js';
 import { gradeSynonyms } from './grade-synonyms.js';
 import { isSexual } from './sensitive-terms.js';
@@ -123,7 +124,7 @@ export function chooseSynonyms(lemma, rankedFor, limit) {
   const graded = mixed.filter(({ grade }) => grade !== undefined);
   const [fair, good] = partition(graded, ({ grade }) => grade === GRADE.fair);
   const shown = new Set();
-  const rows = (good.length < SCREENFUL ? good : [...good, ...fair]).filter(({ term, isForInflections }) =>
+  const rows = (good.length < FIRST_SCREEN ? good : [...good, ...fair]).filter(({ term, isForInflections }) =>
     shown.size < limit ? shown.add(term.lemma) : isForInflections,
   );
   return { rows, senses: sensesIn(rows, lemma) };
